@@ -1,0 +1,3 @@
+import type { ApplePay } from '@/platform/applePay'
+
+export const applePayStandIn: ApplePay | null = null

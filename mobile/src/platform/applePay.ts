@@ -1,0 +1,3 @@
+export type ApplePay = object
+
+export const nativeApplePay: ApplePay | null = null

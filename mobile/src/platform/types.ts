@@ -1,0 +1,76 @@
+import type { ComponentType } from 'react'
+
+import type { CalendarDate } from '@/domain/calendarDate'
+import type { ApplePay } from '@/platform/applePay'
+import type { Printer } from '@/platform/printer'
+
+export interface TokenStorage {
+  read: () => Promise<string | null>
+  write: (text: string) => Promise<void>
+  clear: () => Promise<void>
+}
+
+/** Photos and bills in permanent storage, addressed by a relative name such as `V1StGXR8.jpg`. */
+export interface FileStorage {
+  getUri: (fileName: string) => Promise<string>
+  exists: (fileName: string) => Promise<boolean>
+  /** Does nothing when the file is missing. */
+  remove: (fileName: string) => Promise<void>
+  /** Rejects on a non-2xx response and leaves no partial file. */
+  download: (url: string, headers: Record<string, string>, fileName: string) => Promise<void>
+  /** Returns the value to append to a FormData. */
+  createUploadPart: (fileName: string) => Promise<Blob>
+  readAsDataUri: (fileName: string) => Promise<string>
+  /** Hands the file to the system's viewer or share sheet. */
+  openExternally: (fileName: string) => Promise<void>
+}
+
+/** `picked` means that the file is already in FileStorage, and that an image is a small JPEG. */
+export type PickResult =
+  { status: 'picked'; fileName: string } | { status: 'cancelled' | 'permissionDenied' | 'tooLarge' }
+
+export interface ImportFile {
+  name: string
+  sizeBytes: number
+  /** Each call reads the file from its start. */
+  readChunks: () => AsyncIterable<Uint8Array>
+}
+
+export interface Pickers {
+  pickPhoto: (source: 'camera' | 'library') => Promise<PickResult>
+  pickDocument: (options: { allowsPdf: boolean }) => Promise<PickResult>
+  /** Returns the photo that was taken while Android ended the app to free memory, if any. */
+  recoverPendingPhoto: () => Promise<PickResult>
+  pickImportFile: () => Promise<ImportFile | null>
+}
+
+export interface DatePickerProps {
+  value: CalendarDate
+  minimumDate?: CalendarDate
+  maximumDate?: CalendarDate
+  onSelect: (date: CalendarDate) => void
+  onDismiss: () => void
+}
+
+export interface Haptics {
+  playImpact: () => void
+  playSuccess: () => void
+}
+
+export interface CrashReporter {
+  reportError: (error: unknown, context?: Record<string, string | number>) => void
+}
+
+/** What only a phone can run. The browser preview and Jest pass stand-ins. */
+export interface Platform {
+  tokenStorage: TokenStorage
+  files: FileStorage
+  pickers: Pickers
+  /** A modal calendar that is open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>
+  printer: Printer
+  /** Null on Android. */
+  applePay: ApplePay | null
+  haptics: Haptics
+  crashReporter: CrashReporter
+}

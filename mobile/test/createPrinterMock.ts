@@ -1,0 +1,3 @@
+import type { Printer } from '@/platform/printer'
+
+export const createPrinterMock = (): Printer => ({})
