@@ -1,3 +1,0 @@
-export type ApplePay = object
-
-export const nativeApplePay: ApplePay | null = null

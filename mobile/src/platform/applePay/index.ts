@@ -1,0 +1,2 @@
+export { nativeApplePay } from '@/platform/applePay/nativeApplePay'
+export type * from '@/platform/applePay/types'
