@@ -1,0 +1,87 @@
+import { BUILT_IN_TRACKS, type BuiltInTrack } from '@/domain/builtInTracks'
+import type { Track } from '@/domain/records'
+
+/** A built-in circuit or a track record that the user created. */
+export type TrackInfo = BuiltInTrack | Track
+
+const MIN_TRUNCATED_NAME_LENGTH = 12
+const GENERIC_WORDS = new Set(
+  'autodrome circuit de du international le motor motorsport motorsports park raceway the'.split(
+    ' ',
+  ),
+)
+const BUILT_IN_TRACKS_BY_ID = new Map(BUILT_IN_TRACKS.map((track) => [track.id, track]))
+
+export const isBuiltInTrack = (track: TrackInfo): track is BuiltInTrack => 'countryCode' in track
+
+/** Splits text into lower-case words without diacritics or punctuation. */
+const splitWords = (text: string): string[] =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .split(/[\s\-–—_.,:;'’"()/]+/)
+    .filter(Boolean)
+
+const createNameKey = (name: string): string => {
+  const words = splitWords(name.replace(/\bgrand prix\b/i, 'gp'))
+  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word))
+  return (distinctiveWords.length > 0 ? distinctiveWords : words).join('')
+}
+
+const getNames = (track: TrackInfo): string[] =>
+  isBuiltInTrack(track) ? [track.name, ...track.aliases] : [track.name]
+
+/** Returns the custom tracks by name, then the built-in tracks with Canada first. */
+export const listTracks = (customTracks: readonly Track[]): TrackInfo[] => [
+  ...[...customTracks].sort((first, second) => first.name.localeCompare(second.name)),
+  ...BUILT_IN_TRACKS,
+]
+
+export const findTrackById = (
+  trackId: string,
+  customTracks: readonly Track[],
+): TrackInfo | undefined =>
+  BUILT_IN_TRACKS_BY_ID.get(trackId) ?? customTracks.find((track) => track.id === trackId)
+
+/**
+ * Matches a name from an imported file, ignoring case, accents, punctuation and generic words such
+ * as "Circuit". A name that a lap timer truncated matches when only one track starts with it.
+ */
+export const findTrackByName = (
+  name: string,
+  customTracks: readonly Track[],
+): TrackInfo | undefined => {
+  const nameKey = createNameKey(name)
+  const filterByKey = (isMatch: (key: string) => boolean) =>
+    listTracks(customTracks).filter((track) => getNames(track).map(createNameKey).some(isMatch))
+
+  const [exactMatch] = filterByKey((key) => key === nameKey)
+  if (exactMatch || nameKey.length < MIN_TRUNCATED_NAME_LENGTH) return exactMatch
+  const prefixMatches = filterByKey((key) => key.startsWith(nameKey))
+  return prefixMatches.length === 1 ? prefixMatches[0] : undefined
+}
+
+/** Finds a track other than `excludedTrackId` whose displayed name has the same words as `name`. */
+export const findDuplicateTrack = (
+  name: string,
+  customTracks: readonly Track[],
+  excludedTrackId?: string,
+): TrackInfo | undefined => {
+  const normalizedName = splitWords(name).join(' ')
+  return listTracks(customTracks).find(
+    (track) => track.id !== excludedTrackId && splitWords(track.name).join(' ') === normalizedName,
+  )
+}
+
+/** Returns the tracks whose name, aliases or city contain every distinctive word of `query`. */
+export const searchTracks = (tracks: readonly TrackInfo[], query: string): TrackInfo[] => {
+  const words = splitWords(query)
+  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word))
+  const queryWords = distinctiveWords.length > 0 ? distinctiveWords : words
+  return tracks.filter((track) => {
+    const city = isBuiltInTrack(track) ? track.city : ''
+    const searchText = splitWords([...getNames(track), city].join(' ')).join(' ')
+    return queryWords.every((word) => searchText.includes(word))
+  })
+}
