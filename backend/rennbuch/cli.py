@@ -1,0 +1,42 @@
+import json
+from pathlib import Path
+
+import typer
+from alembic import command
+from alembic.config import Config
+
+from rennbuch.accounts.commands import app as accounts_commands
+from rennbuch.api import create_api
+from rennbuch.assistant.commands import app as assistant_commands
+from rennbuch.bookings.commands import app as bookings_commands
+from rennbuch.catalog.commands import app as catalog_commands
+from rennbuch.orders.commands import app as orders_commands
+
+ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
+
+app = typer.Typer(
+    help="Administers a Rennbuch server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+for feature_commands in (
+    accounts_commands,
+    catalog_commands,
+    orders_commands,
+    bookings_commands,
+    assistant_commands,
+):
+    app.add_typer(feature_commands)
+
+
+@app.command("migrate")
+def migrate_database() -> None:
+    """Upgrade the database at DATABASE_URL to the latest schema."""
+    command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
+
+
+@app.command("export-openapi")
+def export_openapi(output_path: Path) -> None:
+    """Write the OpenAPI description of the API. Needs no database and no secret."""
+    output_path.write_text(json.dumps(create_api().openapi(), indent=2) + "\n", encoding="utf-8")

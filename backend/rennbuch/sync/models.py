@@ -1,0 +1,57 @@
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy.orm import Mapped, declared_attr, mapped_column
+
+from rennbuch.database import Base
+
+
+class RecordRow(Base):
+    """The columns of every synced record's table. A tombstone has `deleted_at` and no `data`."""
+
+    __abstract__ = True
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    id: Mapped[str] = mapped_column(primary_key=True)
+    revision: Mapped[int] = mapped_column(BigInteger)
+    updated_at: Mapped[datetime]
+    deleted_at: Mapped[datetime | None]
+    # The last future `updatedAt` that was capped, which identifies a retry of that write.
+    capped_updated_at: Mapped[datetime | None]
+    data: Mapped[dict[str, Any] | None]
+    # Copied from `data` for cascading deletion.
+    vehicle_id: Mapped[str | None]
+    attachment_id: Mapped[str | None]
+
+    @declared_attr.directive
+    @classmethod
+    def __table_args__(cls) -> tuple[Index]:
+        return (Index(f"ix_{cls.__tablename__}_revision", "user_id", "revision"),)
+
+
+class VehicleRow(RecordRow):
+    __tablename__ = "vehicle_records"
+
+
+class BuildPartRow(RecordRow):
+    __tablename__ = "build_part_records"
+
+
+class TrackRow(RecordRow):
+    __tablename__ = "track_records"
+
+
+class LapRow(RecordRow):
+    __tablename__ = "lap_records"
+
+
+class ServiceEntryRow(RecordRow):
+    __tablename__ = "service_entry_records"
+
+
+class BookingRow(RecordRow):
+    __tablename__ = "booking_records"

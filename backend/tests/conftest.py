@@ -1,0 +1,149 @@
+"""Fixtures for all features. A run creates, migrates and finally drops a database of its own."""
+
+import os
+import secrets
+from uuid import uuid4
+
+import httpx2
+import pytest
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import NullPool, create_engine, make_url, select, text
+
+from rennbuch.accounts.login_sessions import issue_tokens
+from rennbuch.accounts.passwords import password_context
+from rennbuch.accounts.service import create_user
+from rennbuch.cli import migrate_database
+from rennbuch.config import Settings, get_settings
+from rennbuch.database import get_engine, open_session
+from rennbuch.mail.service import SEND_MAIL_JOB
+from rennbuch.models import metadata
+from rennbuch.outbox.models import OutboxJob
+from tests.helpers import BASE_URL, PASSWORD
+
+SERVER_URL = make_url(
+    os.environ.get("DATABASE_URL") or "postgresql://postgres@localhost:5432/postgres"
+).set(drivername="postgresql+psycopg")
+DATABASE_NAME = f"rennbuch_test_{uuid4().hex}"
+
+
+def pytest_configure():
+    for name in Settings.model_fields:
+        os.environ.pop(name.upper(), None)
+    database_url = SERVER_URL.set(database=DATABASE_NAME)
+    os.environ["DATABASE_URL"] = database_url.render_as_string(hide_password=False)
+    os.environ["SECRET_KEY"] = secrets.token_hex(32)
+    os.environ["PUBLIC_URL"] = BASE_URL
+    password_context.update(bcrypt_sha256__rounds=4)
+    hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+    hypothesis_settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session")
+async def database():
+    """The migrated database. Use it directly only for data that several tests share."""
+    server_engine = create_engine(
+        SERVER_URL.set(database="postgres"), isolation_level="AUTOCOMMIT", poolclass=NullPool
+    )
+    with server_engine.connect() as connection:
+        connection.execute(text(f"CREATE DATABASE {DATABASE_NAME}"))
+        connection.execute(text(f"ALTER DATABASE {DATABASE_NAME} SET synchronous_commit = off"))
+    try:
+        migrate_database()
+        yield
+        await get_engine().dispose()
+    finally:
+        with server_engine.connect() as connection:
+            connection.execute(text(f"DROP DATABASE {DATABASE_NAME} WITH (FORCE)"))
+
+
+@pytest.fixture
+async def clean_database(database):
+    """Empties every table after the test."""
+    yield
+    statements = [f'DELETE FROM "{table.name}"' for table in reversed(metadata.sorted_tables)]
+    async with get_engine().begin() as connection:
+        await connection.exec_driver_sql(";".join(statements))
+
+
+@pytest.fixture
+def settings(monkeypatch, tmp_path):
+    """The live settings. Change one with `monkeypatch.setattr(settings, name, value)`."""
+    monkeypatch.setattr(get_settings(), "attachment_directory", tmp_path / "attachments")
+    return get_settings()
+
+
+@pytest.fixture
+async def session(clean_database, settings):
+    """A session for arranging and inspecting rows. Commit before calling the API."""
+    async with open_session() as session:
+        yield session
+        await session.rollback()
+
+
+@pytest.fixture(scope="session")
+def app():
+    # main.py reads the settings on import, so it has to follow pytest_configure.
+    from rennbuch.main import app
+
+    return app
+
+
+@pytest.fixture
+def create_client(app, clean_database, settings):
+    """`await create_client(user)` returns an HTTP client that sends the user's access token."""
+
+    async def create_http_client(user=None):
+        client = httpx2.AsyncClient(transport=httpx2.ASGITransport(app), base_url=BASE_URL)
+        if user is not None:
+            async with open_session() as session:
+                tokens = await issue_tokens(session, user)
+            client.headers["Authorization"] = f"Bearer {tokens.access_token}"
+        return client
+
+    return create_http_client
+
+
+@pytest.fixture
+def create_account(clean_database):
+    """`await create_account(role="staff")` returns a committed User whose password is PASSWORD."""
+
+    async def create_committed_user(email=None, **options):
+        async with open_session() as session:
+            email = email or f"{uuid4().hex}@example.com"
+            return await create_user(session, email, PASSWORD, **options)
+
+    return create_committed_user
+
+
+@pytest.fixture
+async def user(create_account):
+    return await create_account("owner@example.com")
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+async def client(create_client, user):
+    """An HTTP client signed in as `user`."""
+    return await create_client(user)
+
+
+@pytest.fixture
+async def other_client(create_client, create_account):
+    """An HTTP client signed in as another customer."""
+    return await create_client(await create_account("other@example.com"))
+
+
+@pytest.fixture
+def get_queued_mail(clean_database):
+    """`await get_queued_mail()` returns the outbox's `{recipient, subject, body}` payloads."""
+
+    async def read_payloads():
+        statement = select(OutboxJob.payload).filter_by(name=SEND_MAIL_JOB).order_by(OutboxJob.id)
+        async with open_session() as session:
+            return list(await session.scalars(statement))
+
+    return read_payloads

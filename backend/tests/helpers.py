@@ -1,0 +1,2 @@
+BASE_URL = "https://rennbuch.example.com"
+PASSWORD = "correct horse battery"

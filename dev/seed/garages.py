@@ -1,0 +1,5 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+
+async def seed_garages(session: AsyncSession) -> None:
+    """Runs on every start, so it changes nothing once its rows exist."""
