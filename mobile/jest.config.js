@@ -4,6 +4,8 @@ const UNTRANSPILED_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  '@exodus',
+  'ensure-string',
   'nanoid',
   'standard-navigation',
 ]
