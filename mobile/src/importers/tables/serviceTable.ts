@@ -1,0 +1,135 @@
+import { MAX_LENGTHS, RANGES } from '@/domain/limits'
+import { convertToMetric } from '@/domain/units'
+import {
+  type DecimalSeparator,
+  findDecimalSeparator,
+  parseAmount,
+} from '@/importers/tables/amounts'
+import {
+  createColumnMatcher,
+  findUnit,
+  NOTES_COLUMN_NAMES,
+  VEHICLE_COLUMN_NAMES,
+} from '@/importers/tables/columns'
+import { readRows, type RowReader } from '@/importers/tables/rowReader'
+import {
+  findTypeByName,
+  inferServiceType,
+  isNonMaintenanceLabel,
+} from '@/importers/tables/serviceTypes'
+import { type HeaderMatcher, interpretDates, listCells, type Table } from '@/importers/tables/table'
+import { listDistinct, parseDecimal } from '@/importers/text'
+import type { DateOrder, ImportedServiceEntry, ParsedImport } from '@/importers/types'
+
+export const SERVICE_COLUMN_NAMES = {
+  date: `service date, date of service, date, date completed, date performed, completed, when,
+    invoice date, date time, date d'entretien, date de l'entretien, date du service, jour`,
+  odometer: `odometer, odo, odometer reading, mileage, km, kms, kilometers, kilometres, miles,
+    mileage at service, odomètre, kilométrage, millage, compteur`,
+  cost: `total cost, total, total price, total amount, coût total, montant total, prix total, cost,
+    price, amount, amount paid, paid, coût, coûts, prix, montant`,
+  type: `service type, type of service, type of expense, type, category, type d'entretien,
+    type de service, type de dépense, catégorie`,
+  description: `description, sub service types, cost title, title, services, service, work, job,
+    work done, work performed, service performed, services performed, service description, item,
+    task, maintenance, repair, details, titre, travaux, travail, travaux effectués, entretien,
+    intervention, opération, réparation, description des travaux`,
+  shop: `shop, shop name, garage, workshop, service center, local service, local expense, vendor,
+    provider, mechanic, dealer, performed by, location, place, where, atelier, fournisseur,
+    mécanicien, concessionnaire, commerce, lieu, endroit`,
+  notes: NOTES_COLUMN_NAMES,
+  vehicle: VEHICLE_COLUMN_NAMES,
+  fuelVolume: 'fuel consumed, gallons, litres, liters',
+}
+
+export type ServiceField = keyof typeof SERVICE_COLUMN_NAMES
+
+type ServiceRowReader = RowReader<ServiceField>
+
+/** Fuelly's categories, which say nothing about the work. */
+const GENERIC_TYPE_PATTERN = /^(service|expense)$/i
+
+export const matchServiceColumns = createColumnMatcher(SERVICE_COLUMN_NAMES)
+
+export const matchServiceHeader: HeaderMatcher<ServiceField> = (cells) => {
+  const columns = matchServiceColumns(cells)
+  const { date, odometer, cost, type, description } = columns
+  return date && (odometer ?? cost ?? type ?? description) ? columns : null
+}
+
+const readAmount = (
+  reader: ServiceRowReader,
+  field: ServiceField,
+  decimalSeparator: DecimalSeparator | null,
+): number | null => {
+  if (reader.isBlank(field)) return null
+  const amount = parseAmount(reader.getText(field), decimalSeparator)
+  if (amount === 'ambiguous') return reader.reject(field, 'ambiguousNumber')
+  return amount ?? reader.reject(field, 'invalidNumber')
+}
+
+const readOdometer = (reader: ServiceRowReader, decimalSeparator: DecimalSeparator | null) => {
+  const unit = findUnit(reader.getText('odometer')) ?? reader.table.columns.odometer?.unit
+  const odometerUnit = unit === 'km' || unit === 'mi' ? unit : null
+  // Apps write 0 for an unknown reading.
+  const odometerValue = readAmount(reader, 'odometer', decimalSeparator) || null
+  const odometerKm = convertToMetric(odometerValue ?? 0, odometerUnit ?? 'km')
+  reader.checkRange('odometer', odometerKm, RANGES.odometerKm)
+  return { odometerValue, odometerUnit }
+}
+
+const readCostCents = (reader: ServiceRowReader, decimalSeparator: DecimalSeparator) => {
+  const cost = readAmount(reader, 'cost', decimalSeparator)
+  return cost === null ? null : reader.checkRange('cost', Math.round(cost * 100), RANGES.moneyCents)
+}
+
+/** Turns Fuelly's `air_filter,engine_oil` into `air filter, engine oil`. */
+const formatKeyList = (text: string): string =>
+  text.replace(/([a-z])_(?=[a-z])/g, '$1 ').replace(/([a-z]),(?=[a-z])/gi, '$1, ')
+
+/** The notes keep all of the row's text, apart from a type name that `type` already expresses. */
+const readWork = (reader: ServiceRowReader) => {
+  const typeText = reader.getText('type').replace(GENERIC_TYPE_PATTERN, '')
+  const namedType = findTypeByName(typeText)
+  const description = formatKeyList(reader.getText('description'))
+  const fileNotes = reader.getText('notes')
+  const titles = [namedType ? '' : typeText, description].filter(Boolean)
+  const notes = listDistinct([...titles, fileNotes].filter(Boolean)).join('\n')
+  if (notes.length > MAX_LENGTHS.notes) {
+    reader.reject(fileNotes.length > description.length ? 'notes' : 'description', 'tooLong')
+  }
+  const isMaintenance =
+    !titles.some(isNonMaintenanceLabel) && !(parseDecimal(reader.getText('fuelVolume')) > 0)
+  return {
+    notes,
+    type: namedType ?? inferServiceType(titles.join('\n') || fileNotes),
+    exclusionReason: isMaintenance ? null : ('notMaintenance' as const),
+  }
+}
+
+/** Returns a function that reads one row of `table`, using the number format of the whole column. */
+export const createServiceEntryReader = (table: Table<ServiceField>, dateOrder: DateOrder) => {
+  const odometerSeparator = findDecimalSeparator(listCells(table, 'odometer'))
+  const costSeparator =
+    findDecimalSeparator(listCells(table, 'cost')) ?? (table.delimiter === ';' ? ',' : '.')
+
+  return (reader: ServiceRowReader): ImportedServiceEntry | null => {
+    const date = reader.isBlank('date')
+      ? reader.reject('date', 'missingValue')
+      : reader.readDate('date', dateOrder)
+    const fields = {
+      ...readOdometer(reader, odometerSeparator),
+      costCents: readCostCents(reader, costSeparator),
+      shop: reader.readText('shop', MAX_LENGTHS.shop),
+      vehicleName: reader.getText('vehicle') || null,
+      ...readWork(reader),
+    }
+    return date === null ? null : { date, ...fields }
+  }
+}
+
+export const parseServiceTable = (table: Table<ServiceField>): ParsedImport =>
+  interpretDates('serviceTable', listCells(table, 'date'), (dateOrder) => {
+    const { records, errors } = readRows(table, createServiceEntryReader(table, dateOrder))
+    return { laps: [], serviceEntries: records, errors }
+  })

@@ -1,0 +1,41 @@
+import { ImportError } from '@/importers/importError'
+import { parseDrivvo } from '@/importers/tables/drivvo'
+import { parseFuelio } from '@/importers/tables/fuelio'
+import { parseLapList } from '@/importers/tables/lapList'
+import { matchLapHeader, parseLapTable } from '@/importers/tables/lapTable'
+import { matchServiceHeader, parseServiceTable } from '@/importers/tables/serviceTable'
+import { readTable } from '@/importers/tables/table'
+import type { FormatParser, ParsedImport } from '@/importers/types'
+
+export const MAX_TABLE_LENGTH = 5_000_000
+
+/** Both kinds can have `Date`, `Time` and `Type`; only a service history has costs or readings. */
+const parsePlainTable = (text: string): ParsedImport | null => {
+  const serviceTable = readTable(text, matchServiceHeader)
+  const hasAmounts = serviceTable?.columns.cost ?? serviceTable?.columns.odometer
+  const lapTable = readTable(text, matchLapHeader)
+  if (lapTable && (!hasAmounts || lapTable.columns.track)) return parseLapTable(lapTable)
+  return serviceTable && parseServiceTable(serviceTable)
+}
+
+/** Parses the formats that have one row per record. They are small, so they are read whole. */
+export const createTableParser = (): FormatParser => {
+  let text = ''
+  return {
+    write: (block) => {
+      text += block
+      if (text.length > MAX_TABLE_LENGTH) {
+        const message = `text length=${text.length} exceeds MAX_TABLE_LENGTH=${MAX_TABLE_LENGTH}`
+        throw new ImportError('tooManyRecords', message)
+      }
+    },
+    end: () => {
+      const result =
+        parseFuelio(text) ?? parseDrivvo(text) ?? parsePlainTable(text) ?? parseLapList(text)
+      if (!result) {
+        throw new ImportError('unrecognizedFormat', 'no known header row or lap time was found')
+      }
+      return result
+    },
+  }
+}
