@@ -1,0 +1,220 @@
+import * as z from 'zod/mini'
+
+import type { KeyValueStorage } from '@/store/keyValueStorage'
+import { parseRecordKey, RECORD_TYPE_OPTIONS, type RecordReference } from '@/store/recordTypes'
+import { parseStoredRecord, serializeStoredRecord, type StoredRecord } from '@/store/storedRecord'
+import { INITIAL_SYNC_METADATA, type SyncMetadata, syncMetadataSchema } from '@/store/syncMetadata'
+import type { RecordChange } from '@/store/transaction'
+import { parseJson } from '@/utils/parseJson'
+
+const SCHEMA_VERSION = 1
+const INDEX_KEY = 'launchIndex'
+const METADATA_KEY = 'syncMetadata'
+const UNREADABLE_COPY_PREFIX = 'unreadable:'
+
+// multiSet cannot remove a key. A removal is written as an empty value together with the other
+// changes, and the key itself is removed afterwards.
+const REMOVED_VALUE = ''
+
+// AsyncStorage.multiGet deduplicates keys with indexOf, so its cost is quadratic in the batch size.
+const READ_BATCH_SIZE = 250
+
+const indexSchema = z.array(z.string())
+
+export class StorageWriteError extends Error {}
+
+interface ValueChange {
+  key: string
+  previous: string
+  next: string
+}
+
+const isLaunchKey = (key: string): boolean => {
+  const reference = parseRecordKey(key)
+  return reference !== null && RECORD_TYPE_OPTIONS[reference.type].isLoadedAtLaunch === true
+}
+
+const serialize = (stored: StoredRecord | undefined): string =>
+  stored ? serializeStoredRecord(stored) : REMOVED_VALUE
+
+/** Reads and writes the keys of one account's namespace. */
+export class NamespaceStorage {
+  metadata = INITIAL_SYNC_METADATA
+  unreadableRecords: readonly RecordReference[] = []
+
+  private readonly prefix: string
+  private readonly unreadableValues = new Map<string, string>()
+  /** The keys of the records that launch reads, so that it need not list all keys. */
+  private launchKeys = new Set<string>()
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    namespace: string,
+    private readonly reportError: (error: unknown) => void,
+  ) {
+    this.prefix = `rennbuch:v${SCHEMA_VERSION}:${namespace}:`
+  }
+
+  async readLaunchRecords(): Promise<StoredRecord[]> {
+    const values = await this.readValues([INDEX_KEY, METADATA_KEY])
+    this.metadata = parseJson(syncMetadataSchema, values.get(METADATA_KEY)) ?? INITIAL_SYNC_METADATA
+    const index = parseJson(indexSchema, values.get(INDEX_KEY))
+    this.launchKeys = new Set((index ?? (await this.listKeys())).filter(isLaunchKey))
+    const records = await this.readRecords([...this.launchKeys])
+    if (!index) {
+      await this.repairIndex()
+    }
+    return records
+  }
+
+  /** Reads the records that launch did not, and repairs an index that disagrees with the keys. */
+  async readRemainingRecords(): Promise<StoredRecord[]> {
+    const keys = await this.listKeys()
+    const records = await this.readRecords(keys.filter((key) => !this.launchKeys.has(key)))
+    const launchKeys = keys.filter(isLaunchKey)
+    const isIndexCurrent =
+      launchKeys.length === this.launchKeys.size &&
+      launchKeys.every((key) => this.launchKeys.has(key))
+    if (!isIndexCurrent) {
+      this.launchKeys = new Set(launchKeys)
+      await this.repairIndex()
+    }
+    return records
+  }
+
+  /** Writes everything in one multiSet. If that fails, restores the previous values and rejects. */
+  async write(changes: ReadonlyMap<string, RecordChange>, metadata: SyncMetadata): Promise<void> {
+    const values = [...changes].flatMap(([key, change]) => this.getValueChanges(key, change))
+    const launchKeys = this.getChangedLaunchKeys(changes)
+    if (launchKeys) {
+      const previous = JSON.stringify([...this.launchKeys])
+      values.push({ key: INDEX_KEY, previous, next: JSON.stringify([...launchKeys]) })
+    }
+    if (metadata !== this.metadata) {
+      const previous = JSON.stringify(this.metadata)
+      values.push({ key: METADATA_KEY, previous, next: JSON.stringify(metadata) })
+    }
+
+    await this.writeValues(values.filter(({ previous, next }) => previous !== next))
+
+    this.launchKeys = launchKeys ?? this.launchKeys
+    this.metadata = metadata
+    const unreadableCount = this.unreadableValues.size
+    changes.forEach((_change, key) => this.unreadableValues.delete(key))
+    if (this.unreadableValues.size !== unreadableCount) {
+      this.updateUnreadableRecords()
+    }
+  }
+
+  /** Removes the copies that `write` made of unreadable values. */
+  async removeUnreadableCopies(): Promise<void> {
+    const keys = await this.listKeys()
+    await this.removeKeys(keys.filter((key) => key.startsWith(UNREADABLE_COPY_PREFIX)))
+  }
+
+  private getValueChanges(key: string, { previous, next }: RecordChange): ValueChange[] {
+    const unreadableValue = this.unreadableValues.get(key)
+    const change = { key, previous: unreadableValue ?? serialize(previous), next: serialize(next) }
+    if (unreadableValue === undefined) {
+      return [change]
+    }
+    const copyKey = UNREADABLE_COPY_PREFIX + key
+    return [{ key: copyKey, previous: REMOVED_VALUE, next: unreadableValue }, change]
+  }
+
+  /** Returns null when no change adds or removes a launch record. */
+  private getChangedLaunchKeys(changes: ReadonlyMap<string, RecordChange>): Set<string> | null {
+    let launchKeys: Set<string> | null = null
+    for (const [key, { reference, next }] of changes) {
+      const { isLoadedAtLaunch } = RECORD_TYPE_OPTIONS[reference.type]
+      if (isLoadedAtLaunch && this.launchKeys.has(key) !== (next !== undefined)) {
+        launchKeys ??= new Set(this.launchKeys)
+        if (next) {
+          launchKeys.add(key)
+        } else {
+          launchKeys.delete(key)
+        }
+      }
+    }
+    return launchKeys
+  }
+
+  private async writeValues(values: ValueChange[]): Promise<void> {
+    if (values.length === 0) {
+      return
+    }
+    try {
+      await this.storage.multiSet(values.map(({ key, next }) => [this.prefix + key, next]))
+    } catch (cause) {
+      // multiSet is a transaction on Android only. On iOS a failure leaves some keys written.
+      await this.restoreValues(values).catch(this.reportError)
+      throw new StorageWriteError(`multiSet failed with keyCount=${values.length}`, { cause })
+    }
+    const removedKeys = values.filter(({ next }) => next === REMOVED_VALUE).map(({ key }) => key)
+    await this.removeKeys(removedKeys).catch(this.reportError)
+  }
+
+  private async restoreValues(values: ValueChange[]): Promise<void> {
+    const added = values.filter(({ previous }) => previous === REMOVED_VALUE)
+    const replaced = values.filter(({ previous }) => previous !== REMOVED_VALUE)
+    await this.removeKeys(added.map(({ key }) => key)).catch(this.reportError)
+    if (replaced.length > 0) {
+      await this.storage.multiSet(
+        replaced.map(({ key, previous }) => [this.prefix + key, previous]),
+      )
+    }
+  }
+
+  /** A failure is only reported: a full storage must not prevent reading the garage. */
+  private async repairIndex(): Promise<void> {
+    const index = JSON.stringify([...this.launchKeys])
+    await this.storage.multiSet([[this.prefix + INDEX_KEY, index]]).catch(this.reportError)
+  }
+
+  private async readRecords(keys: string[]): Promise<StoredRecord[]> {
+    const records: StoredRecord[] = []
+    for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+      for (const [key, value] of await this.readValues(
+        keys.slice(start, start + READ_BATCH_SIZE),
+      )) {
+        const reference = parseRecordKey(key)
+        const stored = reference && parseStoredRecord(reference, value)
+        if (stored) {
+          records.push(stored)
+        } else if (reference) {
+          this.unreadableValues.set(key, value)
+          this.reportError(new Error(`stored record of type=${reference.type} is unreadable`))
+        }
+      }
+    }
+    this.updateUnreadableRecords()
+    return records
+  }
+
+  private updateUnreadableRecords(): void {
+    this.unreadableRecords = [...this.unreadableValues.keys()].flatMap(
+      (key) => parseRecordKey(key) ?? [],
+    )
+  }
+
+  /** Omits missing and removed values. */
+  private async readValues(keys: string[]): Promise<Map<string, string>> {
+    const pairs = await this.storage.multiGet(keys.map((key) => this.prefix + key))
+    return new Map(
+      pairs.flatMap(([key, value]) => (value ? [[key.slice(this.prefix.length), value]] : [])),
+    )
+  }
+
+  private async listKeys(): Promise<string[]> {
+    const keys = await this.storage.getAllKeys()
+    return keys
+      .filter((key) => key.startsWith(this.prefix))
+      .map((key) => key.slice(this.prefix.length))
+  }
+
+  private async removeKeys(keys: string[]): Promise<void> {
+    if (keys.length > 0) {
+      await this.storage.multiRemove(keys.map((key) => this.prefix + key))
+    }
+  }
+}

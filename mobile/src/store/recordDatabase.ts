@@ -1,0 +1,127 @@
+import type { CrashReporter, FileStorage } from '@/platform/types'
+import type { KeyValueStorage } from '@/store/keyValueStorage'
+import { NamespaceStorage } from '@/store/namespaceStorage'
+import { RecordCache } from '@/store/recordCache'
+import { getFileName, type RecordReference } from '@/store/recordTypes'
+import type { SyncMetadata } from '@/store/syncMetadata'
+import { type RecordChange, Transaction } from '@/store/transaction'
+
+export interface DatabaseDependencies {
+  storage: KeyValueStorage
+  files: Pick<FileStorage, 'remove'>
+  crashReporter: CrashReporter
+}
+
+/** Keeps one namespace's cache equal to its storage. Transactions commit one at a time. */
+export class RecordDatabase {
+  readonly cache = new RecordCache()
+  isHistoryLoaded = false
+  /** Increases with every change that enters the push queue. */
+  queueVersion = 0
+
+  private readonly storage: NamespaceStorage
+  private readonly listeners = new Set<() => void>()
+  private historyLoad: Promise<void> | null = null
+  private lastCommit: Promise<unknown> = Promise.resolve()
+
+  private constructor(
+    private readonly dependencies: DatabaseDependencies,
+    namespace: string,
+  ) {
+    this.storage = new NamespaceStorage(dependencies.storage, namespace, this.reportError)
+  }
+
+  /** Reads vehicles and parts only. Rejects when the storage cannot be read. */
+  static async open(dependencies: DatabaseDependencies, namespace: string) {
+    const database = new RecordDatabase(dependencies, namespace)
+    const records = await database.storage.readLaunchRecords()
+    records.forEach((stored) => database.cache.set(stored))
+    return database
+  }
+
+  get metadata(): SyncMetadata {
+    return this.storage.metadata
+  }
+
+  get unreadableRecords(): readonly RecordReference[] {
+    return this.storage.unreadableRecords
+  }
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener)
+    return () => this.listeners.delete(listener)
+  }
+
+  /** Reads all other records once. After a rejection, the next call tries again. */
+  loadHistory(): Promise<void> {
+    this.historyLoad ??= this.storage.readRemainingRecords().then(
+      (records) => {
+        records.forEach((stored) => this.cache.set(stored))
+        this.isHistoryLoaded = true
+        this.notifyListeners()
+      },
+      (error: unknown) => {
+        this.historyLoad = null
+        throw error
+      },
+    )
+    return this.historyLoad
+  }
+
+  /** Runs `build` and writes its changes. The cache changes only after the write has succeeded. */
+  commit(build: (transaction: Transaction) => void): Promise<void> {
+    const result = this.lastCommit.then(() => this.runTransaction(build))
+    // The caller receives the rejection; the next transaction runs regardless.
+    this.lastCommit = result.catch(() => undefined)
+    return result
+  }
+
+  setHidden(references: readonly RecordReference[], isHidden: boolean): void {
+    references.forEach((reference) => this.cache.setHidden(reference, isHidden))
+    this.notifyListeners()
+  }
+
+  removeUnreadableCopies(): Promise<void> {
+    return this.storage.removeUnreadableCopies()
+  }
+
+  private async runTransaction(build: (transaction: Transaction) => void): Promise<void> {
+    await this.loadHistory()
+    const transaction = new Transaction(this.cache, this.metadata)
+    build(transaction)
+    await this.storage.write(transaction.changes, transaction.metadata).catch((error: unknown) => {
+      this.reportError(error)
+      throw error
+    })
+
+    const changes = [...transaction.changes.values()]
+    for (const { reference, previous, next } of changes) {
+      if (next?.queuedChange && next.queuedChange !== previous?.queuedChange) {
+        this.queueVersion += 1
+      }
+      if (next) {
+        this.cache.set(next)
+      } else {
+        this.cache.delete(reference)
+      }
+    }
+    this.notifyListeners()
+    await this.removeUnreferencedFiles(changes)
+  }
+
+  private async removeUnreferencedFiles(changes: RecordChange[]): Promise<void> {
+    for (const { previous } of changes) {
+      const fileName = previous && getFileName(previous.type, previous.record)
+      if (fileName && !this.cache.isFileReferenced(fileName)) {
+        await this.dependencies.files.remove(fileName).catch(this.reportError)
+      }
+    }
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach((listener) => listener())
+  }
+
+  private reportError = (error: unknown): void =>
+    this.dependencies.crashReporter.reportError(error, { area: 'storage' })
+}

@@ -1,0 +1,94 @@
+import type { Draft, RecordsByType, RecordType } from '@/domain/records'
+import { deleteRecord, putDraft } from '@/store/localChanges'
+import type { RecordDatabase } from '@/store/recordDatabase'
+import {
+  getRecordKey,
+  type RecordReference,
+  type TypedDraft,
+  type VehicleChildType,
+} from '@/store/recordTypes'
+
+export const UNDO_TIMEOUT_MS = 6000
+
+export interface RecordStoreOptions {
+  /** Returns the device's time in epoch milliseconds. */
+  getTime: () => number
+  /** False until the namespace's first sign-in; until then a deletion needs no tombstone. */
+  hasAccount: () => boolean
+}
+
+/**
+ * The records of one account, as screens read and change them. Arrays are unordered. A write
+ * resolves once it is in storage; a failed write rejects and changes nothing.
+ */
+export class RecordStore {
+  /** Maps the key of each hidden record to the scheduleDeletion call that hid it. */
+  private readonly scheduledDeletions = new Map<string, symbol>()
+
+  constructor(
+    readonly database: RecordDatabase,
+    private readonly options: RecordStoreOptions,
+  ) {}
+
+  getRecord = <Type extends RecordType>(type: Type, id: string) =>
+    this.database.cache.getVisible({ type, id }) as RecordsByType[Type] | undefined
+
+  getRecords = <Type extends RecordType>(type: Type) =>
+    this.database.cache.getVisibleGroup(type) as readonly RecordsByType[Type][]
+
+  getVehicleRecords = <Type extends VehicleChildType>(type: Type, vehicleId: string) =>
+    this.database.cache.getVisibleGroup(type, vehicleId) as readonly RecordsByType[Type][]
+
+  saveRecord = <Type extends RecordType>(type: Type, record: Draft<RecordsByType[Type]>) =>
+    this.saveRecords([{ type, record } as TypedDraft])
+
+  saveRecords = async (drafts: readonly TypedDraft[]): Promise<void> => {
+    const nowMs = this.options.getTime()
+    await this.database.commit((transaction) =>
+      drafts.forEach(({ type, record }) => putDraft(transaction, type, record, nowMs)),
+    )
+    // Saving a record again, such as a cart item, cancels its scheduled deletion.
+    this.cancelDeletions(drafts.map(({ type, record }) => ({ type, id: record.id })))
+  }
+
+  /** A vehicle takes its children with it. Files that no record references any more are removed. */
+  deleteRecords = (references: readonly RecordReference[]): Promise<void> => {
+    const options = { nowMs: this.options.getTime(), hasAccount: this.options.hasAccount() }
+    return this.database.commit((transaction) =>
+      references.forEach((reference) => deleteRecord(transaction, reference, options)),
+    )
+  }
+
+  /** Hides the records now and deletes them after UNDO_TIMEOUT_MS. A failure shows them again. */
+  scheduleDeletion = (
+    references: readonly RecordReference[],
+    onError: (error: unknown) => void,
+  ): { undo: () => void } => {
+    const token = Symbol()
+    references.forEach((reference) => this.scheduledDeletions.set(getRecordKey(reference), token))
+    this.database.setHidden(references, true)
+
+    const getScheduled = () =>
+      references.filter((item) => this.scheduledDeletions.get(getRecordKey(item)) === token)
+    const timer = setTimeout(async () => {
+      await this.deleteRecords(getScheduled()).catch(onError)
+      this.cancelDeletions(getScheduled())
+    }, UNDO_TIMEOUT_MS)
+
+    return {
+      undo: () => {
+        clearTimeout(timer)
+        this.cancelDeletions(getScheduled())
+      },
+    }
+  }
+
+  private cancelDeletions(references: readonly RecordReference[]): void {
+    const cancelled = references.filter((reference) =>
+      this.scheduledDeletions.delete(getRecordKey(reference)),
+    )
+    if (cancelled.length > 0) {
+      this.database.setHidden(cancelled, false)
+    }
+  }
+}

@@ -1,0 +1,36 @@
+import { type StoredRecord, withUpdatedAt } from '@/store/storedRecord'
+import type { Transaction } from '@/store/transaction'
+
+/** A smaller difference between two offsets is put down to latency and drift. */
+const CLOCK_CHANGE_THRESHOLD_MS = 15_000
+
+/**
+ * Stores the offset to the server's clock. If the device's clock was set since the last sync, a
+ * queued change may carry a wrong time: its true time lies between the last server time known at the
+ * change and the present one, and a time outside that interval is shifted by the clock's change.
+ */
+export const correctClock = (
+  transaction: Transaction,
+  pushQueue: readonly StoredRecord[],
+  { serverTimeMs, deviceTimeMs }: { serverTimeMs: number; deviceTimeMs: number },
+): void => {
+  const clockOffsetMs = serverTimeMs - deviceTimeMs
+  const shiftMs = clockOffsetMs - transaction.metadata.clockOffsetMs
+  transaction.updateMetadata({ clockOffsetMs, lastServerTimeMs: serverTimeMs })
+  if (Math.abs(shiftMs) < CLOCK_CHANGE_THRESHOLD_MS) {
+    return
+  }
+
+  for (const stored of pushQueue) {
+    const change = stored.queuedChange
+    if (
+      change &&
+      (change.changedAtMs < change.lastServerTimeMs ||
+        change.changedAtMs > serverTimeMs + CLOCK_CHANGE_THRESHOLD_MS)
+    ) {
+      const changedAtMs = Math.min(change.changedAtMs + shiftMs, serverTimeMs)
+      const corrected = withUpdatedAt(stored, new Date(changedAtMs).toISOString())
+      transaction.put({ ...corrected, queuedChange: { ...change, changedAtMs } })
+    }
+  }
+}
