@@ -23,7 +23,7 @@ MODEL_RULES = tuple(
         (r"(EQ[ES]-Class) ", r"\1"),
         (r"CLE\|", "CLE-Class"),
         (r"ML-Class", "M-Class"),
-        (r"SLS-Class", "SLS AMG"),
+        (r"SLS-Class", "SLS"),
         # Porsche
         (r"918\|", "918 Spyder"),
         (r"718 Boxster\|.*Spyder", "718 Spyder"),

@@ -11,11 +11,13 @@ from rennbuch.vehicles.vin_patterns import VinAttributes
 # but not displacement and cylinder count together.
 NAME_WEIGHT = 4
 DISPLACEMENT_WEIGHT = 3
+EXACT_DISPLACEMENT_BONUS = 0.5
 CYLINDER_WEIGHT = 2
 FUEL_WEIGHT = 5
 GENERATION_WEIGHT = 5
 # When vPIC's name and engine contradict each other, both readings score within this margin.
-SCORE_MARGIN = 1
+SCORE_MARGIN = 1.5
+# Makers and vPIC round differently: the same V8 is a 5.4 or a 5.5.
 DISPLACEMENT_TOLERANCE_L = 0.11
 
 # vPIC reports a hybrid as either of its two fuels.
@@ -37,28 +39,33 @@ BODY_TYPES_BY_VPIC_BODY = {
 BODY_TYPES_BY_NAME_REGEX = {
     re.compile(r"targa"): {"targa"},
     re.compile(r"(sport|cross) to?uris"): {"wagon"},
-    re.compile(r"\bgc\b|gran coupe|drive gt|^\d{3}i +\S* *gt"): {"liftback", "sedan"},
+    re.compile(r"\bgc\b|gran coupe"): {"liftback", "sedan"},
+    re.compile(r"-series .*\bgt\b"): {"liftback"},
     re.compile(r"sports?back"): {"liftback", "hatchback", "suv_coupe"},
     re.compile(r"coupe"): {"coupe", "suv_coupe"},
     re.compile(r"cabrio|spyder"): {"convertible"},
 }
 ALL_WHEEL_DRIVE_REGEX = re.compile(
-    r"quattro|xdrive|\dl?x[ie]\b|\b4[- ]?(?:matic|motion|mx?)\b\+?|syncro"
+    r"quattro|xdrive|\dl?x[ie]\b|\b4[- ]?(?:matic|motion|mx?)\b\+?|syncro|\bawd\b"
 )
 TOKEN_REPLACEMENTS = (
     (re.compile(r"\btype \w+|\(.*?wd\)|\b4[- ]?(matic|mx?)\b\+?|\bamg|\bbi-turbo|\bbase\b"), " "),
     (re.compile(r"\b([rs])[- ]line"), r"\1line"),
     (re.compile(r"(?<=\d)(l?)xi\b"), r"\1i"),
+    (re.compile(r"\d{3}l?i .*activehybrid"), "activehybrid"),
+    (re.compile(r"\bx?b[678]\b"), "alpina"),
     (re.compile(r"(?<=63 )se\b"), "s e performance"),
 )
+MAKES_WITH_BADGE_NUMBERS = ("BMW", "Mercedes-Benz")
+BADGE_NUMBER_REGEX = re.compile(r"\d{2,3}")
 TOKEN_REGEX = re.compile(r"[a-z]+|\d+(?:\.\d)?|\+")
 
 
 def rank_trims(trims: Sequence[Trim], attributes: VinAttributes) -> list[Trim]:
     """Returns the plausible ones among the trims of one model and year, most likely first.
 
-    Trims that share an engine with a best match stay in the list, because Competition, CS and GTS
-    versions often have the VIN pattern of the base car. Ties keep the table's order.
+    Trims that share generation, engine and badge number with a best match stay in the list, because
+    Competition, CS and GTS often have the base car's pattern. Ties keep the table's order.
     """
     if not trims:
         return []
@@ -68,17 +75,18 @@ def rank_trims(trims: Sequence[Trim], attributes: VinAttributes) -> list[Trim]:
         for trim in trims
     }
     minimum_score = max(scores.values()) - SCORE_MARGIN
-    plausible_engines = {
-        (trim.generation, trim.engine_code) for trim in trims if scores[trim] >= minimum_score
-    }
+    best_trims = [trim for trim in trims if scores[trim] >= minimum_score]
+    best_versions = set(map(_get_version, best_trims))
     description = f"{attributes.model} {attributes.series} {attributes.trim}".lower()
     body_types = _get_body_types(description, attributes.body)
     is_all_wheel_drive = ALL_WHEEL_DRIVE_REGEX.search(description) is not None
+    trim_names = list(name_scores)
     return sorted(
-        (trim for trim in trims if (trim.generation, trim.engine_code) in plausible_engines),
+        (trim for trim in trims if _get_version(trim) in best_versions),
         key=lambda trim: (
             -scores[trim],
             trim.body_type not in body_types,
+            trim_names.index(trim.trim),
             (trim.drive_type == "AWD") != is_all_wheel_drive,
         ),
     )
@@ -90,16 +98,24 @@ def has_matching_displacement(trim: Trim, attributes: VinAttributes) -> bool:
     return abs(trim.displacement_l - attributes.displacement_l) <= DISPLACEMENT_TOLERANCE_L
 
 
-def _score_specification(trim: Trim, attributes: VinAttributes) -> int:
-    has_matching_cylinders = bool(trim.cylinder_count) and (
-        trim.cylinder_count == attributes.cylinders
-    )
+def _get_version(trim: Trim) -> tuple[str, str, str]:
+    """Returns generation, engine and badge number, which tells a CLA250 from a CLA35 AMG."""
+    badge = BADGE_NUMBER_REGEX.search(trim.trim) if trim.make in MAKES_WITH_BADGE_NUMBERS else None
+    return trim.generation, trim.engine_code, badge[0] if badge else ""
+
+
+def _score_specification(trim: Trim, attributes: VinAttributes) -> float:
     return (
         DISPLACEMENT_WEIGHT * has_matching_displacement(trim, attributes)
-        + CYLINDER_WEIGHT * has_matching_cylinders
+        + EXACT_DISPLACEMENT_BONUS * _is_known_and_equal(trim.displacement_l, attributes.displacement_l)
+        + CYLINDER_WEIGHT * _is_known_and_equal(trim.cylinder_count, attributes.cylinders)
         + FUEL_WEIGHT * (trim.fuel in FUELS_BY_VPIC_FUEL.get(attributes.fuel, ()))
         + GENERATION_WEIGHT * (trim.generation in attributes.generation.split("|"))
     )
+
+
+def _is_known_and_equal(first: float | None, second: float | None) -> bool:
+    return first is not None and first == second
 
 
 def _score_names(trims: Sequence[Trim], attributes: VinAttributes) -> dict[str, float]:
