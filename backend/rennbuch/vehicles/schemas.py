@@ -1,15 +1,8 @@
 from pydantic import ConfigDict
 
 from rennbuch.schemas import Schema
-from rennbuch.vehicles.trims import (
-    Aspiration,
-    BodyStyle,
-    BodyType,
-    DriveType,
-    Fuel,
-    Make,
-    Transmission,
-)
+from rennbuch.sync.records import BodyStyle, Make
+from rennbuch.vehicles.trims import Aspiration, BodyType, DriveType, Fuel, Transmission
 
 
 class VehicleTrim(Schema):

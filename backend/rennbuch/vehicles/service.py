@@ -4,9 +4,10 @@ from collections import defaultdict
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
+from rennbuch.sync.records import Make
 from rennbuch.vehicles.model_names import get_sibling_models, resolve_model
 from rennbuch.vehicles.trim_ranking import has_matching_displacement, rank_trims
-from rennbuch.vehicles.trims import Make, Trim, load_trims
+from rennbuch.vehicles.trims import Trim, load_trims
 from rennbuch.vehicles.vin import VinNotDecodedError, get_make, get_model_year, parse_vin
 from rennbuch.vehicles.vin_patterns import (
     VinAttributes,

@@ -107,7 +107,8 @@ def _get_version(trim: Trim) -> tuple[str, str, str]:
 def _score_specification(trim: Trim, attributes: VinAttributes) -> float:
     return (
         DISPLACEMENT_WEIGHT * has_matching_displacement(trim, attributes)
-        + EXACT_DISPLACEMENT_BONUS * _is_known_and_equal(trim.displacement_l, attributes.displacement_l)
+        + EXACT_DISPLACEMENT_BONUS
+        * _is_known_and_equal(trim.displacement_l, attributes.displacement_l)
         + CYLINDER_WEIGHT * _is_known_and_equal(trim.cylinder_count, attributes.cylinders)
         + FUEL_WEIGHT * (trim.fuel in FUELS_BY_VPIC_FUEL.get(attributes.fuel, ()))
         + GENERATION_WEIGHT * (trim.generation in attributes.generation.split("|"))

@@ -12,13 +12,13 @@ from typing import Literal
 
 from pydantic import TypeAdapter
 
+from rennbuch.sync.records import BodyStyle, Make
+
 TRIM_TABLE_PATH = Path(__file__).parent / "data" / "trims.csv"
 HP_PER_KW = 1.341
 LB_FT_PER_NM = 0.7376
 BASE_TRIM_NAME = "Base"
 
-Make = Literal["Audi", "BMW", "Mercedes-Benz", "Porsche", "Volkswagen"]
-BodyStyle = Literal["coupe", "hatchback", "sedan", "sports", "suv", "wagon"]
 BodyType = Literal[
     "sedan",
     "coupe",

@@ -3,7 +3,7 @@
 import re
 
 from rennbuch.errors import InvalidRequestError, NotFoundError
-from rennbuch.vehicles.trims import Make
+from rennbuch.sync.records import Make
 
 VIN_LENGTH = 17
 VIN_REGEX = re.compile(rf"[A-HJ-NPR-Z0-9]{{{VIN_LENGTH}}}", re.IGNORECASE | re.ASCII)
