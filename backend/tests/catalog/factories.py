@@ -1,3 +1,5 @@
+import csv
+from io import StringIO
 from uuid import uuid4
 
 from rennbuch.catalog.models import CatalogPart
@@ -39,3 +41,25 @@ def build_part(**overrides) -> CatalogPart:
         system=part.system,
     )
     return part
+
+
+def build_row(**overrides) -> dict[str, str]:
+    """Returns the cells of a valid CSV row with the required columns."""
+    return {
+        "sku": "RK-1",
+        "brand": "Rohrklang",
+        "name_en": "Cat-back exhaust",
+        "name_fr": "Échappement cat-back",
+        "system": "Exhaust",
+        "price": "1499.00",
+        "stock": "4",
+        "fitment_keys": GOLF_R_KEY,
+    } | overrides
+
+
+def format_csv(*rows: dict[str, str], delimiter: str = ",") -> str:
+    output = StringIO()
+    writer = csv.DictWriter(output, rows[0], delimiter=delimiter)
+    writer.writeheader()
+    writer.writerows(rows)
+    return output.getvalue()
