@@ -9,11 +9,13 @@ from fastapi.middleware.cors import CORSMiddleware
 from rennbuch.api import create_api
 from rennbuch.config import get_settings
 from rennbuch.database import get_engine
+from rennbuch.sync.notifications import change_listener
 
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
-    yield
+    async with change_listener.run_in_background():
+        yield
     await get_engine().dispose()
 
 

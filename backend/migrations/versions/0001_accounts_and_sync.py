@@ -65,7 +65,7 @@ def upgrade() -> None:
         sa.Column("storage_path", sa.Text, nullable=False),
         sa.Column("content_type", sa.Text, nullable=False),
         sa.Column("size_bytes", sa.Integer, nullable=False),
-        sa.Column("uploaded_at", TIMESTAMP, nullable=False),
+        sa.Column("unreferenced_since", TIMESTAMP),
     )
     for table_name in RECORD_TABLES:
         op.create_table(

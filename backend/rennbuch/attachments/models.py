@@ -18,4 +18,5 @@ class Attachment(Base):
     storage_path: Mapped[str]
     content_type: Mapped[str]
     size_bytes: Mapped[int]
-    uploaded_at: Mapped[datetime]
+    # When the cleanup task first saw that no record names this file.
+    unreferenced_since: Mapped[datetime | None]

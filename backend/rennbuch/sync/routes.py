@@ -1,3 +1,37 @@
-from fastapi import APIRouter
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response, WebSocket
+
+from rennbuch.accounts.dependencies import CurrentUser
+from rennbuch.database import DatabaseSession
+from rennbuch.sync.pull import render_pull_response
+from rennbuch.sync.push import apply_push
+from rennbuch.sync.schemas import PullResponse, PushRequest, PushResponse
+from rennbuch.sync.websocket import serve_notifications
+
+MAX_PUSH_BODY_BYTES = 8 * 1024 * 1024
 
 router = APIRouter(tags=["sync"])
+
+
+@router.get("/sync", response_model=PullResponse)
+async def pull_records(
+    session: DatabaseSession,
+    user: CurrentUser,
+    since: Annotated[str, Query(pattern=r"^[0-9]{0,18}$", description="The previous cursor.")] = "",
+) -> Response:
+    content = await render_pull_response(session, user, int(since or 0))
+    return Response(content, media_type="application/json")
+
+
+@router.post("/sync", max_body_size=MAX_PUSH_BODY_BYTES)
+async def push_records(
+    session: DatabaseSession, user: CurrentUser, request: PushRequest
+) -> PushResponse:
+    """409 `data_erased` if `dataEpoch` is not the account's current one."""
+    return await apply_push(session, user.id, request)
+
+
+@router.websocket("/sync/notifications")
+async def subscribe_to_changes(socket: WebSocket) -> None:
+    await serve_notifications(socket)

@@ -1,0 +1,144 @@
+from collections import defaultdict
+from collections.abc import Sequence
+from datetime import datetime
+from uuid import UUID
+
+from pydantic import ValidationError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rennbuch.accounts.data_epoch import lock_user_in_epoch
+from rennbuch.attachments.service import find_missing_attachment_ids
+from rennbuch.clock import get_current_time
+from rennbuch.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordType
+from rennbuch.sync.resolution import RecordVersion, Resolution, resolve_write
+from rennbuch.sync.schemas import PushRequest, PushResponse, PushResult, RejectionCode, SyncRecord
+from rennbuch.sync.storage import (
+    RecordWriter,
+    create_version,
+    load_deleted_vehicle_ids,
+    load_versions,
+    match_any,
+)
+
+MAX_ECHOED_LENGTH = 200
+
+
+def sanitize_echoed_text(value: object) -> str:
+    if not isinstance(value, str):
+        return ""
+    return value[:MAX_ECHOED_LENGTH].encode(errors="replace").decode()
+
+
+def create_invalid_result(raw_record: object, code: RejectionCode, field: str = "") -> PushResult:
+    fields = raw_record if isinstance(raw_record, dict) else {}
+    return PushResult(
+        type=sanitize_echoed_text(fields.get("type")),
+        id=sanitize_echoed_text(fields.get("id")),
+        status="invalid",
+        code=code,
+        field=sanitize_echoed_text(field) or None,
+    )
+
+
+def parse_record(raw_record: object) -> tuple[RecordType, RecordVersion] | PushResult:
+    """Returns the validated record, or its `invalid` result."""
+    try:
+        record = SyncRecord.model_validate(raw_record)
+        record_type = RECORD_TYPES_BY_NAME[record.type]
+        if record_type.is_read_only:
+            return create_invalid_result(raw_record, "read_only_record")
+        data = None if record.deleted_at else record_type.schema.model_validate(record.data or {})
+    except ValidationError as error:
+        location = error.errors()[0]["loc"]
+        return create_invalid_result(
+            raw_record, "invalid_record", str(location[0]) if location else ""
+        )
+    return record_type, create_version(record.id, record.updated_at, data)
+
+
+def create_result(
+    record_type: RecordType, record_id: str, resolution: Resolution, stored: RecordVersion | None
+) -> PushResult:
+    record = None
+    if stored and (resolution.status == "superseded" or resolution.is_data_amended):
+        record = SyncRecord(
+            type=record_type.name,
+            id=record_id,
+            updated_at=stored.updated_at,
+            deleted_at=stored.updated_at if stored.data is None else None,
+            data=stored.data,
+        )
+    return PushResult(
+        type=record_type.name,
+        id=record_id,
+        status=resolution.status,
+        updated_at=stored.updated_at if stored else None,
+        code=resolution.code,
+        record=record,
+    )
+
+
+async def apply_versions(
+    writer: RecordWriter,
+    record_type: RecordType,
+    pushed_versions: Sequence[RecordVersion],
+    erased_at: datetime | None,
+) -> list[PushResult]:
+    session, user_id = writer.session, writer.user.id
+    is_pushed = record_type.model.id == match_any(version.id for version in pushed_versions)
+    stored_versions = await load_versions(session, user_id, record_type, is_pushed)
+    deleted_vehicle_ids = await load_deleted_vehicle_ids(session, user_id, pushed_versions)
+    now = get_current_time()
+
+    results = []
+    for pushed in pushed_versions:
+        stored = stored_versions.get(pushed.id)
+        if erased_at and pushed.updated_at < erased_at:
+            resolution = Resolution("conflict", "data_erased")
+        else:
+            resolution = resolve_write(
+                pushed, stored, now=now, is_vehicle_deleted=pushed.vehicle_id in deleted_vehicle_ids
+            )
+        if resolution.version_to_write:
+            writer.add(resolution.version_to_write, stored)
+            stored = stored_versions[pushed.id] = resolution.version_to_write
+        results.append(create_result(record_type, pushed.id, resolution, stored))
+    await writer.flush(record_type)
+    return results
+
+
+async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest) -> PushResponse:
+    results: dict[int, PushResult] = {}
+    versions_by_type: dict[RecordType, dict[int, RecordVersion]] = defaultdict(dict)
+    for index, raw_record in enumerate(request.records):
+        parsed = parse_record(raw_record)
+        if isinstance(parsed, PushResult):
+            results[index] = parsed
+        else:
+            record_type, version = parsed
+            versions_by_type[record_type][index] = version
+
+    user = await lock_user_in_epoch(session, user_id, request.data_epoch)
+    # Without an epoch, only its timestamp tells that a record predates an erasure.
+    erased_at = user.data_erased_at if request.data_epoch is None else None
+    writer = RecordWriter(session, user)
+    attachment_ids = set()
+    for record_type in RECORD_TYPES:
+        if versions := versions_by_type.get(record_type):
+            type_results = await apply_versions(
+                writer, record_type, list(versions.values()), erased_at
+            )
+            results.update(zip(versions, type_results, strict=True))
+            attachment_ids |= {
+                version.attachment_id
+                for index, version in versions.items()
+                if version.attachment_id and results[index].status == "applied"
+            }
+    await writer.finish()
+
+    return PushResponse(
+        results=[results[index] for index in range(len(request.records))],
+        missing_attachment_ids=await find_missing_attachment_ids(session, user_id, attachment_ids),
+        data_epoch=user.data_epoch,
+        server_time=get_current_time(),
+    )

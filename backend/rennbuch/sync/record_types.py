@@ -1,0 +1,29 @@
+from dataclasses import dataclass
+from typing import Literal
+
+from rennbuch.sync import models, records
+
+RecordTypeName = Literal["vehicle", "buildPart", "track", "lap", "serviceEntry", "booking"]
+
+
+@dataclass(frozen=True)
+class RecordType:
+    name: RecordTypeName
+    model: type[models.RecordRow]
+    schema: type[records.RecordData]
+    is_read_only: bool = False
+
+
+VEHICLE = RecordType("vehicle", models.VehicleRow, records.VehicleData)
+
+# A push applies the types in this order, so children see their vehicle's deletion.
+RECORD_TYPES = (
+    VEHICLE,
+    RecordType("buildPart", models.BuildPartRow, records.BuildPartData),
+    RecordType("track", models.TrackRow, records.TrackData),
+    RecordType("lap", models.LapRow, records.LapData),
+    RecordType("serviceEntry", models.ServiceEntryRow, records.ServiceEntryData),
+    RecordType("booking", models.BookingRow, records.BookingData, is_read_only=True),
+)
+RECORD_TYPES_BY_NAME = {record_type.name: record_type for record_type in RECORD_TYPES}
+RECORD_TYPES_BY_SCHEMA = {record_type.schema: record_type for record_type in RECORD_TYPES}
