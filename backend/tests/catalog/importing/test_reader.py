@@ -41,7 +41,8 @@ def test_excel_encodings_and_delimiters(read_file, encoding, delimiter):
 
 @given(st.text("aeÉéàçœ’−°«» ", min_size=1, max_size=20), st.sampled_from(["utf-8", "cp1252"]))
 def test_accents_survive_decoding(tmp_path_factory, text, encoding):
-    description = f"é{text}.".encode(encoding, errors="ignore").decode(encoding)
+    # In Windows-1252, "é " is not valid UTF-8, so the bytes have only one reading.
+    description = f"é {text}.".encode(encoding, errors="ignore").decode(encoding)
     path = tmp_path_factory.getbasetemp() / "accents.csv"
     path.write_text(f"sku,description_fr\nA,{description}\n", encoding=encoding)
 
