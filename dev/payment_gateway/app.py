@@ -7,7 +7,7 @@ from pydantic import HttpUrl
 
 from dev.payment_gateway.approval_page import create_approval_router
 from dev.payment_gateway.ledger import Ledger, LedgerEntry
-from rennbuch.orders.gateway import GATEWAY_TIMEOUT_SECONDS, ChargeRequest, Payment, PaymentStatus
+from rennbuch.orders.gateway import GATEWAY_TIMEOUT_SECONDS, ChargeRequest, Payment
 
 # An Apple Pay token that contains this marker is charged, but the response exceeds the timeout.
 TIMEOUT_MARKER = "timeout"
@@ -18,7 +18,7 @@ def create_payment_router(ledger: Ledger) -> APIRouter:
 
     def create_response(request: Request, order_id: UUID) -> Payment:
         status = ledger.entries[order_id].status
-        if status is not PaymentStatus.PENDING:
+        if status != "pending":
             return Payment(status=status)
         approval_url = request.url_for("show_approval_page", order_id=order_id)
         return Payment(status=status, approval_url=HttpUrl(str(approval_url)))

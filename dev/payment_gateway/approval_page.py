@@ -8,7 +8,6 @@ from fastapi.responses import RedirectResponse
 from fastapi.templating import Jinja2Templates
 
 from dev.payment_gateway.ledger import Ledger
-from rennbuch.orders.gateway import PaymentStatus
 
 INSTALMENT_COUNT = 4
 
@@ -74,7 +73,7 @@ def create_approval_router(ledger: Ledger) -> APIRouter:
     ) -> Response:
         if order_id not in ledger.entries:
             raise HTTPException(404)
-        ledger.resolve_payment(order_id, PaymentStatus(decision))
+        ledger.resolve_payment(order_id, decision)
         return RedirectResponse(request.url, status_code=303)
 
     return router

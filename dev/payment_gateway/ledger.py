@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import BaseModel, TypeAdapter
 
-from rennbuch.orders.gateway import ChargeRequest, PaymentMethod, PaymentStatus
+from rennbuch.orders.gateway import ChargeRequest, PaymentStatus
 
 # An Apple Pay token that contains this marker is declined.
 DECLINE_MARKER = "decline"
@@ -29,12 +29,13 @@ class Ledger:
             self.entries = ENTRIES_ADAPTER.validate_json(state_file.read_bytes())
 
     def charge_payment(self, order_id: UUID, charge: ChargeRequest) -> LedgerEntry:
-        if charge.method is PaymentMethod.INSTALMENTS:
-            status = PaymentStatus.PENDING
+        status: PaymentStatus
+        if charge.method == "instalments":
+            status = "pending"
         elif not charge.token or DECLINE_MARKER in charge.token:
-            status = PaymentStatus.DECLINED
+            status = "declined"
         else:
-            status = PaymentStatus.PAID
+            status = "paid"
         entry = LedgerEntry(
             status=status,
             order_number=charge.order_number,
@@ -45,14 +46,14 @@ class Ledger:
 
     def cancel_payment(self, order_id: UUID) -> LedgerEntry:
         # An unknown id is recorded as cancelled, which blocks a charge that is still in transit.
-        self._insert_entry(order_id, LedgerEntry(status=PaymentStatus.CANCELLED))
-        return self.resolve_payment(order_id, PaymentStatus.CANCELLED)
+        self._insert_entry(order_id, LedgerEntry(status="cancelled"))
+        return self.resolve_payment(order_id, "cancelled")
 
     def resolve_payment(self, order_id: UUID, status: PaymentStatus) -> LedgerEntry:
-        return self._change_status(order_id, PaymentStatus.PENDING, status)
+        return self._change_status(order_id, "pending", status)
 
     def refund_payment(self, order_id: UUID) -> LedgerEntry:
-        return self._change_status(order_id, PaymentStatus.PAID, PaymentStatus.REFUNDED)
+        return self._change_status(order_id, "paid", "refunded")
 
     def _insert_entry(self, order_id: UUID, entry: LedgerEntry) -> LedgerEntry:
         stored_entry = self.entries.setdefault(order_id, entry)
@@ -63,7 +64,7 @@ class Ledger:
         self, order_id: UUID, expected_status: PaymentStatus, new_status: PaymentStatus
     ) -> LedgerEntry:
         entry = self.entries[order_id]
-        if entry.status is expected_status:
+        if entry.status == expected_status:
             entry.status = new_status
             self._write_state()
         return entry

@@ -4,49 +4,33 @@ import asyncio
 import ssl
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
-from datetime import datetime
-from enum import StrEnum
 from functools import cache
+from typing import Literal
 from uuid import UUID
 
 import httpx2
-from pydantic import BaseModel, ConfigDict, Field, HttpUrl, ValidationError
-from pydantic.alias_generators import to_camel
+from pydantic import Field, HttpUrl, ValidationError
+
+from rennbuch.schemas import Locale, Schema, Timestamp
 
 # Below the app's 10 s timeout, so that the app receives a pending order instead of no response.
 GATEWAY_TIMEOUT_SECONDS = 8
 
-
-class PaymentMethod(StrEnum):
-    APPLE_PAY = "apple_pay"
-    INSTALMENTS = "instalments"
+PaymentMethod = Literal["apple_pay", "instalments"]
+PaymentStatus = Literal["pending", "paid", "declined", "cancelled", "refunded"]
 
 
-class PaymentStatus(StrEnum):
-    PENDING = "pending"
-    PAID = "paid"
-    DECLINED = "declined"
-    CANCELLED = "cancelled"
-    REFUNDED = "refunded"
-
-
-class GatewayMessage(BaseModel):
-    model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, hide_input_in_errors=True
-    )
-
-
-class ChargeRequest(GatewayMessage):
+class ChargeRequest(Schema):
     order_number: int
     amount_cents: int
     currency: str
     method: PaymentMethod
     token: str | None = Field(default=None, repr=False)
-    locale: str
-    expires_at: datetime
+    locale: Locale
+    expires_at: Timestamp
 
 
-class Payment(GatewayMessage):
+class Payment(Schema):
     status: PaymentStatus
     approval_url: HttpUrl | None = None
 
@@ -66,7 +50,7 @@ class PaymentGateway:
         self._http_client = http_client
 
     async def charge_payment(self, order_id: UUID, charge: ChargeRequest) -> Payment:
-        body = charge.model_dump(mode="json", by_alias=True)
+        body = charge.model_dump(mode="json")
         return _parse_payment(await self._send_request("PUT", f"payments/{order_id}", body))
 
     async def find_payment(self, order_id: UUID) -> Payment | None:
@@ -109,11 +93,11 @@ def _get_ssl_context() -> ssl.SSLContext:
 
 @asynccontextmanager
 async def open_gateway(
-    base_url: str, api_key: str, transport: httpx2.AsyncBaseTransport | None = None
+    base_url: str, api_key: str | None, transport: httpx2.AsyncBaseTransport | None = None
 ) -> AsyncIterator[PaymentGateway]:
     async with httpx2.AsyncClient(
         base_url=base_url,
-        headers={"Authorization": f"Bearer {api_key}"},
+        headers={"Authorization": f"Bearer {api_key}"} if api_key else {},
         timeout=GATEWAY_TIMEOUT_SECONDS,
         verify=_get_ssl_context(),
         transport=transport,

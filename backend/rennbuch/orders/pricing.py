@@ -1,61 +1,46 @@
 """Shipping and sales tax. All amounts are integer cents."""
 
-from dataclasses import dataclass
 from decimal import ROUND_HALF_UP, Decimal
-from enum import StrEnum
+from typing import Literal
 
 from rennbuch.orders.provinces import TERRITORIES, Province
+from rennbuch.schemas import Schema
 
 CURRENCY = "CAD"
 STANDARD_SHIPPING_CENTS = 1_995
 TERRITORY_SHIPPING_CENTS = 4_995
 FREE_SHIPPING_MINIMUM_CENTS = 25_000
 
-
-class TaxCode(StrEnum):
-    GST = "GST"
-    HST = "HST"
-    PST = "PST"
-    QST = "QST"
-    RST = "RST"
-
-
-GST_RATE = {TaxCode.GST: Decimal(5)}
+TaxCode = Literal["GST", "HST", "PST", "QST", "RST"]
 
 TAX_RATE_PERCENTS: dict[Province, dict[TaxCode, Decimal]] = {
-    Province.AB: GST_RATE,
-    Province.BC: GST_RATE | {TaxCode.PST: Decimal(7)},
-    Province.MB: GST_RATE | {TaxCode.RST: Decimal(7)},
-    Province.NB: {TaxCode.HST: Decimal(15)},
-    Province.NL: {TaxCode.HST: Decimal(15)},
-    Province.NS: {TaxCode.HST: Decimal(14)},
-    Province.NT: GST_RATE,
-    Province.NU: GST_RATE,
-    Province.ON: {TaxCode.HST: Decimal(13)},
-    Province.PE: {TaxCode.HST: Decimal(15)},
-    Province.QC: GST_RATE | {TaxCode.QST: Decimal("9.975")},
-    Province.SK: GST_RATE | {TaxCode.PST: Decimal(6)},
-    Province.YT: GST_RATE,
+    "AB": {"GST": Decimal(5)},
+    "BC": {"GST": Decimal(5), "PST": Decimal(7)},
+    "MB": {"GST": Decimal(5), "RST": Decimal(7)},
+    "NB": {"HST": Decimal(15)},
+    "NL": {"HST": Decimal(15)},
+    "NS": {"HST": Decimal(14)},
+    "NT": {"GST": Decimal(5)},
+    "NU": {"GST": Decimal(5)},
+    "ON": {"HST": Decimal(13)},
+    "PE": {"HST": Decimal(15)},
+    "QC": {"GST": Decimal(5), "QST": Decimal("9.975")},
+    "SK": {"GST": Decimal(5), "PST": Decimal(6)},
+    "YT": {"GST": Decimal(5)},
 }
 
 
-@dataclass(frozen=True)
-class Tax:
+class TaxLine(Schema):
     code: TaxCode
-    rate_percent: Decimal
+    rate_percent: float
     amount_cents: int
 
 
-@dataclass(frozen=True)
-class Totals:
+class Totals(Schema):
     subtotal_cents: int
     shipping_cents: int
-    taxes: list[Tax]
-
-    @property
-    def total_cents(self) -> int:
-        tax_cents = sum(tax.amount_cents for tax in self.taxes)
-        return self.subtotal_cents + self.shipping_cents + tax_cents
+    taxes: list[TaxLine]
+    total_cents: int
 
 
 def calculate_shipping_cents(subtotal_cents: int, province: Province) -> int:
@@ -73,7 +58,16 @@ def calculate_totals(subtotal_cents: int, province: Province) -> Totals:
     shipping_cents = calculate_shipping_cents(subtotal_cents, province)
     taxable_cents = subtotal_cents + shipping_cents
     taxes = [
-        Tax(code, rate_percent, calculate_tax_cents(taxable_cents, rate_percent))
+        TaxLine(
+            code=code,
+            rate_percent=float(rate_percent),
+            amount_cents=calculate_tax_cents(taxable_cents, rate_percent),
+        )
         for code, rate_percent in TAX_RATE_PERCENTS[province].items()
     ]
-    return Totals(subtotal_cents, shipping_cents, taxes)
+    return Totals(
+        subtotal_cents=subtotal_cents,
+        shipping_cents=shipping_cents,
+        taxes=taxes,
+        total_cents=taxable_cents + sum(tax.amount_cents for tax in taxes),
+    )

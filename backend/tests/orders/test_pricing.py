@@ -1,3 +1,5 @@
+from typing import get_args
+
 import pytest
 
 from rennbuch.orders.pricing import calculate_shipping_cents, calculate_totals
@@ -20,7 +22,7 @@ EXPECTED_TAX_CENTS_ON_1000_DOLLARS = {
 }
 
 
-@pytest.mark.parametrize("province", Province)
+@pytest.mark.parametrize("province", get_args(Province))
 def test_taxes_follow_province(province):
     totals = calculate_totals(100_000, province)
 
@@ -30,15 +32,15 @@ def test_taxes_follow_province(province):
 
 @pytest.mark.parametrize(
     ("subtotal_cents", "province", "expected_cents"),
-    [(24_999, Province.QC, 1_995), (25_000, Province.QC, 0), (25_000, Province.NU, 4_995)],
+    [(24_999, "QC", 1_995), (25_000, "QC", 0), (25_000, "NU", 4_995)],
 )
 def test_shipping_follows_subtotal_and_province(subtotal_cents, province, expected_cents):
     assert calculate_shipping_cents(subtotal_cents, province) == expected_cents
 
 
 def test_shipping_is_taxed():
-    assert calculate_totals(10_000, Province.ON).total_cents == 10_000 + 1_995 + 1_559
+    assert calculate_totals(10_000, "ON").total_cents == 10_000 + 1_995 + 1_559
 
 
 def test_half_cent_of_tax_rounds_up():
-    assert calculate_totals(25_010, Province.AB).taxes[0].amount_cents == 1_251
+    assert calculate_totals(25_010, "AB").taxes[0].amount_cents == 1_251
