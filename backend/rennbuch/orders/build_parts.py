@@ -5,16 +5,17 @@ from uuid import uuid5
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.orders.models import Order, OrderItem
-from rennbuch.sync.records import BuildPartData, LocalizedNames, VehicleData
-from rennbuch.sync.service import find_record, list_records, save_record
+from rennbuch.sync.records import BuildPartData, LocalizedNames
+from rennbuch.sync.service import list_records, save_record
 
 
 async def add_purchased_parts(session: AsyncSession, order: Order) -> None:
-    """Adds each item as purchased, or converts the planned part that refers to the same product."""
+    """Adds each item as purchased, or converts the planned part that refers to the same product.
+
+    Nothing is written when the vehicle has been deleted.
+    """
     user_id, vehicle_id = order.user_id, order.vehicle_id
     if not user_id or not vehicle_id:
-        return
-    if await find_record(session, user_id, VehicleData, vehicle_id) is None:
         return
     planned_parts = {
         part.data.catalog_part_id: part

@@ -14,7 +14,9 @@ def open_configured_gateway() -> AbstractAsyncContextManager[PaymentGateway | No
     if settings.payment_gateway_url is None:
         return nullcontext()
     api_key = settings.payment_gateway_key
-    return open_gateway(settings.payment_gateway_url, api_key.get_secret_value() if api_key else None)
+    return open_gateway(
+        settings.payment_gateway_url, api_key.get_secret_value() if api_key else None
+    )
 
 
 async def get_optional_gateway() -> AsyncIterator[PaymentGateway | None]:

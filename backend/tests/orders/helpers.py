@@ -13,6 +13,7 @@ from rennbuch.orders.pricing import calculate_totals
 from rennbuch.orders.service import select_orders
 from rennbuch.sync.records import VehicleData
 from rennbuch.sync.service import save_record
+from tests.helpers import pull_records
 
 FITMENT_KEY = "volkswagen-golf-r-test"
 VEHICLE_ID = "0b0f3a52-6d0e-4c57-9a55-3f1f6f1c2a01"
@@ -86,7 +87,7 @@ async def save_vehicle(user):
 
 
 async def pull_build_parts(client):
-    records = (await client.get("/sync")).json()["records"]
+    records = (await pull_records(client)).values()
     return [
         {"id": record["id"], **record["data"]}
         for record in records

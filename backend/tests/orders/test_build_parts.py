@@ -1,7 +1,13 @@
-from datetime import timedelta
 from uuid import UUID
 
-from rennbuch.clock import format_timestamp, get_current_time
+from tests.helpers import (
+    create_build_part,
+    create_tombstone,
+    edit_record,
+    get_timestamp,
+    pull_records,
+    push_records,
+)
 from tests.orders.helpers import (
     INSTALMENTS,
     VEHICLE_ID,
@@ -12,19 +18,11 @@ from tests.orders.helpers import (
 )
 
 
-async def push_record(client, record_type, record_id, data):
-    """Pushes a write that is newer than every stored one. `data=None` deletes the record."""
-    updated_at = format_timestamp(get_current_time() + timedelta(seconds=1))
-    record = {"type": record_type, "id": record_id, "updatedAt": updated_at, "data": data}
-    record["deletedAt"] = None if data else updated_at
-    response = await client.post("/sync", json={"records": [record]})
-    assert response.json()["results"][0]["status"] == "applied"
-
-
 async def push_build_part(client, part, state):
-    data = {"vehicleId": VEHICLE_ID, "catalogPartId": str(part.id), "system": part.system}
-    data |= {"name": part.name_en, "state": state, "notes": "After winter"}
-    await push_record(client, "buildPart", "existing-part", data)
+    fields = {"catalogPartId": str(part.id), "state": state, "notes": "After winter"}
+    record = create_build_part({"id": VEHICLE_ID}, **fields)
+    await push_records(client, record)
+    return record
 
 
 async def test_repeated_order_adds_each_part_once_as_purchased(buyer, part, create_part):
@@ -56,12 +54,12 @@ async def test_purchased_part_carries_the_catalog_deltas(buyer, create_part):
 
 
 async def test_planned_part_becomes_purchased(buyer, part):
-    await push_build_part(buyer, part, "planned")
+    planned_part = await push_build_part(buyer, part, "planned")
 
     await place_order(buyer, part)
 
     [build_part] = await pull_build_parts(buyer)
-    assert (build_part["id"], build_part["state"]) == ("existing-part", "purchased")
+    assert (build_part["id"], build_part["state"]) == (planned_part["id"], "purchased")
     assert build_part["notes"] == "After winter"
 
 
@@ -82,7 +80,8 @@ async def test_declined_order_adds_no_part(buyer, part):
 
 async def test_order_of_a_deleted_vehicle_is_paid_without_parts(buyer, part, ledger):
     order = await place_order(buyer, part, **INSTALMENTS)
-    await push_record(buyer, "vehicle", VEHICLE_ID, None)
+    vehicle = (await pull_records(buyer))[VEHICLE_ID]
+    await push_records(buyer, create_tombstone(vehicle, get_timestamp(seconds=1)))
     ledger.resolve_payment(UUID(order["id"]), "paid")
 
     response = await buyer.get(f"/orders/{order['id']}")
@@ -103,7 +102,8 @@ async def test_refund_returns_an_uninstalled_part_to_the_plan(buyer, part, gatew
 async def test_refund_keeps_an_installed_part(buyer, part, gateway):
     order = await place_order(buyer, part)
     [build_part] = await pull_build_parts(buyer)
-    await push_record(buyer, "buildPart", build_part["id"], build_part | {"state": "installed"})
+    record = (await pull_records(buyer))[build_part["id"]]
+    await push_records(buyer, edit_record(record, get_timestamp(seconds=1), state="installed"))
 
     await refund_order(gateway, order)
 
