@@ -47,7 +47,11 @@ export const createRaceChronoReader = (): CsvRowReader => {
 
   const createLap = (segment: Segment, index: number): ImportedLap => {
     const nextSegment = segments[index + 1]
-    const hasStart = isLineCrossing(segments[index - 1], segment)
+    // A row that lost its lap number would otherwise split one lap into two short ones.
+    const isSplit = [segments[index - 2], segments[index + 2]].some(
+      (other) => other?.lapNumber === segment.lapNumber,
+    )
+    const hasStart = !isSplit && isLineCrossing(segments[index - 1], segment)
     const hasFinish = isLineCrossing(segment, nextSegment)
     // The row written at a crossing opens the next lap, or closes a point-to-point lap.
     const finishSeconds =

@@ -1,9 +1,11 @@
 import { parseNumberInput } from '@/domain/numberInput'
+import { parseDecimal } from '@/importers/text'
 
 export type DecimalSeparator = '.' | ','
 
 const MAX_FRACTION_DIGITS = 20
 const AFFIX_PATTERN = /(ca|us|c|r)?\$|[€£]|cad|usd|eur|gbp|chf|kms?|miles|mi|[\s'’]/gi
+const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]?\d{1,2}$/i
 /** `1,250` is 1250 or 1.25, depending on the file's decimal separator. */
 const THREE_DIGIT_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/
 
@@ -30,6 +32,7 @@ export const parseAmount = (
   decimalSeparator: DecimalSeparator | null,
 ): number | 'ambiguous' | null => {
   const digits = removeAffixes(text)
+  if (EXPONENT_PATTERN.test(digits)) return parseDecimal(digits)
   const [, separator] = THREE_DIGIT_PATTERN.exec(digits) ?? []
   if (separator === undefined) return parseNumberInput(digits, MAX_FRACTION_DIGITS)
   return separator === decimalSeparator ? 'ambiguous' : parseNumberInput(digits, 0)

@@ -1,11 +1,12 @@
 import type { Units } from '@/domain/units'
+import { parseDate } from '@/importers/dates'
 import { createColumnMatcher } from '@/importers/tables/columns'
 import { readRows, type RowReader } from '@/importers/tables/rowReader'
 import { type Section, splitSections } from '@/importers/tables/sections'
 import { createServiceEntryReader, SERVICE_COLUMN_NAMES } from '@/importers/tables/serviceTable'
 import { interpretDates, listCells, readTable } from '@/importers/tables/table'
 import { parseDecimal } from '@/importers/text'
-import type { ExclusionReason, ImportedServiceEntry, ParsedImport } from '@/importers/types'
+import type { DateOrder, ExclusionReason, ImportedServiceEntry, ParsedImport } from '@/importers/types'
 
 const SECTION_NAME_PATTERN =
   /^(vehicle|log|costcategories|costs|favstations|pictures|category|triplog|routes)$/
@@ -45,9 +46,10 @@ const findDistanceUnit = (sections: Section[]): Units['distance'] | null => {
 const getExclusionReason = (
   reader: CostRowReader,
   entry: ImportedServiceEntry,
+  dateOrder: DateOrder,
 ): ExclusionReason | null => {
   const hasReminder =
-    reader.getText('reminderDate') > entry.date ||
+    (parseDate(reader.getText('reminderDate'), dateOrder) ?? '') > entry.date ||
     parseDecimal(reader.getText('reminderOdometer')) > 0
   if (hasReminder && !entry.costCents && entry.odometerValue === null) return 'reminder'
   const categoryId = parseDecimal(reader.getText('categoryId'))
@@ -70,7 +72,7 @@ export const parseFuelio = (text: string): ParsedImport | null => {
     const { records, errors } = readRows(table, (reader) => {
       const isSkipped = reader.getText('isTemplate') === '1' || reader.getText('isIncome') === '1'
       const entry = isSkipped ? null : readEntry(reader)
-      return entry && { ...entry, odometerUnit, exclusionReason: getExclusionReason(reader, entry) }
+      return entry && { ...entry, odometerUnit, exclusionReason: getExclusionReason(reader, entry, dateOrder) }
     })
     return { laps: [], serviceEntries: records, errors }
   })

@@ -53,10 +53,11 @@ const findHeader = <Field extends string>(text: string, matchHeader: HeaderMatch
 /** Blank rows, comments, repeated headers and totals hold no record. */
 const isDataRow = (cells: string[], header: string[]): boolean => {
   const [firstValue, ...otherValues] = cells.filter(Boolean)
+  const hasDate = otherValues.some((value) => /\d[-/]\d/.test(value))
   return (
     firstValue !== undefined &&
     !(otherValues.length === 0 && firstValue.startsWith('#')) &&
-    !(otherValues.length <= 2 && SUMMARY_LABEL_PATTERN.test(normalizeText(firstValue))) &&
+    (hasDate || !SUMMARY_LABEL_PATTERN.test(normalizeText(firstValue))) &&
     cells.join() !== header.join()
   )
 }
