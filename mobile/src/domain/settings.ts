@@ -2,6 +2,8 @@ import * as z from 'zod/mini'
 
 import { QUANTITY_UNITS, SYSTEM_UNITS, UNIT_SYSTEMS, type Units } from '@/domain/units'
 
+export const SETTINGS_STORAGE_KEY = 'rennbuch/settings'
+
 export const LOCALES = ['en', 'fr'] as const
 export const APPEARANCES = ['system', 'light', 'dark'] as const
 
@@ -21,6 +23,7 @@ export const settingsSchema = z.object({
   ),
   appearance: z.enum(APPEARANCES),
   hasCompletedOnboarding: z.boolean(),
+  selectedVehicleId: z.nullable(z.string()),
 })
 
 export type Settings = z.infer<typeof settingsSchema>
@@ -35,6 +38,7 @@ export const createDefaultSettings = (
   unitOverrides: {},
   appearance: 'system',
   hasCompletedOnboarding: false,
+  selectedVehicleId: null,
 })
 
 export const resolveUnits = (settings: Pick<Settings, 'unitSystem' | 'unitOverrides'>): Units => ({

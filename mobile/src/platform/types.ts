@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
 
 import type { CalendarDate } from '@/domain/calendarDate'
@@ -61,8 +62,24 @@ export interface CrashReporter {
   reportError: (error: unknown, context?: Record<string, string | number>) => void
 }
 
+export interface WebSocketLike {
+  send(text: string): void
+  close(): void
+  addEventListener(
+    type: 'open' | 'message' | 'close',
+    listener: (event: { data?: unknown }) => void,
+  ): void
+}
+
+export interface Network {
+  /** Undefined selects the default adapter of axios. */
+  httpAdapter?: AxiosAdapter
+  openSocket: (url: string) => WebSocketLike
+}
+
 /** What only a phone can run. The browser preview and Jest pass stand-ins. */
 export interface Platform {
+  network: Network
   tokenStorage: TokenStorage
   files: FileStorage
   pickers: Pickers

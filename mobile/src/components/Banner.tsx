@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native'
+
+import Icon, { type IconName } from '@/components/Icon'
+import Row from '@/components/Row'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
+import { type Tone, TONES } from '@/theme/colors'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+interface BannerProps {
+  message: string
+  tone?: Tone
+  icon?: IconName
+  action?: { label: string; onPress: () => void }
+}
+
+const Banner = ({ message, tone = 'neutral', icon, action }: BannerProps) => {
+  const { colors } = useTheme()
+  const contentColor = tone === 'neutral' ? 'textSecondary' : TONES[tone].content
+  const defaultIcon = tone === 'error' ? 'alert-circle-outline' : 'information-outline'
+
+  return (
+    <Row
+      gap="sm"
+      role={tone === 'error' ? 'alert' : undefined}
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[TONES[tone].container] }]}
+    >
+      <Icon name={icon ?? defaultIcon} size={20} color={contentColor} />
+      <Text variant="secondaryMedium" color={contentColor} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="secondaryStrong" color={TONES[tone].content} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Row>
+  )
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingHorizontal: spacing.md, borderRadius: radius.control },
+  message: { flex: 1, paddingVertical: 10 },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+})
+
+export default Banner

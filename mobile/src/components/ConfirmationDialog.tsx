@@ -1,0 +1,59 @@
+import { ScrollView, StyleSheet } from 'react-native'
+import { Modal, Portal } from 'react-native-paper'
+
+import Button from '@/components/Button'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import type { ConfirmationRequest } from '@/context/ConfirmationContext'
+import { useTranslate } from '@/context/SettingsContext'
+import { radius, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+interface ConfirmationDialogProps {
+  request: ConfirmationRequest
+  onAnswer: (isConfirmed: boolean) => void
+}
+
+const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
+  const { colors } = useTheme()
+  const translate = useTranslate()
+
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={() => onAnswer(false)}
+        overlayAccessibilityLabel={translate('common.close')}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
+          <Stack gap="sm">
+            <Text variant="title" role="heading">
+              {request.title}
+            </Text>
+            <Text color="textSecondary">{request.message}</Text>
+          </Stack>
+          <Stack gap="sm">
+            <Button
+              variant={request.isDestructive ? 'destructive' : 'primary'}
+              label={request.confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+            <Button
+              variant="secondary"
+              label={request.cancelLabel ?? translate('common.cancel')}
+              onPress={() => onAnswer(false)}
+            />
+          </Stack>
+        </ScrollView>
+      </Modal>
+    </Portal>
+  )
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', marginHorizontal: spacing.xl, borderRadius: radius.sheet },
+  content: { gap: spacing.xl, padding: spacing.xl },
+})
+
+export default ConfirmationDialog

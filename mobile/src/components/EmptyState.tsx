@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Button from '@/components/Button'
+import Icon, { type IconName } from '@/components/Icon'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import { radius, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+interface Action {
+  label: string
+  onPress: () => void
+}
+
+interface EmptyStateProps {
+  title: string
+  message: string
+  icon?: IconName
+  /** Takes the place of the icon. */
+  illustration?: ReactNode
+  action?: Action
+  secondaryAction?: Action
+}
+
+const EmptyState = ({
+  title,
+  message,
+  icon,
+  illustration,
+  action,
+  secondaryAction,
+}: EmptyStateProps) => {
+  const { colors } = useTheme()
+
+  return (
+    <Stack gap="xl" style={styles.container}>
+      {illustration}
+      {icon && (
+        <View style={[styles.outerCircle, { backgroundColor: colors.surfaceVariant }]}>
+          <View style={[styles.innerCircle, { backgroundColor: colors.surface }]}>
+            <Icon name={icon} size={44} color="accentText" />
+          </View>
+        </View>
+      )}
+      <Stack gap="sm">
+        <Text variant="headline" role="heading" align="center">
+          {title}
+        </Text>
+        <Text color="textSecondary" align="center">
+          {message}
+        </Text>
+      </Stack>
+      <Stack gap="sm">
+        {action && <Button {...action} />}
+        {secondaryAction && <Button variant="text" {...secondaryAction} />}
+      </Stack>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
+  outerCircle: { alignSelf: 'center', padding: spacing.lg, borderRadius: radius.pill },
+  innerCircle: { padding: spacing.xl, borderRadius: radius.pill },
+})
+
+export default EmptyState

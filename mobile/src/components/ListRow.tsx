@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import Icon, { type IconName } from '@/components/Icon'
+import IconTile from '@/components/IconTile'
+import Text from '@/components/Text'
+import Touchable, { type TouchableProps } from '@/components/Touchable'
+import type { ColorName } from '@/theme/colors'
+import { spacing } from '@/theme/metrics'
+
+interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
+  title: string
+  subtitle?: string
+  icon?: IconName
+  /** Colours the title and the icon. */
+  color?: ColorName
+  trailing?: ReactNode
+  hasChevron?: boolean
+  /** Shown under the subtitle. */
+  children?: ReactNode
+}
+
+const ListRow = ({
+  title,
+  subtitle,
+  icon,
+  color,
+  trailing,
+  hasChevron,
+  children,
+  ...touchableProps
+}: ListRowProps) => {
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} color={color} />}
+      <View style={[styles.texts, !icon && styles.textsWithoutIcon]}>
+        <Text variant="bodyStrong" color={color}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
+        {children}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
+    </>
+  )
+
+  return touchableProps.onPress ? (
+    <Touchable style={styles.row} {...touchableProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  texts: { flex: 1 },
+  textsWithoutIcon: { paddingLeft: spacing.xs },
+})
+
+export default ListRow

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react'
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import ScreenHeader, { type ScreenHeaderProps } from '@/components/ScreenHeader'
+import { useBottomInset } from '@/components/useBottomInset'
+import { PAGE_MARGIN, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+export interface ScreenProps extends ScreenHeaderProps {
+  /** Set to false when `children` is a list; give that list `screenStyles.listContent`. */
+  isScrollable?: boolean
+  refreshControl?: ScrollViewProps['refreshControl']
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode
+  children: ReactNode
+}
+
+/** The frame of every screen: safe areas, header, scrolling and keyboard avoidance. */
+const Screen = ({
+  isScrollable = true,
+  refreshControl,
+  footer,
+  children,
+  ...headerProps
+}: ScreenProps) => {
+  const { colors } = useTheme()
+  const paddingTop = useSafeAreaInsets().top
+  const paddingBottom = useBottomInset()
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop }]}>
+        <ScreenHeader {...headerProps} />
+        {isScrollable ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[screenStyles.listContent, styles.scrollContent]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  )
+}
+
+export const screenStyles = StyleSheet.create({
+  listContent: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.lg },
+})
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  scrollContent: { gap: spacing.md },
+  footer: { gap: spacing.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: spacing.sm },
+})
+
+export default Screen

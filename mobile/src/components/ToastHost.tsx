@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
+
+import Icon from '@/components/Icon'
+import Text from '@/components/Text'
+import type { ToastContent } from '@/components/toast'
+import Touchable from '@/components/Touchable'
+import { darkColors } from '@/theme/colors'
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, radius, spacing } from '@/theme/metrics'
+import { darkTheme, ThemeContext } from '@/theme/theme'
+
+/** Clears the tab bar and a screen's footer button. */
+const BOTTOM_OFFSET = 76
+
+const renderMessage = ({ props, isVisible, hide }: ToastConfigParams<ToastContent>) => {
+  const { message, tone = 'success', action } = props
+
+  return (
+    <ThemeContext value={darkTheme}>
+      <View aria-hidden={!isVisible} style={styles.toast}>
+        <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} size={20} color={tone} />
+        <Text variant="secondaryMedium" style={styles.message}>
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            disabled={!isVisible}
+            style={styles.action}
+            onPress={() => {
+              hide()
+              action.onPress()
+            }}
+          >
+            <Text variant="bodyStrong" color="accentText">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </ThemeContext>
+  )
+}
+
+const toastConfig: ToastConfig = { message: renderMessage }
+
+const ToastHost = () => {
+  const insets = useSafeAreaInsets()
+  return (
+    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  )
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    marginHorizontal: PAGE_MARGIN,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.control,
+    backgroundColor: darkColors.outline,
+  },
+  message: { flex: 1, paddingVertical: spacing.lg },
+  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+})
+
+export default ToastHost

@@ -1,0 +1,21 @@
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import type { Vehicle } from '@/domain/records'
+import { getVehicleName } from '@/domain/vehicle'
+
+interface VehicleHeadingProps {
+  vehicle: Pick<Vehicle, 'year' | 'make' | 'model' | 'trim' | 'generation'>
+}
+
+const VehicleHeading = ({ vehicle }: VehicleHeadingProps) => (
+  <Stack gap="none" fill>
+    <Text variant="label">
+      {[`${vehicle.year} ${vehicle.make}`, vehicle.generation].filter(Boolean).join(' · ')}
+    </Text>
+    <Text variant="headline" numberOfLines={2}>
+      {getVehicleName(vehicle)}
+    </Text>
+  </Stack>
+)
+
+export default VehicleHeading

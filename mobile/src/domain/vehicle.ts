@@ -1,0 +1,17 @@
+import type { Vehicle } from '@/domain/records'
+
+export const BASE_TRIM = 'Base'
+
+const MODEL_FAMILY = /( Series|-Class)$/
+
+/** Returns the name without the make, as owners say it: `335i`, `Golf R`, `911 Carrera S`. */
+export const getVehicleName = ({ model, trim }: Pick<Vehicle, 'model' | 'trim'>): string => {
+  if (trim === '' || trim === BASE_TRIM) {
+    return model
+  }
+  return MODEL_FAMILY.test(model) ? trim : `${model} ${trim}`
+}
+
+/** Returns a text such as `2019 Golf R`. */
+export const getVehicleTitle = (vehicle: Pick<Vehicle, 'year' | 'model' | 'trim'>): string =>
+  `${vehicle.year} ${getVehicleName(vehicle)}`

@@ -1,0 +1,22 @@
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  units: 'Units',
+  unitSystems: {
+    metric: 'Metric',
+    imperial: 'Imperial',
+  },
+  quantities: {
+    distance: 'Distance',
+    power: 'Power',
+    torque: 'Torque',
+    pressure: 'Tire pressure',
+  },
+  appearance: 'Appearance',
+  appearances: {
+    system: 'Automatic',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  about: 'Stock figures and scores are estimates, not dyno results. VIN data from NHTSA vPIC.',
+}

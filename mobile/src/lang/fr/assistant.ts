@@ -1,0 +1,5 @@
+import type { assistant as english } from '@/lang/en/assistant'
+
+export const assistant: typeof english = {
+  errors: {},
+}

@@ -1,0 +1,5 @@
+import type { booking as english } from '@/lang/en/booking'
+
+export const booking: typeof english = {
+  errors: {},
+}

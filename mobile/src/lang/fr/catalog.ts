@@ -1,0 +1,5 @@
+import type { catalog as english } from '@/lang/en/catalog'
+
+export const catalog: typeof english = {
+  errors: {},
+}

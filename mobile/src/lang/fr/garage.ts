@@ -1,0 +1,40 @@
+import type { garage as english } from '@/lang/en/garage'
+
+export const garage: typeof english = {
+  addCar: 'Ajouter une voiture',
+  addFirstCar: 'Ajouter ma première voiture',
+  emptyTitle: 'Votre garage est vide',
+  emptyMessage:
+    'Ajoutez une voiture par NIV, ou par année, marque et modèle : ses valeurs d’origine s’inscrivent d’elles-mêmes.',
+  noCarTitle: 'Aucune voiture',
+  switchCar: 'Choisir une voiture',
+  selectedCar: '%{name}. Choisir une autre voiture',
+  noCarMessages: {
+    Catalog: 'Ajoutez une voiture pour voir les pièces compatibles.',
+    Track: 'Ajoutez une voiture pour noter ses tours.',
+    Service: 'Ajoutez une voiture pour suivre son entretien.',
+    Assistant: 'Ajoutez une voiture pour obtenir des réponses sur son projet.',
+  },
+  missingRecordTitle: 'Cet élément a été supprimé',
+  missingRecordMessage: 'Il n’est plus dans votre garage.',
+  stockFigure: 'Origine %{value}',
+  stock: 'D’origine',
+  partCount: {
+    one: '%{count} pièce',
+    other: '%{count} pièces',
+  },
+  systemScore: '%{system}, note %{score}, %{caption}',
+  toInstall: {
+    one: '%{count} à installer',
+    other: '%{count} à installer',
+  },
+  addFirstPart: 'Ajouter une pièce',
+  askAnything: 'Posez une question',
+  exportPdf: 'Exporter en PDF',
+  buildSheet: 'Fiche du projet',
+  editCar: 'Modifier la voiture',
+  deleteCar: 'Supprimer la voiture',
+  deleteTitle: 'Supprimer la %{name}?',
+  deleteMessage: 'Ses pièces, ses tours, ses entretiens et ses factures seront aussi supprimés.',
+  deleted: '%{name} supprimée',
+}

@@ -1,0 +1,3 @@
+import type { service as english } from '@/lang/en/service'
+
+export const service: typeof english = {}

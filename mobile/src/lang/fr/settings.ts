@@ -1,0 +1,25 @@
+import type { settings as english } from '@/lang/en/settings'
+
+export const settings: typeof english = {
+  title: 'Réglages',
+  language: 'Langue',
+  units: 'Unités',
+  unitSystems: {
+    metric: 'Métrique',
+    imperial: 'Impérial',
+  },
+  quantities: {
+    distance: 'Distance',
+    power: 'Puissance',
+    torque: 'Couple',
+    pressure: 'Pression des pneus',
+  },
+  appearance: 'Apparence',
+  appearances: {
+    system: 'Auto',
+    light: 'Clair',
+    dark: 'Sombre',
+  },
+  about:
+    'Les valeurs d’origine et les notes sont des estimations, pas des mesures au dynamomètre. Données de NIV : NHTSA vPIC.',
+}

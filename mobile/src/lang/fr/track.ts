@@ -1,0 +1,3 @@
+import type { track as english } from '@/lang/en/track'
+
+export const track: typeof english = {}

@@ -1,0 +1,3 @@
+const AccountSection = () => null
+
+export default AccountSection

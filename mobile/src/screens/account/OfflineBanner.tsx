@@ -1,0 +1,3 @@
+const OfflineBanner = () => null
+
+export default OfflineBanner

@@ -1,0 +1,3 @@
+const SyncStatusButton = () => null
+
+export default SyncStatusButton

@@ -1,0 +1,6 @@
+export type AccountParamList = {
+  SignIn: undefined
+  SyncStatus: undefined
+}
+
+export const accountScreens = {}

@@ -1,0 +1,5 @@
+import VehicleTab from '@/components/VehicleTab'
+
+const AssistantScreen = () => <VehicleTab tabName="Assistant">{() => null}</VehicleTab>
+
+export default AssistantScreen

@@ -1,0 +1,3 @@
+const BookServiceButton = (_props: { vehicleId: string }) => null
+
+export default BookServiceButton

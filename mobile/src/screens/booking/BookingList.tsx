@@ -1,0 +1,3 @@
+const BookingList = (_props: { vehicleId: string }) => null
+
+export default BookingList

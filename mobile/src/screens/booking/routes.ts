@@ -1,0 +1,5 @@
+export type BookingParamList = {
+  BookService: { vehicleId: string }
+}
+
+export const bookingScreens = {}

@@ -1,0 +1,5 @@
+export type CatalogParamList = {
+  PartDetail: { partId: string; vehicleId: string }
+}
+
+export const catalogScreens = {}

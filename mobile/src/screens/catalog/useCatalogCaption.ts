@@ -1,0 +1,3 @@
+import type { Vehicle } from '@/domain/records'
+
+export const useCatalogCaption = (_vehicle: Vehicle): string => ''

@@ -1,0 +1,6 @@
+export type CheckoutParamList = {
+  Cart: { vehicleId: string }
+  Orders: undefined
+}
+
+export const checkoutScreens = {}

@@ -1,0 +1,5 @@
+export type ExportParamList = {
+  ExportBuildSheet: { vehicleId: string }
+}
+
+export const exportScreens = {}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native'
+import { FlatList, StyleSheet } from 'react-native'
+
+import EmptyState from '@/components/EmptyState'
+import HeroPanel from '@/components/HeroPanel'
+import IconButton from '@/components/IconButton'
+import Screen, { screenStyles } from '@/components/Screen'
+import { useRefreshControl } from '@/components/useRefreshControl'
+import VehicleIllustration from '@/components/VehicleIllustration'
+import { useTranslate } from '@/context/SettingsContext'
+import { useSelectedVehicle } from '@/context/useSelectedVehicle'
+import { useOpenDashboard } from '@/navigation/useOpenDashboard'
+import OfflineBanner from '@/screens/account/OfflineBanner'
+import SyncStatusButton from '@/screens/account/SyncStatusButton'
+import VehicleCard from '@/screens/garage/VehicleCard'
+import { useSyncNow } from '@/sync/syncHooks'
+import { PAINT_COLORS } from '@/theme/colors'
+import { spacing } from '@/theme/metrics'
+import { useIsOnline } from '@/utils/connectivity'
+
+/** Cards that fill the tallest phone. */
+const INITIAL_CARD_COUNT = 3
+
+const GarageScreen = () => {
+  const navigation = useNavigation()
+  const translate = useTranslate()
+  const { vehicles } = useSelectedVehicle()
+  const isOnline = useIsOnline()
+  const refreshControl = useRefreshControl(useSyncNow())
+  const openDashboard = useOpenDashboard()
+
+  const openAddVehicle = () => navigation.navigate('AddVehicle')
+
+  return (
+    <Screen
+      isTabRoot
+      isScrollable={false}
+      title={translate('common.tabs.Garage')}
+      actions={
+        <>
+          <SyncStatusButton />
+          <IconButton
+            icon="cog-outline"
+            label={translate('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+          {vehicles.length > 0 && (
+            <IconButton
+              icon="plus"
+              container="accent"
+              label={translate('garage.addCar')}
+              onPress={openAddVehicle}
+            />
+          )}
+        </>
+      }
+    >
+      <FlatList
+        data={vehicles}
+        initialNumToRender={INITIAL_CARD_COUNT}
+        refreshControl={refreshControl}
+        contentContainerStyle={[screenStyles.listContent, styles.list]}
+        renderItem={({ item }) => <VehicleCard vehicle={item} onPress={openDashboard} />}
+        ListHeaderComponent={isOnline ? null : OfflineBanner}
+        ListEmptyComponent={
+          <EmptyState
+            illustration={
+              <HeroPanel style={styles.emptyIllustration}>
+                <VehicleIllustration bodyStyle="sports" paintColor={PAINT_COLORS.silver} />
+              </HeroPanel>
+            }
+            title={translate('garage.emptyTitle')}
+            message={translate('garage.emptyMessage')}
+            action={{ label: translate('garage.addFirstCar'), onPress: openAddVehicle }}
+          />
+        }
+      />
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+  emptyIllustration: { paddingVertical: 40 },
+})
+
+export default GarageScreen

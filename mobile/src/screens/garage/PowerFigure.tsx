@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native'
+
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import { useAnimatedNumber } from '@/components/useAnimatedNumber'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { convertFromMetric } from '@/domain/units'
+import { getDeltaColor } from '@/theme/colors'
+
+interface PowerFigureProps {
+  quantity: 'power' | 'torque'
+  stockValue: number
+  delta: number
+  /** The large form also shows the stock value, and horsepower beside kilowatts. */
+  isLarge?: boolean
+}
+
+const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps) => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const animatedValue = useAnimatedNumber(stockValue + delta)
+  const unit = formatter.units[quantity]
+  const horsepower = formatter.formatNumber(convertFromMetric(animatedValue, 'hp'))
+
+  const deltaText = delta !== 0 && (
+    <Text variant="secondaryStrong" color={getDeltaColor(delta)}>
+      {isLarge
+        ? formatter.formatQuantityDelta(quantity, delta)
+        : formatter.formatValueDelta(quantity, delta)}
+    </Text>
+  )
+
+  return (
+    <Stack gap="none" fill accessible testID={`${quantity}-figure`}>
+      <Text variant="label">{translate(`common.${quantity}`)}</Text>
+      <Row gap="xs" align="baseline" wrap style={styles.line}>
+        <Text variant={isLarge ? 'figureLarge' : 'figureMedium'}>
+          {formatter.formatValue(quantity, animatedValue)}
+        </Text>
+        <Text variant="secondary">
+          {formatter.getUnitSymbol(unit)}
+          {isLarge && unit === 'kW' && ` · ${horsepower}\u00A0${formatter.getUnitSymbol('hp')}`}
+        </Text>
+        {!isLarge && deltaText}
+      </Row>
+      {isLarge && (
+        <Row gap="xs" wrap style={styles.line}>
+          <Text variant="secondary">
+            {translate('garage.stockFigure', {
+              value: formatter.formatValue(quantity, stockValue),
+            })}
+          </Text>
+          {deltaText}
+        </Row>
+      )}
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  line: { rowGap: 0 },
+})
+
+export default PowerFigure

@@ -1,0 +1,56 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+
+import Icon from '@/components/Icon'
+import Row from '@/components/Row'
+import Touchable from '@/components/Touchable'
+import VehicleHeading from '@/components/VehicleHeading'
+import VehicleHero from '@/components/VehicleHero'
+import type { Vehicle } from '@/domain/records'
+import PowerFigures from '@/screens/garage/PowerFigures'
+import ReminderBadge from '@/screens/service/ReminderBadge'
+import { radius, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+interface VehicleCardProps {
+  vehicle: Vehicle
+  onPress: (vehicleId: string) => void
+}
+
+const VehicleCard = ({ vehicle, onPress }: VehicleCardProps) => {
+  const { colors } = useTheme()
+
+  return (
+    <Touchable
+      onPress={() => onPress(vehicle.id)}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
+      <VehicleHero
+        vehicle={vehicle}
+        style={styles.hero}
+        header={
+          <Row align="flex-start">
+            <VehicleHeading vehicle={vehicle} />
+            <Row style={styles.reminder}>
+              <ReminderBadge vehicle={vehicle} />
+            </Row>
+          </Row>
+        }
+      />
+      <Row gap="none" style={styles.footer}>
+        <PowerFigures vehicle={vehicle} style={styles.figures} />
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { overflow: 'hidden', borderRadius: radius.card },
+  hero: { borderRadius: 0, paddingBottom: spacing.sm },
+  reminder: { maxWidth: '48%' },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
+  figures: { flex: 1 },
+})
+
+export default memo(VehicleCard)

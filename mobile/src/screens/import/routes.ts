@@ -1,0 +1,5 @@
+export type ImportParamList = {
+  ImportRecords: { vehicleId: string; kind: 'laps' | 'serviceEntries'; trackId?: string }
+}
+
+export const importScreens = {}

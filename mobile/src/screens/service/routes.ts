@@ -1,0 +1,5 @@
+export type ServiceParamList = {
+  AddServiceEntry: { vehicleId: string }
+}
+
+export const serviceScreens = {}

@@ -1,0 +1,5 @@
+export type TrackParamList = {
+  AddLap: { vehicleId: string }
+}
+
+export const trackScreens = {}

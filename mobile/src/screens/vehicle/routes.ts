@@ -1,0 +1,6 @@
+export type VehicleParamList = {
+  AddVehicle: undefined
+  EditVehicle: { vehicleId: string }
+}
+
+export const vehicleScreens = {}

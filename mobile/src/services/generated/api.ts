@@ -1,0 +1,1949 @@
+// Written by `npm run generate:api`. Do not edit.
+
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Health
+         * @description Answers 503 while the database is unreachable.
+         */
+        get: operations["getHealth"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/register": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Register Account
+         * @description 409 `email_taken`, 429 `rate_limited`.
+         */
+        post: operations["registerAccount"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/login": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Log In
+         * @description 401 `invalid_credentials`, 429 `rate_limited`.
+         */
+        post: operations["logIn"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Refresh Tokens
+         * @description Safe to retry until a returned refresh token is used. 401 `invalid_token`.
+         */
+        post: operations["refreshTokens"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/logout": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Log Out */
+        post: operations["logOut"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/password-reset": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Request Password Reset
+         * @description Mails a reset link if the account exists. 429 `rate_limited`.
+         */
+        post: operations["requestPasswordReset"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/me": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        /**
+         * Update Account
+         * @description Sets the language of the account's mail.
+         */
+        patch: operations["updateAccount"];
+        trace?: never;
+    };
+    "/me/data": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        post?: never;
+        /**
+         * Delete Account Data
+         * @description Erases the account's records and files. 409 `order_pending`.
+         */
+        delete: operations["deleteAccountData"];
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Pull Records */
+        get: operations["pullRecords"];
+        put?: never;
+        /**
+         * Push Records
+         * @description 409 `data_erased` if `dataEpoch` is not the account's current one.
+         */
+        post: operations["pushRecords"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/attachments/{attachment_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Download Attachment */
+        get: operations["downloadAttachment"];
+        /**
+         * Upload Attachment
+         * @description 413 over 10 MiB, 415 `unsupported_attachment_type`, 409 `attachment_quota_exceeded`.
+         */
+        put: operations["uploadAttachment"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vehicle-trims": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Vehicle Trims */
+        get: operations["listVehicleTrims"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/vin/{vin}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Decode Vin
+         * @description Lists the most likely trim first.
+         *
+         *     Errors: 422 `invalid_vin`, 422 `unsupported_make`, 404 `vin_not_decoded`.
+         */
+        get: operations["decodeVin"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/catalog": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * List Catalog Parts
+         * @description Lists the parts whose fitment keys contain `fitmentKey`.
+         */
+        get: operations["listCatalogParts"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/catalog/{part_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Catalog Part
+         * @description Answers 404 `part_not_found` for an unknown or discontinued part.
+         */
+        get: operations["getCatalogPart"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/quote": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Quote Order
+         * @description Returns current prices, stock, shipping and tax. Needs no sign-in and reserves nothing.
+         */
+        post: operations["quoteOrder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List Orders */
+        get: operations["listOrders"];
+        put?: never;
+        /**
+         * Place Order
+         * @description Returns a paid, failed or pending order. A repeated request returns the same order.
+         */
+        post: operations["placeOrder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/by-key/{idempotency_key}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Order By Key
+         * @description Finds the order of a request whose response was lost.
+         */
+        get: operations["getOrderByKey"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Order
+         * @description Asks the gateway first when the order's status is not confirmed.
+         */
+        get: operations["getOrder"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/orders/{order_id}/cancel": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Cancel Order
+         * @description Cancels a pending order, unless the gateway has already charged it.
+         */
+        post: operations["cancelOrder"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** AccountUpdateRequest */
+        AccountUpdateRequest: {
+            /**
+             * Locale
+             * @enum {string}
+             */
+            locale: "en" | "fr";
+        };
+        /** AttachmentResponse */
+        AttachmentResponse: {
+            /** Id */
+            id: string;
+            /** Contenttype */
+            contentType: string;
+            /** Sizebytes */
+            sizeBytes: number;
+        };
+        /** Body_uploadAttachment */
+        Body_uploadAttachment: {
+            /**
+             * File
+             * Format: binary
+             */
+            file: string;
+        };
+        /** CatalogItem */
+        CatalogItem: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Sku */
+            sku: string;
+            /** Brand */
+            brand: string;
+            /** Name */
+            name: string;
+            /** Nameen */
+            nameEn: string;
+            /** Namefr */
+            nameFr: string;
+            /** Description */
+            description: string;
+            /**
+             * System
+             * @enum {string}
+             */
+            system: "Engine" | "Exhaust" | "Drivetrain" | "Braking" | "Suspension" | "Chassis";
+            /** Pricecents */
+            priceCents: number;
+            /**
+             * Currency
+             * @default CAD
+             * @constant
+             */
+            currency: "CAD";
+            /**
+             * Stockqty
+             * @description Stock on hand less reservations.
+             */
+            stockQty: number;
+            /**
+             * Imageurl
+             * @description A path relative to the API's address.
+             */
+            imageUrl: string | null;
+            /**
+             * Fitmentkeys
+             * @description In a listing, at most 50 of the part's keys, always with the requested one.
+             */
+            fitmentKeys: string[];
+            /** Powerdeltakw */
+            powerDeltaKw: number;
+            /** Torquedeltanm */
+            torqueDeltaNm: number;
+            /** Attributedeltas */
+            attributeDeltas: {
+                [key: string]: number;
+            };
+            /** Exclusivegroup */
+            exclusiveGroup: string | null;
+            /** Requiredgroups */
+            requiredGroups: string[];
+        };
+        /** CatalogPage */
+        CatalogPage: {
+            /** Items */
+            items: components["schemas"]["CatalogItem"][];
+            /** Nextcursor */
+            nextCursor: string | null;
+            /**
+             * Totalcount
+             * @description The fitting parts that match the query, on all pages.
+             */
+            totalCount: number;
+        };
+        /** DecodedVinResponse */
+        DecodedVinResponse: {
+            /** Year */
+            year: number;
+            /**
+             * Make
+             * @enum {string}
+             */
+            make: "Audi" | "BMW" | "Mercedes-Benz" | "Porsche" | "Volkswagen";
+            /** Model */
+            model: string;
+            /** Trims */
+            trims: components["schemas"]["VehicleTrim"][];
+        };
+        /** ErasureResponse */
+        ErasureResponse: {
+            /** Dataepoch */
+            dataEpoch: number;
+        };
+        /** ErrorResponse */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Details */
+            details?: {
+                [key: string]: unknown;
+            } | null;
+        };
+        /** HealthResponse */
+        HealthResponse: {
+            /**
+             * Status
+             * @default ok
+             * @constant
+             */
+            status: "ok";
+        };
+        /** LoginRequest */
+        LoginRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Password */
+            password: string;
+            /** Locale */
+            locale?: ("en" | "fr") | null;
+        };
+        /** OrderItemRequest */
+        OrderItemRequest: {
+            /**
+             * Partid
+             * Format: uuid
+             */
+            partId: string;
+            /** Quantity */
+            quantity: number;
+            /**
+             * Pricecents
+             * @description The unit price that the customer saw.
+             */
+            priceCents: number;
+        };
+        /** OrderItemResponse */
+        OrderItemResponse: {
+            /**
+             * Partid
+             * Format: uuid
+             */
+            partId: string;
+            /** Sku */
+            sku: string;
+            /** Nameen */
+            nameEn: string;
+            /** Namefr */
+            nameFr: string;
+            /** Pricecents */
+            priceCents: number;
+            /** Quantity */
+            quantity: number;
+            /**
+             * System
+             * @enum {string}
+             */
+            system: "Engine" | "Exhaust" | "Drivetrain" | "Braking" | "Suspension" | "Chassis";
+            /** Imageurl */
+            imageUrl: string | null;
+        };
+        /** OrderPage */
+        OrderPage: {
+            /** Items */
+            items: components["schemas"]["OrderResponse"][];
+            /** Nextcursor */
+            nextCursor: number | null;
+        };
+        /** OrderRequest */
+        OrderRequest: {
+            /** Idempotencykey */
+            idempotencyKey: string;
+            /** Vehicleid */
+            vehicleId: string;
+            /** Items */
+            items: components["schemas"]["OrderItemRequest"][];
+            shippingAddress: components["schemas"]["ShippingAddress-Input"];
+            /**
+             * Totalcents
+             * @description The total that the customer saw.
+             */
+            totalCents: number;
+            /**
+             * Paymentmethod
+             * @enum {string}
+             */
+            paymentMethod: "apple_pay" | "instalments";
+            /** Paymenttoken */
+            paymentToken?: string | null;
+            /**
+             * Locale
+             * @default en
+             * @enum {string}
+             */
+            locale?: "en" | "fr";
+        };
+        /** OrderResponse */
+        OrderResponse: {
+            /** Subtotalcents */
+            subtotalCents: number;
+            /** Shippingcents */
+            shippingCents: number;
+            /** Taxes */
+            taxes: components["schemas"]["TaxLine"][];
+            /** Totalcents */
+            totalCents: number;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Number */
+            number: number;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "pending" | "paid" | "failed" | "refunded";
+            /** Failurereason */
+            failureReason: ("declined" | "cancelled" | "expired" | "gateway_unreachable") | null;
+            /** Isrefundpending */
+            isRefundPending: boolean;
+            /**
+             * Paymentmethod
+             * @enum {string}
+             */
+            paymentMethod: "apple_pay" | "instalments";
+            /**
+             * Approvalurl
+             * @description Set while instalments await approval.
+             */
+            approvalUrl: string | null;
+            /** Vehicleid */
+            vehicleId: string;
+            /** Vehiclename */
+            vehicleName: string;
+            /** Items */
+            items: components["schemas"]["OrderItemResponse"][];
+            shippingAddress: components["schemas"]["ShippingAddress-Output"];
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+            /**
+             * Expiresat
+             * Format: date-time
+             */
+            expiresAt: string;
+            /** Paidat */
+            paidAt: string | null;
+            /** Refundedat */
+            refundedAt: string | null;
+        };
+        /** PartOffer */
+        PartOffer: {
+            /**
+             * Partid
+             * Format: uuid
+             */
+            partId: string;
+            /** Pricecents */
+            priceCents: number;
+            /** Stockqty */
+            stockQty: number;
+            /** Fitsvehicle */
+            fitsVehicle: boolean;
+        };
+        /** PasswordResetRequest */
+        PasswordResetRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Locale */
+            locale?: ("en" | "fr") | null;
+        };
+        /** PullResponse */
+        PullResponse: {
+            /** Records */
+            records: components["schemas"]["SyncRecord-Output"][];
+            /** Cursor */
+            cursor: string;
+            /** Hasmore */
+            hasMore: boolean;
+            /**
+             * Remainingcount
+             * @description The number of records after this page.
+             */
+            remainingCount: number;
+            /** Dataepoch */
+            dataEpoch: number;
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+        };
+        /** PushRequest */
+        PushRequest: {
+            /** Records */
+            records: {
+                /**
+                 * Type
+                 * @enum {string}
+                 */
+                type: "vehicle" | "buildPart" | "track" | "lap" | "serviceEntry" | "booking";
+                /** Id */
+                id: string;
+                /**
+                 * Updatedat
+                 * Format: date-time
+                 */
+                updatedAt: string;
+                /** Deletedat */
+                deletedAt?: string | null;
+                /** Data */
+                data?: {
+                    [key: string]: unknown;
+                } | null;
+            }[];
+            /** Dataepoch */
+            dataEpoch?: number | null;
+        };
+        /** PushResponse */
+        PushResponse: {
+            /**
+             * Results
+             * @description In the order of the request.
+             */
+            results: components["schemas"]["PushResult"][];
+            /** Missingattachmentids */
+            missingAttachmentIds: string[];
+            /** Dataepoch */
+            dataEpoch: number;
+            /**
+             * Servertime
+             * Format: date-time
+             */
+            serverTime: string;
+        };
+        /** PushResult */
+        PushResult: {
+            /** Type */
+            type: string;
+            /** Id */
+            id: string;
+            /**
+             * Status
+             * @enum {string}
+             */
+            status: "applied" | "superseded" | "conflict" | "invalid";
+            /**
+             * Updatedat
+             * @description The stored time, if any.
+             */
+            updatedAt: string | null;
+            /** Code */
+            code: ("record_deleted" | "vehicle_deleted" | "data_erased" | "invalid_record" | "read_only_record") | null;
+            /**
+             * Field
+             * @description The first invalid field.
+             */
+            field: string | null;
+            /** @description The stored record, when the client has to adopt it. */
+            record: components["schemas"]["SyncRecord-Output"] | null;
+        };
+        /** Quote */
+        Quote: {
+            /**
+             * Offers
+             * @description A discontinued or unknown part has no offer.
+             */
+            offers: components["schemas"]["PartOffer"][];
+            /** @description Null when the request has no province. */
+            totals: components["schemas"]["Totals"] | null;
+            /** Freeshippingminimumcents */
+            freeShippingMinimumCents: number;
+            /** Ischeckoutavailable */
+            isCheckoutAvailable: boolean;
+        };
+        /** QuoteItem */
+        QuoteItem: {
+            /**
+             * Partid
+             * Format: uuid
+             */
+            partId: string;
+            /** Quantity */
+            quantity: number;
+        };
+        /** QuoteRequest */
+        QuoteRequest: {
+            /** Items */
+            items: components["schemas"]["QuoteItem"][];
+            /** Fitmentkey */
+            fitmentKey?: string | null;
+            /** Province */
+            province?: ("AB" | "BC" | "MB" | "NB" | "NL" | "NS" | "NT" | "NU" | "ON" | "PE" | "QC" | "SK" | "YT") | null;
+        };
+        /** RefreshTokenRequest */
+        RefreshTokenRequest: {
+            /** Refreshtoken */
+            refreshToken: string;
+        };
+        /** RegisterRequest */
+        RegisterRequest: {
+            /**
+             * Email
+             * Format: email
+             */
+            email: string;
+            /** Password */
+            password: string;
+            /** Locale */
+            locale?: ("en" | "fr") | null;
+        };
+        /** ShippingAddress */
+        "ShippingAddress-Input": {
+            /** Name */
+            name: string;
+            /** Line1 */
+            line1: string;
+            /**
+             * Line2
+             * @default
+             */
+            line2?: string;
+            /** City */
+            city: string;
+            /**
+             * Province
+             * @enum {string}
+             */
+            province: "AB" | "BC" | "MB" | "NB" | "NL" | "NS" | "NT" | "NU" | "ON" | "PE" | "QC" | "SK" | "YT";
+            /** Postalcode */
+            postalCode: string;
+        };
+        /** ShippingAddress */
+        "ShippingAddress-Output": {
+            /** Name */
+            name: string;
+            /** Line1 */
+            line1: string;
+            /**
+             * Line2
+             * @default
+             */
+            line2: string;
+            /** City */
+            city: string;
+            /**
+             * Province
+             * @enum {string}
+             */
+            province: "AB" | "BC" | "MB" | "NB" | "NL" | "NS" | "NT" | "NU" | "ON" | "PE" | "QC" | "SK" | "YT";
+            /** Postalcode */
+            postalCode: string;
+        };
+        /**
+         * SyncRecord
+         * @description A record, or its tombstone when `deletedAt` is set. docs/sync.md lists the `data` fields.
+         */
+        "SyncRecord-Input": {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "vehicle" | "buildPart" | "track" | "lap" | "serviceEntry" | "booking";
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt?: string | null;
+            /** Data */
+            data?: {
+                [key: string]: unknown;
+            } | null;
+        };
+        /**
+         * SyncRecord
+         * @description A record, or its tombstone when `deletedAt` is set. docs/sync.md lists the `data` fields.
+         */
+        "SyncRecord-Output": {
+            /**
+             * Type
+             * @enum {string}
+             */
+            type: "vehicle" | "buildPart" | "track" | "lap" | "serviceEntry" | "booking";
+            /** Id */
+            id: string;
+            /**
+             * Updatedat
+             * Format: date-time
+             */
+            updatedAt: string;
+            /** Deletedat */
+            deletedAt: string | null;
+            /** Data */
+            data: {
+                [key: string]: unknown;
+            } | null;
+        };
+        /** TaxLine */
+        TaxLine: {
+            /**
+             * Code
+             * @enum {string}
+             */
+            code: "GST" | "HST" | "PST" | "QST" | "RST";
+            /** Ratepercent */
+            ratePercent: number;
+            /** Amountcents */
+            amountCents: number;
+        };
+        /** TokenResponse */
+        TokenResponse: {
+            /** Accesstoken */
+            accessToken: string;
+            /** Refreshtoken */
+            refreshToken: string;
+            /**
+             * Userid
+             * Format: uuid
+             */
+            userId: string;
+            /** Email */
+            email: string;
+            /** Dataepoch */
+            dataEpoch: number;
+        };
+        /** Totals */
+        Totals: {
+            /** Subtotalcents */
+            subtotalCents: number;
+            /** Shippingcents */
+            shippingCents: number;
+            /** Taxes */
+            taxes: components["schemas"]["TaxLine"][];
+            /** Totalcents */
+            totalCents: number;
+        };
+        /** VehicleTrim */
+        VehicleTrim: {
+            /**
+             * Make
+             * @enum {string}
+             */
+            make: "Audi" | "BMW" | "Mercedes-Benz" | "Porsche" | "Volkswagen";
+            /** Model */
+            model: string;
+            /** Trim */
+            trim: string;
+            /** Displayname */
+            displayName: string;
+            /** Generation */
+            generation: string;
+            /** Yearfrom */
+            yearFrom: number;
+            /** Yearto */
+            yearTo: number;
+            /**
+             * Bodystyle
+             * @enum {string}
+             */
+            bodyStyle: "coupe" | "hatchback" | "sedan" | "sports" | "suv" | "wagon";
+            /**
+             * Bodytype
+             * @enum {string}
+             */
+            bodyType: "sedan" | "coupe" | "convertible" | "targa" | "hatchback" | "liftback" | "wagon" | "suv" | "suv_coupe" | "van";
+            /**
+             * Drivetype
+             * @enum {string}
+             */
+            driveType: "FWD" | "RWD" | "AWD";
+            /**
+             * Transmission
+             * @enum {string}
+             */
+            transmission: "manual" | "automatic" | "dual_clutch";
+            /** Fitmentkey */
+            fitmentKey: string;
+            /** Stockpowerkw */
+            stockPowerKw: number;
+            /** Stocktorquenm */
+            stockTorqueNm: number;
+            /** Enginecode */
+            engineCode: string;
+            /** Displacementl */
+            displacementL: number | null;
+            /** Cylindercount */
+            cylinderCount: number | null;
+            /**
+             * Aspiration
+             * @enum {string}
+             */
+            aspiration: "natural" | "turbo" | "supercharged" | "electric";
+            /**
+             * Fuel
+             * @enum {string}
+             */
+            fuel: "gasoline" | "diesel" | "hybrid" | "electric";
+            /** Isperformancemodel */
+            isPerformanceModel: boolean;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    getHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["HealthResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    registerAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RegisterRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TokenResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    logIn: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["LoginRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TokenResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    refreshTokens: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["TokenResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    logOut: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["RefreshTokenRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    requestPasswordReset: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PasswordResetRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            202: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    updateAccount: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["AccountUpdateRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    deleteAccountData: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErasureResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pullRecords: {
+        parameters: {
+            query?: {
+                /** @description The previous cursor. */
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PullResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    pushRecords: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PushRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["PushResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    downloadAttachment: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                attachment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "image/jpeg": unknown;
+                    "image/png": unknown;
+                    "image/webp": unknown;
+                    "image/heic": unknown;
+                    "application/pdf": unknown;
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    uploadAttachment: {
+        parameters: {
+            query?: {
+                dataEpoch?: number | null;
+            };
+            header?: never;
+            path: {
+                attachment_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "multipart/form-data": components["schemas"]["Body_uploadAttachment"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["AttachmentResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listVehicleTrims: {
+        parameters: {
+            query?: never;
+            header?: {
+                "if-none-match"?: string;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["VehicleTrim"][];
+                };
+            };
+            /** @description The table still has the ETag sent in If-None-Match */
+            304: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    decodeVin: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                vin: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["DecodedVinResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listCatalogParts: {
+        parameters: {
+            query: {
+                fitmentKey: string;
+                q?: string;
+                system?: ("Engine" | "Exhaust" | "Drivetrain" | "Braking" | "Suspension" | "Chassis") | null;
+                inStock?: boolean;
+                sort?: "score_gain" | "power_gain" | "price_ascending" | "price_descending";
+                locale?: "en" | "fr";
+                cursor?: string | null;
+                limit?: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogPage"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getCatalogPart: {
+        parameters: {
+            query?: {
+                locale?: "en" | "fr";
+            };
+            header?: never;
+            path: {
+                part_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["CatalogItem"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    quoteOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["QuoteRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Quote"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    listOrders: {
+        parameters: {
+            query?: {
+                cursor?: number | null;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderPage"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    placeOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["OrderRequest"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getOrderByKey: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                idempotency_key: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    getOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    cancelOrder: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                order_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OrderResponse"];
+                };
+            };
+            /** @description The request was refused */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+            /** @description A dependency is unavailable */
+            "5XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}
