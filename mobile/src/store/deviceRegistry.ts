@@ -5,7 +5,7 @@ const FIRST_USER_ID_KEY = 'rennbuch:firstUserId'
 const ACTIVE_USER_ID_KEY = 'rennbuch:activeUserId'
 const ACTIVE_EMAIL_KEY = 'rennbuch:activeEmail'
 
-const FIRST_NAMESPACE = 'first'
+export const FIRST_NAMESPACE = 'first'
 
 export interface Account {
   userId: string

@@ -4,10 +4,10 @@ import type { StoredRecord } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 
 /** Returns the time of a change by the server's clock, and always after the previous version's. */
-const createChangeTime = (transaction: Transaction, reference: RecordReference, nowMs: number) => {
+const createChangeTime = (transaction: Transaction, reference: RecordReference) => {
   const { clockOffsetMs, lastServerTimeMs } = transaction.metadata
   const previous = transaction.get(reference)
-  const changedAtMs = nowMs + clockOffsetMs
+  const changedAtMs = transaction.deviceTimeMs + clockOffsetMs
   const minimumMs = previous ? Date.parse(previous.updatedAt) + 1 : 0
   return {
     updatedAt: new Date(Math.max(changedAtMs, minimumMs)).toISOString(),
@@ -20,11 +20,10 @@ export const putDraft = (
   transaction: Transaction,
   type: RecordType,
   draft: { id: string },
-  nowMs: number,
 ): void => {
   const reference = { type, id: draft.id }
   const previous = transaction.get(reference)
-  const changeTime = createChangeTime(transaction, reference, nowMs)
+  const changeTime = createChangeTime(transaction, reference)
   const record = RECORD_SCHEMAS[type].parse({ ...draft, updatedAt: changeTime.updatedAt })
 
   const fileName = getFileName(type, record)
@@ -46,7 +45,7 @@ export const putDraft = (
 export const deleteRecord = (
   transaction: Transaction,
   { type, id }: RecordReference,
-  options: { nowMs: number; hasAccount: boolean },
+  hasAccount: boolean,
 ): void => {
   const reference = { type, id }
   if (!transaction.get(reference)?.record) {
@@ -55,8 +54,8 @@ export const deleteRecord = (
   if (type === 'vehicle') {
     transaction.getChildren(id).forEach((child) => transaction.remove(child))
   }
-  if (options.hasAccount && isPushedType(type)) {
-    const changeTime = createChangeTime(transaction, reference, options.nowMs)
+  if (hasAccount && isPushedType(type)) {
+    const changeTime = createChangeTime(transaction, reference)
     transaction.put({ ...reference, ...changeTime, record: null })
   } else {
     transaction.remove(reference)

@@ -10,6 +10,8 @@ export interface DatabaseDependencies {
   storage: KeyValueStorage
   files: Pick<FileStorage, 'remove'>
   crashReporter: CrashReporter
+  /** Returns the device's time in epoch milliseconds. */
+  getTime: () => number
 }
 
 /** Keeps one namespace's cache equal to its storage. Transactions commit one at a time. */
@@ -87,12 +89,9 @@ export class RecordDatabase {
 
   private async runTransaction(build: (transaction: Transaction) => void): Promise<void> {
     await this.loadHistory()
-    const transaction = new Transaction(this.cache, this.metadata)
+    const transaction = new Transaction(this.cache, this.metadata, this.dependencies.getTime())
     build(transaction)
-    await this.storage.write(transaction.changes, transaction.metadata).catch((error: unknown) => {
-      this.reportError(error)
-      throw error
-    })
+    await this.storage.write(transaction.changes, transaction.metadata)
 
     const changes = [...transaction.changes.values()]
     for (const { reference, previous, next } of changes) {

@@ -10,13 +10,6 @@ import {
 
 export const UNDO_TIMEOUT_MS = 6000
 
-export interface RecordStoreOptions {
-  /** Returns the device's time in epoch milliseconds. */
-  getTime: () => number
-  /** False until the namespace's first sign-in; until then a deletion needs no tombstone. */
-  hasAccount: () => boolean
-}
-
 /**
  * The records of one account, as screens read and change them. Arrays are unordered. A write
  * resolves once it is in storage; a failed write rejects and changes nothing.
@@ -27,7 +20,8 @@ export class RecordStore {
 
   constructor(
     readonly database: RecordDatabase,
-    private readonly options: RecordStoreOptions,
+    /** False until the phone's first sign-in. Until then a deletion needs no tombstone. */
+    private readonly hasAccount: () => boolean,
   ) {}
 
   getRecord = <Type extends RecordType>(type: Type, id: string) =>
@@ -43,21 +37,18 @@ export class RecordStore {
     this.saveRecords([{ type, record } as TypedDraft])
 
   saveRecords = async (drafts: readonly TypedDraft[]): Promise<void> => {
-    const nowMs = this.options.getTime()
     await this.database.commit((transaction) =>
-      drafts.forEach(({ type, record }) => putDraft(transaction, type, record, nowMs)),
+      drafts.forEach(({ type, record }) => putDraft(transaction, type, record)),
     )
     // Saving a record again, such as a cart item, cancels its scheduled deletion.
     this.cancelDeletions(drafts.map(({ type, record }) => ({ type, id: record.id })))
   }
 
   /** A vehicle takes its children with it. Files that no record references any more are removed. */
-  deleteRecords = (references: readonly RecordReference[]): Promise<void> => {
-    const options = { nowMs: this.options.getTime(), hasAccount: this.options.hasAccount() }
-    return this.database.commit((transaction) =>
-      references.forEach((reference) => deleteRecord(transaction, reference, options)),
+  deleteRecords = (references: readonly RecordReference[]): Promise<void> =>
+    this.database.commit((transaction) =>
+      references.forEach((reference) => deleteRecord(transaction, reference, this.hasAccount())),
     )
-  }
 
   /** Hides the records now and deletes them after UNDO_TIMEOUT_MS. A failure shows them again. */
   scheduleDeletion = (

@@ -48,8 +48,18 @@ const storedValueSchema = z.object({
   rejectedField: z.optional(z.string()),
 })
 
-export const serializeStoredRecord = ({ type: _type, id: _id, ...value }: StoredRecord): string =>
-  JSON.stringify(value)
+/** Equal records give equal text, so that an unchanged value is not written again. */
+export const serializeStoredRecord = (stored: StoredRecord): string => {
+  const { updatedAt, record, queuedChange, isUploadQueued, rejectionCause, rejectedField } = stored
+  return JSON.stringify({
+    updatedAt,
+    record,
+    queuedChange,
+    isUploadQueued,
+    rejectionCause,
+    rejectedField,
+  })
+}
 
 /** Returns null when `text` is not a stored record of the referenced type and id. */
 export const parseStoredRecord = (

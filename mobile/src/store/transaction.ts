@@ -17,6 +17,7 @@ export class Transaction {
   constructor(
     private readonly cache: RecordCache,
     public metadata: SyncMetadata,
+    readonly deviceTimeMs: number,
   ) {}
 
   get(reference: RecordReference): StoredRecord | undefined {

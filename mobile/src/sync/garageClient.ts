@@ -181,10 +181,7 @@ export class GarageClient {
   }
 
   private addRecordStore(namespace: string, database: RecordDatabase): RecordStore {
-    const recordStore = new RecordStore(database, {
-      getTime: this.dependencies.getTime,
-      hasAccount: () => this.registry.firstUserId !== null,
-    })
+    const recordStore = new RecordStore(database, () => this.registry.firstUserId !== null)
     this.recordStores.set(namespace, recordStore)
     return recordStore
   }

@@ -5,8 +5,7 @@ import {
   type PushResult,
   type SyncRecord,
 } from '@/services/syncService'
-import type { RecordCache } from '@/store/recordCache'
-import { getFileName, getVehicleId } from '@/store/recordTypes'
+import { getFileName } from '@/store/recordTypes'
 import { type RejectionCause, type StoredRecord, withUpdatedAt } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 import { mergeRemoteRecord, rejectRecord } from '@/sync/remoteChanges'
@@ -19,7 +18,12 @@ const MAX_BATCH_RECORDS = 1000
 const MAX_BATCH_CHARACTERS = 300_000
 const REFUSAL_STATUSES = [409, 413, 422]
 
-const toSyncRecord = ({ type, id, updatedAt, record }: StoredRecord): SyncRecord => {
+type BatchOutcome = Pick<PushResponse, 'results' | 'missingAttachmentIds'>
+
+const toSyncRecord = (stored: StoredRecord): SyncRecord => {
+  const { id, updatedAt, record } = stored
+  // Only the types that the server knows enter the queue.
+  const type = stored.type as SyncRecord['type']
   if (record === null) {
     return { type, id, updatedAt, deletedAt: updatedAt, data: null }
   }
@@ -27,18 +31,12 @@ const toSyncRecord = ({ type, id, updatedAt, record }: StoredRecord): SyncRecord
   return { type, id, updatedAt, deletedAt: null, data }
 }
 
-/** Vehicles go first. The children of a vehicle that the server refused wait for its correction. */
-const selectBatch = (cache: RecordCache): StoredRecord[] => {
-  const queue = cache.getStoredGroup('pushQueue')
-  const vehicles = queue.filter((stored) => stored.type === 'vehicle')
+const selectBatch = (queue: readonly StoredRecord[]): StoredRecord[] => {
   const batch: StoredRecord[] = []
   let characterCount = 0
-  for (const stored of vehicles.length > 0 ? vehicles : queue) {
-    const vehicle = cache.getStored({ type: 'vehicle', id: getVehicleId(stored.record) ?? '' })
-    if (vehicle?.rejectionCause !== 'invalid_data') {
-      batch.push(stored)
-      characterCount += JSON.stringify(stored.record).length
-    }
+  for (const stored of queue) {
+    batch.push(stored)
+    characterCount += JSON.stringify(stored.record).length
     if (batch.length === MAX_BATCH_RECORDS || characterCount > MAX_BATCH_CHARACTERS) {
       break
     }
@@ -71,7 +69,7 @@ const applyResult = (
   const reportError = (error: Error) => crashReporter.reportError(error, { area: 'sync' })
   const isAccepted = result.status === 'applied' || result.status === 'superseded'
   if (result.status === 'invalid') {
-    reportError(new Error(`push of type=${sent.type} was refused with code=${result.code}`))
+    reportError(new Error(`push of type=${sent.type} was refused with field=${result.field}`))
   }
 
   if (stored.record === null) {
@@ -101,7 +99,7 @@ const applyResult = (
 }
 
 /** When the server refuses a request as a whole, splits it until the record at fault is alone. */
-const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<PushResponse> => {
+const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<BatchOutcome> => {
   const { apiClient, database, signal } = context
   try {
     const request = { records: batch.map(toSyncRecord), dataEpoch: database.metadata.dataEpoch }
@@ -117,7 +115,9 @@ const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<P
         id,
         status: 'invalid' as const,
         updatedAt: null,
-        code,
+        code: null,
+        field: null,
+        record: null,
       }))
       return { results, missingAttachmentIds: [] }
     }
@@ -140,7 +140,7 @@ const selectExistingFiles = async ({ files }: SyncContext, fileNames: string[]) 
 export const pushChanges = async (context: SyncContext): Promise<boolean> => {
   let hasPushed = false
   for (;;) {
-    const batch = selectBatch(context.database.cache)
+    const batch = selectBatch(context.database.cache.getStoredGroup('pushQueue'))
     if (batch.length === 0) {
       return hasPushed
     }

@@ -1,12 +1,6 @@
 import { RECORD_SCHEMAS } from '@/domain/records'
 import type { SyncRecord } from '@/services/syncService'
-import {
-  getFileName,
-  getVehicleId,
-  isRecordType,
-  RECORD_TYPE_OPTIONS,
-  type RecordReference,
-} from '@/store/recordTypes'
+import { getFileName, getVehicleId, isRecordType, type RecordReference } from '@/store/recordTypes'
 import { isDeletedOnServer, type RejectionCause, type StoredRecord } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 
@@ -98,7 +92,7 @@ export const mergeRemoteRecord = (
   { type, id, updatedAt: remoteTime, deletedAt, data }: SyncRecord,
   onInvalidRecord: (error: Error) => void,
 ): void => {
-  if (!isRecordType(type) || RECORD_TYPE_OPTIONS[type].syncDirection === 'none') {
+  if (!isRecordType(type)) {
     return
   }
   const updatedAt = new Date(remoteTime).toISOString()

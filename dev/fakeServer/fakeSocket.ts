@@ -1,0 +1,31 @@
+import { EventEmitter } from 'node:events'
+
+import type { WebSocketLike } from '@/platform/types'
+
+import type { FakeServerState } from './serverState'
+
+/** The client's end of the notification WebSocket. */
+export const openFakeSocket = (state: FakeServerState, isReachable: boolean): WebSocketLike => {
+  const events = new EventEmitter()
+  const emit = (type: string, event = {}) => queueMicrotask(() => events.emit(type, event))
+  const sendChanged = () => emit('message', { data: JSON.stringify({ type: 'changed' }) })
+  const close = (): void => {
+    state.accounts.forEach((account) => account.changeListeners.delete(sendChanged))
+    emit('close')
+  }
+
+  emit(isReachable ? 'open' : 'close')
+  return {
+    close,
+    addEventListener: (type, listener) => void events.on(type, listener),
+    send: (text) => {
+      const userId = state.accessTokens.get(JSON.parse(text).accessToken)
+      if (userId) {
+        state.getAccount(userId).changeListeners.add(sendChanged)
+        emit('message', { data: JSON.stringify({ type: 'ready' }) })
+      } else {
+        close()
+      }
+    },
+  }
+}

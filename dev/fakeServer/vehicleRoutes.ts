@@ -1,0 +1,3 @@
+import type { RouteFactory } from './routeTypes'
+
+export const createVehicleRoutes: RouteFactory = () => []
