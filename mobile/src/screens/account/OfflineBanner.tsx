@@ -1,3 +1,24 @@
-const OfflineBanner = () => null
+import Banner from '@/components/Banner'
+import { useAccount } from '@/context/AccountContext'
+import { useTranslate } from '@/context/SettingsContext'
+import { useSyncStatus } from '@/sync/syncHooks'
+import { useIsOnline } from '@/utils/connectivity'
+
+/** Renders nothing while online. */
+const OfflineBanner = () => {
+  const translate = useTranslate()
+  const isOnline = useIsOnline()
+  const { account } = useAccount()
+  const { pendingCount } = useSyncStatus()
+
+  if (isOnline) {
+    return null
+  }
+  const message =
+    account && pendingCount > 0
+      ? translate('account.sync.offlinePending', { count: pendingCount })
+      : translate('account.sync.offline')
+  return <Banner icon="cloud-off-outline" message={message} />
+}
 
 export default OfflineBanner

@@ -1,0 +1,59 @@
+import { FlatList } from 'react-native'
+
+import Screen, { screenStyles } from '@/components/Screen'
+import SectionHeader from '@/components/SectionHeader'
+import { useRefreshControl } from '@/components/useRefreshControl'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import RejectedRecordCard from '@/screens/account/RejectedRecordCard'
+import SyncSummary from '@/screens/account/SyncSummary'
+import UnreadableRecordCard from '@/screens/account/UnreadableRecordCard'
+import { useRecordSelector } from '@/store/recordHooks'
+import { getRecordKey, type RecordReference } from '@/store/recordTypes'
+import type { StoredRecord } from '@/store/storedRecord'
+import { useSyncNow } from '@/sync/syncHooks'
+
+const SyncStatusScreen = () => {
+  const translate = useTranslate()
+  const { formatNumber } = useFormatter()
+  const refreshControl = useRefreshControl(useSyncNow())
+  const rejected = useRecordSelector(({ database }) => database.cache.getStoredGroup('rejected'))
+  const unreadable = useRecordSelector(({ database }) => database.unreadableRecords)
+
+  // Cars come first, because saving one as a copy also resolves its children.
+  const items: (StoredRecord | RecordReference)[] = [
+    ...rejected.filter(({ type }) => type === 'vehicle'),
+    ...rejected.filter(({ type }) => type !== 'vehicle'),
+    ...unreadable,
+  ]
+
+  return (
+    <Screen title={translate('account.sync.title')} isScrollable={false}>
+      <FlatList
+        data={items}
+        keyExtractor={getRecordKey}
+        renderItem={({ item }) =>
+          'record' in item ? (
+            <RejectedRecordCard stored={item} />
+          ) : (
+            <UnreadableRecordCard reference={item} />
+          )
+        }
+        ListHeaderComponent={
+          <>
+            <SyncSummary />
+            {items.length > 0 && (
+              <SectionHeader
+                title={translate('account.attention.title')}
+                detail={formatNumber(items.length)}
+              />
+            )}
+          </>
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={screenStyles.listContent}
+      />
+    </Screen>
+  )
+}
+
+export default SyncStatusScreen

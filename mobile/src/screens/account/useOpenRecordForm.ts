@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native'
+
+import type { TypedDraft } from '@/store/recordTypes'
+
+export const useOpenRecordForm = (): ((draft: TypedDraft) => void) => {
+  const navigation = useNavigation()
+
+  return ({ type, record }) => {
+    switch (type) {
+      case 'vehicle':
+        return navigation.navigate('EditVehicle', { vehicleId: record.id })
+      case 'buildPart':
+        return navigation.navigate('BuildList', { vehicleId: record.vehicleId })
+      case 'serviceEntry':
+        return navigation.navigate('Tabs', { screen: 'Service' })
+      default:
+        return navigation.navigate('Tabs', { screen: 'Track' })
+    }
+  }
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { useConfirmation } from '@/context/ConfirmationContext'
+import { useGarageClient } from '@/context/GarageContext'
+import { useSettings, useTranslate } from '@/context/SettingsContext'
+import { type Credentials, logIn, register } from '@/services/authService'
+import type { Session } from '@/services/sessionManager'
+
+export type SignInMode = 'signIn' | 'createAccount'
+
+/** The mutation resolves with false when the user declines what signing in does to the garage. */
+export const useSignIn = () => {
+  const client = useGarageClient()
+  const translate = useTranslate()
+  const requestConfirmation = useConfirmation()
+  const { locale } = useSettings().settings
+
+  const confirmGarageChange = async ({ userId, email }: Session): Promise<boolean> => {
+    const { garageOwner, recordStore } = client.state.getState()
+    const vehicleCount = recordStore.getRecords('vehicle').length
+    if (vehicleCount === 0 || garageOwner?.userId === userId) {
+      return true
+    }
+    return requestConfirmation(
+      garageOwner
+        ? {
+            title: translate('account.switchAccount.title'),
+            message: translate('account.switchAccount.message', {
+              email,
+              previousEmail: garageOwner.email,
+            }),
+            confirmLabel: translate('account.switchAccount.confirm'),
+          }
+        : {
+            title: translate('account.upload.title'),
+            message: translate('account.upload.message', { count: vehicleCount, email }),
+            confirmLabel: translate('account.upload.confirm'),
+            cancelLabel: translate('account.upload.cancel'),
+          },
+    )
+  }
+
+  return useMutation({
+    // The default would hold the request while offline and send it later, unattended.
+    networkMode: 'always',
+    // The mutation's variables hold the password.
+    gcTime: 0,
+    mutationFn: async ({ mode, ...credentials }: Credentials & { mode: SignInMode }) => {
+      const requestSession = mode === 'signIn' ? logIn : register
+      const session = await requestSession(client.anonymousClient, credentials, locale)
+      const isConfirmed = await confirmGarageChange(session)
+      if (isConfirmed) {
+        await client.signIn(session)
+      } else {
+        client.revokeSession(session)
+      }
+      return isConfirmed
+    },
+  })
+}
