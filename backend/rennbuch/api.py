@@ -2,12 +2,14 @@
 
 from typing import Literal
 
-from fastapi import APIRouter, FastAPI
+from fastapi import APIRouter, Depends, FastAPI
 from fastapi.routing import APIRoute
+from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 from sqlalchemy import select
 from starlette.types import Lifespan
 
+from rennbuch.accounts.password_pages import router as password_pages_router
 from rennbuch.accounts.routes import router as accounts_router
 from rennbuch.assistant.routes import router as assistant_router
 from rennbuch.attachments.routes import router as attachments_router
@@ -17,9 +19,13 @@ from rennbuch.catalog.routes import router as catalog_router
 from rennbuch.database import DatabaseSession
 from rennbuch.error_handlers import register_error_handlers
 from rennbuch.orders.routes import router as orders_router
+from rennbuch.pages.csrf import verify_csrf_token
+from rennbuch.pages.routes import STATIC_DIRECTORY
+from rennbuch.pages.routes import router as pages_router
 from rennbuch.schemas import ErrorResponse, Schema
 from rennbuch.sync.routes import router as sync_router
 from rennbuch.vehicles.routes import router as vehicles_router
+from rennbuch.web_garage.routes import router as web_garage_router
 
 # A route that needs more sets its own max_body_size.
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
@@ -68,5 +74,9 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         assistant_router,
     ):
         app.include_router(router)
-    app.include_router(back_office_router, include_in_schema=False)
+    for router in (pages_router, password_pages_router, web_garage_router, back_office_router):
+        app.include_router(
+            router, include_in_schema=False, dependencies=[Depends(verify_csrf_token)]
+        )
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

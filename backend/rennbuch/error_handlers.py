@@ -15,6 +15,7 @@ from rennbuch.errors import (
     PayloadTooLargeError,
     ServiceUnavailableError,
 )
+from rennbuch.pages.error_page import find_home_path, render_error_page
 
 MAX_REPORTED_FIELD_ERRORS = 5
 
@@ -44,6 +45,9 @@ def convert_to_domain_error(error: Exception) -> DomainError:
 
 async def handle_error(request: Request, error: Exception) -> Response:
     domain_error = convert_to_domain_error(error)
+    if home_path := find_home_path(request):
+        return render_error_page(request, domain_error, home_path)
+
     # A message can quote request text that UTF-8 cannot encode.
     message = domain_error.message.encode(errors="replace").decode()
     body = {"code": domain_error.code, "message": message}

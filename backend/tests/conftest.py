@@ -18,7 +18,7 @@ from rennbuch.database import get_engine, open_session
 from rennbuch.mail.service import SEND_MAIL_JOB
 from rennbuch.models import metadata
 from rennbuch.outbox.models import OutboxJob
-from tests.helpers import BASE_URL, PASSWORD
+from tests.helpers import BASE_URL, PASSWORD, submit_form
 
 SERVER_URL = make_url(
     os.environ.get("DATABASE_URL") or "postgresql://postgres@localhost:5432/postgres"
@@ -135,6 +135,26 @@ async def client(create_client, user):
 async def other_client(create_client, create_account):
     """An HTTP client signed in as another customer."""
     return await create_client(await create_account("other@example.com"))
+
+
+@pytest.fixture
+def create_browser(create_client):
+    """`await create_browser(user)` returns an HTTP client with the user's session cookie."""
+
+    async def sign_in(user):
+        browser = await create_client()
+        response = await submit_form(
+            browser, "/garage/sign-in", {"email": user.email, "password": PASSWORD}
+        )
+        assert response.status_code == 303
+        return browser
+
+    return sign_in
+
+
+@pytest.fixture
+async def staff_browser(create_browser, create_account):
+    return await create_browser(await create_account("staff@example.com", role="staff"))
 
 
 @pytest.fixture

@@ -1,3 +1,4 @@
+import re
 from datetime import timedelta
 from uuid import uuid4
 
@@ -89,3 +90,10 @@ async def upload_file(client, attachment_id, content=JPEG_CONTENT, **params):
 
 def list_stored_files(settings):
     return [path for path in settings.attachment_directory.rglob("*") if path.is_file()]
+
+
+async def submit_form(browser, path, values=None, *, files=None):
+    """Posts `values` to `path` with the CSRF token of the browser's session."""
+    page = await browser.get("/account/forgot-password")
+    csrf_token = re.search(r'name="csrf_token" value="(\w+)"', page.text)[1]
+    return await browser.post(path, data={"csrf_token": csrf_token, **(values or {})}, files=files)

@@ -53,10 +53,8 @@ async def lock_reset_token_user(session: AsyncSession, token: str) -> User:
     return user
 
 
-async def reset_password(session: AsyncSession, token: str, password: str) -> User:
-    """Sets the password and signs the account out everywhere."""
-    user = await lock_reset_token_user(session, token)
+async def reset_password(session: AsyncSession, user: User, password: str) -> None:
+    """Sets the password of a locked user and signs the account out everywhere."""
     user.password_hash = await hash_password(password)
     await revoke_all_login_sessions(session, user.id)
     await reset_login_limit(session, user.email)
-    return user

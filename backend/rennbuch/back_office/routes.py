@@ -1,10 +1,28 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends, Response
 
+from rennbuch.accounts.sign_in_pages import create_sign_in_router
+from rennbuch.back_office.dependencies import (
+    BACK_OFFICE_ROLES,
+    BackOfficeUser,
+    get_back_office_user,
+    get_staff_user,
+)
 from rennbuch.bookings.back_office import router as bookings_router
 from rennbuch.catalog.back_office import router as catalog_router
 from rennbuch.orders.back_office import router as orders_router
+from rennbuch.pages.page import CurrentPage
 
-router = APIRouter(prefix="/back-office")
-router.include_router(catalog_router)
-router.include_router(orders_router)
-router.include_router(bookings_router)
+HOME_PATH = "/back-office"
+
+router = APIRouter(prefix=HOME_PATH)
+router.include_router(
+    create_sign_in_router(HOME_PATH, "back_office/templates/sign_in.html", BACK_OFFICE_ROLES)
+)
+router.include_router(catalog_router, dependencies=[Depends(get_staff_user)])
+router.include_router(orders_router, dependencies=[Depends(get_staff_user)])
+router.include_router(bookings_router, dependencies=[Depends(get_back_office_user)])
+
+
+@router.get("")
+async def show_back_office_home(page: CurrentPage, user: BackOfficeUser) -> Response:
+    return page.redirect(f"{HOME_PATH}/{'orders' if user.role == 'staff' else 'bookings'}")

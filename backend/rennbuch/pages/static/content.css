@@ -1,0 +1,115 @@
+/* Cards, tables and status text. */
+.page-header {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.75rem;
+}
+.card {
+  min-width: 0;
+  padding: clamp(1rem, 3vw, 1.5rem);
+  border-radius: 1rem;
+  background: var(--surface);
+}
+.stack {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-content: start;
+  gap: 1rem;
+}
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
+  gap: 1rem;
+}
+.secondary {
+  color: var(--text-secondary);
+}
+.label,
+th {
+  color: var(--text-secondary);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.06em;
+  text-transform: uppercase;
+}
+.details {
+  display: grid;
+  grid-template-columns: auto minmax(0, 1fr);
+  gap: 0.5rem 1.5rem;
+}
+.details dt {
+  color: var(--text-secondary);
+}
+.table-card {
+  overflow-x: auto;
+  border-radius: 1rem;
+  background: var(--surface);
+}
+table {
+  width: 100%;
+  border-collapse: collapse;
+}
+th,
+td {
+  padding: 0.75rem 1rem;
+  text-align: start;
+}
+tbody tr,
+tfoot tr {
+  border-top: 1px solid var(--outline);
+}
+td > a:not(.button) {
+  font-weight: 600;
+}
+.numeric {
+  font-variant-numeric: tabular-nums;
+  text-align: end;
+  white-space: nowrap;
+}
+.thumbnail {
+  width: 3rem;
+  height: 3rem;
+  border-radius: 0.5rem;
+  background: var(--surface-variant);
+  object-fit: contain;
+  vertical-align: middle;
+}
+.badge {
+  display: inline-block;
+  padding: 0.125rem 0.5rem;
+  border-radius: 0.5rem;
+  background: var(--surface-variant);
+  font-size: 0.8125rem;
+  font-weight: 600;
+  white-space: nowrap;
+}
+.alert {
+  padding: 0.75rem 1rem;
+  border-radius: 0.75rem;
+  background: var(--surface-variant);
+}
+:is(.alert, .badge).success {
+  background: var(--success-container);
+  color: var(--success);
+}
+:is(.alert, .badge).warning {
+  background: var(--warning-container);
+  color: var(--warning);
+}
+:is(.alert, .badge).error {
+  background: var(--error-container);
+  color: var(--error);
+}
+.empty-state {
+  display: grid;
+  justify-items: center;
+  gap: 1rem;
+  padding-block: 3rem;
+  text-align: center;
+}
+.empty-state p {
+  max-width: 28rem;
+  color: var(--text-secondary);
+}
