@@ -3,6 +3,8 @@
 import argparse
 import asyncio
 import contextlib
+from collections.abc import Callable
+from dataclasses import dataclass
 from email import message_from_bytes, policy
 
 from aiosmtpd.smtp import SMTP, Envelope, Session
@@ -15,22 +17,25 @@ def format_mail(content: bytes) -> str:
     return f"To: {message['To']}\nSubject: {message['Subject']}\n\n{text}\n"
 
 
-class PrintingHandler:
+@dataclass
+class MailHandler:
+    on_mail: Callable[[str], None]
+
     async def handle_DATA(self, server: SMTP, session: Session, envelope: Envelope) -> str:  # noqa: N802
-        print(format_mail(envelope.original_content or b""), flush=True)
+        self.on_mail(format_mail(envelope.original_content or b""))
         return "250 OK"
 
 
-async def start_mail_sink(port: int) -> asyncio.Server:
+async def start_mail_sink(port: int, on_mail: Callable[[str], None]) -> asyncio.Server:
     return await asyncio.get_running_loop().create_server(
-        lambda: SMTP(PrintingHandler(), hostname="localhost", enable_SMTPUTF8=True),
+        lambda: SMTP(MailHandler(on_mail), hostname="localhost", enable_SMTPUTF8=True),
         "127.0.0.1",
         port,
     )
 
 
 async def serve_mail(port: int) -> None:
-    server = await start_mail_sink(port)
+    server = await start_mail_sink(port, lambda text: print(text, flush=True))
     await server.serve_forever()
 
 

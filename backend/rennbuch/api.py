@@ -2,7 +2,7 @@
 
 from typing import Literal
 
-from fastapi import APIRouter, Depends, FastAPI
+from fastapi import APIRouter, FastAPI
 from fastapi.routing import APIRoute
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
@@ -19,7 +19,6 @@ from rennbuch.catalog.routes import router as catalog_router
 from rennbuch.database import DatabaseSession
 from rennbuch.error_handlers import register_error_handlers
 from rennbuch.orders.routes import router as orders_router
-from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.routes import STATIC_DIRECTORY
 from rennbuch.pages.routes import router as pages_router
 from rennbuch.schemas import ErrorResponse, Schema
@@ -75,8 +74,6 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     ):
         app.include_router(router)
     for router in (pages_router, password_pages_router, web_garage_router, back_office_router):
-        app.include_router(
-            router, include_in_schema=False, dependencies=[Depends(verify_csrf_token)]
-        )
+        app.include_router(router, include_in_schema=False)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
     return app

@@ -2,6 +2,7 @@
 
 import os
 import secrets
+from importlib import import_module
 from uuid import uuid4
 
 import httpx2
@@ -49,6 +50,8 @@ async def database():
         connection.execute(text(f"ALTER DATABASE {DATABASE_NAME} SET synchronous_commit = off"))
     try:
         migrate_database()
+        # Registers the outbox's job handlers, as starting the worker does.
+        import_module("rennbuch.worker").app.loader.import_default_modules()
         yield
         await get_engine().dispose()
     finally:

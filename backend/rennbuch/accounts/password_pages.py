@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 
 from rennbuch.accounts.password_reset import (
     lock_reset_token_user,
@@ -8,6 +8,7 @@ from rennbuch.accounts.password_reset import (
 from rennbuch.accounts.schemas import NewPassword, PasswordResetRequest, Token
 from rennbuch.accounts.tokens import InvalidTokenError
 from rennbuch.database import DatabaseSession
+from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.forms import Form, SubmittedForm
 from rennbuch.pages.page import CurrentPage, Page
 from rennbuch.rate_limits.dependencies import ClientAddress
@@ -16,7 +17,7 @@ from rennbuch.schemas import Schema
 FORGOT_PASSWORD_TEMPLATE = "accounts/templates/forgot_password.html"
 RESET_PASSWORD_TEMPLATE = "accounts/templates/reset_password.html"
 
-router = APIRouter(prefix="/account")
+router = APIRouter(prefix="/account", dependencies=[Depends(verify_csrf_token)])
 
 
 class NewPasswordForm(Schema):

@@ -2,13 +2,14 @@
 
 from collections.abc import Collection
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 
 from rennbuch.accounts.models import Role
 from rennbuch.accounts.schemas import LoginRequest
 from rennbuch.accounts.service import InvalidCredentialsError, authenticate_user
 from rennbuch.database import DatabaseSession
 from rennbuch.pages.authentication import end_web_session, start_web_session
+from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.forms import Form, SubmittedForm
 from rennbuch.pages.page import CurrentPage, Page
 from rennbuch.rate_limits.dependencies import ClientAddress
@@ -16,7 +17,7 @@ from rennbuch.rate_limits.service import RateLimitError
 
 
 def create_sign_in_router(home_path: str, template: str, roles: Collection[Role]) -> APIRouter:
-    router = APIRouter()
+    router = APIRouter(dependencies=[Depends(verify_csrf_token)])
 
     def render_refusal(page: Page, form: Form, message_key: str, status_code: int) -> Response:
         form.errors["form"] = page.translate(message_key)

@@ -10,6 +10,7 @@ from rennbuch.back_office.dependencies import (
 from rennbuch.bookings.back_office import router as bookings_router
 from rennbuch.catalog.back_office import router as catalog_router
 from rennbuch.orders.back_office import router as orders_router
+from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.page import CurrentPage
 
 HOME_PATH = "/back-office"
@@ -18,9 +19,15 @@ router = APIRouter(prefix=HOME_PATH)
 router.include_router(
     create_sign_in_router(HOME_PATH, "back_office/templates/sign_in.html", BACK_OFFICE_ROLES)
 )
-router.include_router(catalog_router, dependencies=[Depends(get_staff_user)])
-router.include_router(orders_router, dependencies=[Depends(get_staff_user)])
-router.include_router(bookings_router, dependencies=[Depends(get_back_office_user)])
+for feature_router, check_role in (
+    (catalog_router, get_staff_user),
+    (orders_router, get_staff_user),
+    (bookings_router, get_back_office_user),
+):
+    # The role comes first, because the CSRF check reads the body, which can be a large upload.
+    router.include_router(
+        feature_router, dependencies=[Depends(check_role), Depends(verify_csrf_token)]
+    )
 
 
 @router.get("")

@@ -2,10 +2,9 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
+from sqlalchemy import BigInteger, ForeignKey, Identity, func
 from sqlalchemy.orm import Mapped, mapped_column
 
-from rennbuch.clock import get_current_time
 from rennbuch.database import Base
 
 
@@ -23,5 +22,5 @@ class OutboxJob(Base):
     )
     attempt_count: Mapped[int] = mapped_column(default=0)
     # Null once every attempt has failed.
-    next_attempt_at: Mapped[datetime | None] = mapped_column(default=get_current_time, index=True)
+    next_attempt_at: Mapped[datetime | None] = mapped_column(default=func.now(), index=True)
     last_error: Mapped[str | None]

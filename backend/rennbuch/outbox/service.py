@@ -4,7 +4,7 @@ from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.clock import get_current_time
@@ -46,7 +46,7 @@ def calculate_next_attempt_time(attempt_count: int) -> datetime | None:
 async def lock_next_due_job(session: AsyncSession) -> OutboxJob | None:
     return await session.scalar(
         select(OutboxJob)
-        .where(OutboxJob.next_attempt_at <= get_current_time())
+        .where(OutboxJob.next_attempt_at <= func.now())
         .order_by(OutboxJob.next_attempt_at, OutboxJob.id)
         .limit(1)
         .with_for_update(skip_locked=True)

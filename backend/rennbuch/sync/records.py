@@ -16,6 +16,8 @@ from rennbuch.systems import (
 )
 
 MAX_ODOMETER_KM = 2_000_000
+VIN_PATTERN = r"^[A-HJ-NPR-Z0-9]{17}$"
+DEFAULT_PAINT_COLOR = "#9AA0AA"
 
 Make = Literal["Audi", "BMW", "Mercedes-Benz", "Porsche", "Volkswagen"]
 BodyStyle = Literal["coupe", "hatchback", "sedan", "sports", "suv", "wagon"]
@@ -27,6 +29,10 @@ RecordId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{1,64}$")]
 AttachmentId = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-][A-Za-z0-9_.-]{0,79}$")]
 FileReference = Annotated[SafeString, Field(max_length=500)]
 ExternalId = Annotated[SafeString, Field(max_length=120)]
+ModelYear = Annotated[int, Field(ge=1900, le=2100)]
+ModelName = Annotated[SafeString, Field(min_length=1, max_length=80)]
+TrimName = Annotated[SafeString, Field(max_length=80)]
+PaintColor = Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")]
 OdometerKm = Annotated[int, Field(ge=0, le=MAX_ODOMETER_KM)]
 Cents = Annotated[int, Field(ge=0, le=100_000_000)]
 Label = Annotated[SafeString, Field(max_length=120)]
@@ -62,11 +68,11 @@ class ServiceInterval(Schema):
 
 
 class VehicleData(DatedRecordData):
-    vin: Annotated[str, StringConstraints(pattern=r"^[A-HJ-NPR-Z0-9]{17}$")] | None = None
-    year: Annotated[int, Field(ge=1900, le=2100)]
+    vin: Annotated[str, StringConstraints(pattern=VIN_PATTERN)] | None = None
+    year: ModelYear
     make: Make
-    model: Annotated[SafeString, Field(min_length=1, max_length=80)]
-    trim: Annotated[SafeString, Field(max_length=80)] = ""
+    model: ModelName
+    trim: TrimName = ""
     fitment_key: ExternalId | None = None
     stock_power_kw: Annotated[float, Field(ge=1, le=2000)]
     stock_torque_nm: Annotated[float, Field(ge=1, le=3000)]
@@ -74,7 +80,7 @@ class VehicleData(DatedRecordData):
     odometer_km: OdometerKm = 0
     generation: Annotated[SafeString, Field(max_length=80)] | None = None
     body_style: BodyStyle = "sedan"
-    paint_color: Annotated[str, StringConstraints(pattern=r"^#[0-9A-Fa-f]{6}$")] = "#9AA0AA"
+    paint_color: PaintColor = DEFAULT_PAINT_COLOR
     service_intervals: dict[ServiceType, ServiceInterval] = Field(default_factory=dict)
 
     def get_attachment_id(self) -> str | None:

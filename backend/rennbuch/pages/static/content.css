@@ -113,3 +113,17 @@ td > a:not(.button) {
   max-width: 28rem;
   color: var(--text-secondary);
 }
+.picture {
+  width: 100%;
+  max-height: 16rem;
+  border-radius: 0.75rem;
+  background: var(--surface-variant);
+  object-fit: contain;
+}
+progress {
+  width: 100%;
+  accent-color: var(--accent);
+}
+.figure.large {
+  font-size: 2.125rem;
+}

@@ -1,0 +1,2 @@
+{% extends "pages/templates/layout.html" %}
+{% block head %}<link rel="stylesheet" href="/static/garage.css">{% endblock %}

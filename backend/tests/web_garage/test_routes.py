@@ -1,0 +1,128 @@
+import re
+
+import pytest
+
+from tests.helpers import (
+    JPEG_CONTENT,
+    create_build_part,
+    create_lap,
+    create_service_entry,
+    create_vehicle,
+    pull_records,
+    push_records,
+    submit_form,
+    upload_file,
+)
+
+
+@pytest.fixture
+async def browser(create_browser, user):
+    return await create_browser(user)
+
+
+async def read_text(browser, path):
+    html = (await browser.get(path)).text
+    return " ".join(re.sub(r"<[^>]+>|&nbsp;", " ", html).split())
+
+
+async def test_visitor_is_sent_to_sign_in(anonymous_client):
+    assert (await anonymous_client.get("/garage")).headers["Location"] == "/garage/sign-in"
+
+
+async def test_empty_garage_invites_the_first_car(browser):
+    assert "Add your first car" in await read_text(browser, "/garage")
+
+
+async def test_garage_shows_a_phones_car_with_its_installed_power(browser, client):
+    vehicle = create_vehicle(stockPowerKw=200)
+    installed_part = create_build_part(vehicle, powerDeltaKw=15)
+    planned_part = create_build_part(vehicle, powerDeltaKw=50, state="planned")
+    await push_records(client, vehicle, installed_part, planned_part)
+
+    assert "2019 Volkswagen Golf R Power 288 hp +20" in await read_text(browser, "/garage")
+
+
+async def test_scores_clamp_and_round_like_the_app(browser, client):
+    vehicle = create_vehicle()
+    part = create_build_part(vehicle, attributeDeltas={"airflow": 80, "flow": 5})
+    await push_records(client, vehicle, part)
+
+    text = await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
+
+    assert "67 Engine 53 Exhaust 50 Drivetrain" in text
+
+
+async def test_odometer_follows_the_latest_dated_reading(browser, client):
+    vehicle = create_vehicle(odometerKm=80_000)
+    newer_entry = create_service_entry(vehicle, odometerKm=84_000)
+    older_entry = create_service_entry(vehicle, date="2023-04-10", odometerKm=410_000)
+    await push_records(client, vehicle, newer_entry, older_entry)
+
+    assert "84,000 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
+
+
+async def test_french_page_uses_the_french_part_name_and_price(browser, client):
+    vehicle = create_vehicle()
+    names = {"en": "Intake", "fr": "Admission"}
+    await push_records(
+        client, vehicle, create_build_part(vehicle, localizedNames=names, priceCents=124999)
+    )
+
+    text = await read_text(browser, f"/garage/vehicles/{vehicle['id']}?lang=fr")
+
+    assert "Admission Moteur 1 249,99 $" in text
+
+
+async def test_users_text_is_escaped(browser, client):
+    vehicle = create_vehicle(model="<script>{name}")
+    await push_records(client, vehicle, create_build_part(vehicle, name="<script>"))
+
+    html = (await browser.get(f"/garage/vehicles/{vehicle['id']}")).text
+
+    assert "<script>" not in html
+    assert "&lt;script&gt;{name}" in html
+
+
+async def test_photo_replaces_the_illustration_once_uploaded(browser, client):
+    vehicle = create_vehicle(photoUri="car.jpg")
+    photo_path = f"/garage/vehicles/{vehicle['id']}/photo"
+    await push_records(client, vehicle)
+    assert photo_path not in (await browser.get("/garage")).text
+
+    await upload_file(client, "car.jpg")
+
+    assert photo_path in (await browser.get("/garage")).text
+    assert (await browser.get(photo_path)).content == JPEG_CONTENT
+
+
+async def test_illustration_has_the_paint_color(anonymous_client):
+    response = await anonymous_client.get("/garage/illustrations/suv", params={"color": "#123456"})
+
+    assert 'color="#123456"' in response.text
+
+
+async def test_removal_reaches_the_phone(browser, client):
+    vehicle = create_vehicle()
+    await push_records(client, vehicle, create_lap(vehicle))
+
+    await submit_form(browser, f"/garage/vehicles/{vehicle['id']}/delete")
+
+    assert [record["data"] for record in (await pull_records(client)).values()] == [None, None]
+
+
+@pytest.mark.parametrize("suffix", ["", "/edit", "/photo"])
+async def test_another_users_car_is_not_found(browser, other_client, suffix):
+    vehicle = create_vehicle(photoUri="car.jpg")
+    await push_records(other_client, vehicle)
+    await upload_file(other_client, "car.jpg")
+
+    assert (await browser.get(f"/garage/vehicles/{vehicle['id']}{suffix}")).status_code == 404
+
+
+async def test_another_users_car_cannot_be_removed(browser, other_client):
+    vehicle = create_vehicle()
+    await push_records(other_client, vehicle)
+
+    await submit_form(browser, f"/garage/vehicles/{vehicle['id']}/delete")
+
+    assert (await pull_records(other_client))[vehicle["id"]]["deletedAt"] is None
