@@ -15,6 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from rennbuch.accounts.models import User
 from rennbuch.catalog.models import CatalogPart
 from rennbuch.database import Base
 from rennbuch.orders.gateway import PaymentMethod
@@ -74,6 +75,7 @@ class Order(Base):
     # When the worker next calls the gateway. Null once the gateway has confirmed `status`.
     reconcile_at: Mapped[datetime | None]
 
+    user: Mapped[User | None] = relationship(lazy="raise")
     items: Mapped[list["OrderItem"]] = relationship(lazy="raise", order_by="OrderItem.line_index")
 
     @property
