@@ -2,6 +2,9 @@
 
 from pydantic import BaseModel
 
+from rennbuch.pages.translations import translate
+from rennbuch.schemas import Locale
+
 MAX_REPORTED_PROBLEM_COUNT = 200
 MAX_REPORTED_VALUE_LENGTH = 80
 
@@ -13,6 +16,9 @@ class ImportProblem(BaseModel):
     row_number: int | None = None
     column: str | None = None
     value: str | None = None
+
+    def describe(self, locale: Locale) -> str:
+        return translate(locale, f"catalog.problems.{self.code}", **self.parameters)
 
 
 class ImportProblemError(ValueError):
