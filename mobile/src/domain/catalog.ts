@@ -49,8 +49,10 @@ export interface ScoreChange {
 export interface PartImpact {
   powerBefore: PowerFigures
   powerAfter: PowerFigures
-  /** The part's own system first, then each other system whose score changes. */
-  scoreChanges: ScoreChange[]
+  /** The part's own system. */
+  scoreChange: ScoreChange
+  /** The other systems whose scores change. */
+  otherScoreChanges: ScoreChange[]
   replacedParts: BuildPart[]
   missingGroups: string[]
   /** The state of this part on the build list, or null when it is absent or removed. */
@@ -120,7 +122,8 @@ export const calculatePartImpact = (
   return {
     powerBefore: calculatePower(vehicle, otherParts),
     powerAfter: calculatePower(vehicle, projectedParts),
-    scoreChanges: [compareScores(part.system), ...otherScoreChanges],
+    scoreChange: compareScores(part.system),
+    otherScoreChanges,
     replacedParts: findConflictingParts(part, otherParts),
     missingGroups: findMissingGroups(part, otherParts),
     buildState: findBuildState(part.id, buildParts),

@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native'
+
+import Badge from '@/components/Badge'
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { type CatalogPart, getCatalogPartName, type PartImpact } from '@/domain/catalog'
+import PartImage from '@/screens/catalog/PartImage'
+import StockBadge from '@/screens/catalog/StockBadge'
+import { radius, spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+const IMAGE_SIZE = 76
+
+interface PartCardProps {
+  part: Pick<
+    CatalogPart,
+    'brand' | 'nameEn' | 'nameFr' | 'system' | 'priceCents' | 'stockQty' | 'imageUrl'
+  >
+  /** The line above the name. Defaults to the system and the brand. */
+  caption?: string
+  buildState?: PartImpact['buildState']
+  onPress: () => void
+  /** Runs on a long-press, and is offered to screen readers as an action. */
+  onPreview?: () => void
+}
+
+const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardProps) => {
+  const { colors } = useTheme()
+  const translate = useTranslate()
+  const formatter = useFormatter()
+
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      onLongPress={onPreview}
+      accessibilityActions={
+        onPreview && [{ name: 'longpress', label: translate('catalog.preview') }]
+      }
+      onAccessibilityAction={onPreview}
+      style={[styles.card, { backgroundColor: colors.surface }]}
+    >
+      <PartImage part={part} size={IMAGE_SIZE} />
+      <Stack fill gap="none">
+        <Text variant="label" numberOfLines={1}>
+          {caption ?? `${translate(`parts.systems.${part.system}`)} · ${part.brand}`}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {getCatalogPartName(part, formatter.locale)}
+        </Text>
+        <Row wrap gap="xs" style={styles.offer}>
+          <Text variant="figure" style={styles.price}>
+            {formatter.formatMoney(part.priceCents)}
+          </Text>
+          {buildState && <Badge label={translate(`parts.states.${buildState}`)} />}
+          <StockBadge stockQty={part.stockQty} />
+        </Row>
+      </Stack>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: 10,
+    borderRadius: radius.card,
+  },
+  offer: { marginTop: spacing.xs },
+  price: { flexGrow: 1 },
+})
+
+export default PartCard
