@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Response, UploadFile
+from fastapi import APIRouter, Response
+from starlette.datastructures import UploadFile
 
 from rennbuch.catalog.importing import jobs
 from rennbuch.catalog.importing.columns import COLUMNS, build_template
@@ -9,6 +10,7 @@ from rennbuch.catalog.importing.report import ImportReport
 from rennbuch.catalog.part_pages import MULTIPART_OVERHEAD_BYTES, PARTS_PATH
 from rennbuch.config import get_settings
 from rennbuch.database import DatabaseSession
+from rennbuch.errors import InvalidRequestError
 from rennbuch.pages.forms import Form
 from rennbuch.pages.page import CurrentPage
 
@@ -36,7 +38,11 @@ async def download_template() -> Response:
 
 
 @router.post("", max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
-async def upload_catalog(file: UploadFile, page: CurrentPage, session: DatabaseSession) -> Response:
+async def upload_catalog(page: CurrentPage, session: DatabaseSession) -> Response:
+    # FastAPI would read a declared UploadFile parameter before it checks the user's role.
+    file = (await page.request.form()).get("file")
+    if not isinstance(file, UploadFile):
+        raise InvalidRequestError("form field file is missing")
     catalog_import = await jobs.create_upload(session, file.filename or "catalog.csv", file.file)
     return page.redirect(f"{IMPORTS_PATH}/{catalog_import.id}")
 

@@ -75,7 +75,8 @@ async def confirm_upload(session: AsyncSession, import_id: UUID) -> None:
 
 async def process_import(session: AsyncSession, import_id: UUID) -> None:
     """Previews a file whose status is checking, or applies one whose status is importing."""
-    catalog_import = await session.get(CatalogImport, import_id)
+    # One sweep of the outbox can run both the preview and the import of a file.
+    catalog_import = await session.get(CatalogImport, import_id, populate_existing=True)
     if catalog_import is None or catalog_import.status not in ("checking", "importing"):
         return
     engine = session.bind
