@@ -32,6 +32,7 @@ def upload_rows(staff_browser, session, tasks):
         files = {"file": ("prix.csv", format_csv(*rows, delimiter=";").encode("cp1252"))}
         response = await submit_form(staff_browser, "/back-office/parts/imports", files=files)
         await run_due_jobs(session)
+        await session.commit()
         return response.headers["Location"]
 
     return upload_file
