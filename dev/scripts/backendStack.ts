@@ -87,7 +87,7 @@ export const createBackendCommands = (
 
   return Object.entries(moduleArguments).map(([name, args]) => ({
     name,
-    command: `"${getVenvExecutable('python')}" -m ${args}`,
+    command: `backend/.venv/bin/python -m ${args}`,
     cwd: ROOT_DIRECTORY,
     env,
   }))

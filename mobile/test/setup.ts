@@ -1,4 +1,22 @@
+import { TextDecoder } from 'node:util'
+
+import { timeoutManager } from '@tanstack/react-query'
 import fc from 'fast-check'
+import { Platform } from 'react-native'
+
+// With Node's Buffer present, @exodus/bytes takes the global TextDecoder for Node's, not Expo's.
+Object.assign(globalThis, { TextDecoder })
+
+// React Native's Animated then jumps to the end value.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true })
+
+// React Query's cache timers would keep Jest running for five minutes.
+timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+})
 
 fc.configureGlobal({ seed: 20270110 })
 

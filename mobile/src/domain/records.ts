@@ -122,7 +122,13 @@ const bookingSchema = z.object({
   garageId: z.string(),
   garageName: z.string(),
   garageCity: z.string(),
+  garageAddress: z.string(),
+  garagePhone: z.string(),
+  garageNote: z.string(),
   timeZone: z.string(),
+  /** `YYYY-MM-DDTHH:MM` in `timeZone`. */
+  localSlotStart: z.string(),
+  requestedAt: z.string(),
   slotStart: z.string(),
   serviceType: z.enum(SERVICE_TYPES),
   status: z.enum(BOOKING_STATUSES),

@@ -32,6 +32,7 @@ export const garage = {
   editCar: 'Edit car',
   deleteCar: 'Delete car',
   deleteTitle: 'Delete the %{name}?',
-  deleteMessage: 'Its parts, laps, service entries and bills are deleted with it.',
+  deleteMessage:
+    'Its parts, laps, service entries and bills are deleted with it. Upcoming bookings are cancelled.',
   deleted: '%{name} deleted',
 }

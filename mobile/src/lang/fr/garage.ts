@@ -35,6 +35,7 @@ export const garage: typeof english = {
   editCar: 'Modifier la voiture',
   deleteCar: 'Supprimer la voiture',
   deleteTitle: 'Supprimer la %{name}?',
-  deleteMessage: 'Ses pièces, ses tours, ses entretiens et ses factures seront aussi supprimés.',
+  deleteMessage:
+    'Ses pièces, ses tours, ses entretiens et ses factures seront aussi supprimés. Les rendez-vous à venir seront annulés.',
   deleted: '%{name} supprimée',
 }

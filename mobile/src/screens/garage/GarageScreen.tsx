@@ -5,15 +5,17 @@ import EmptyState from '@/components/EmptyState'
 import HeroPanel from '@/components/HeroPanel'
 import IconButton from '@/components/IconButton'
 import Screen, { screenStyles } from '@/components/Screen'
+import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import VehicleIllustration from '@/components/VehicleIllustration'
 import { useTranslate } from '@/context/SettingsContext'
 import { useSelectedVehicle } from '@/context/useSelectedVehicle'
 import { useOpenDashboard } from '@/navigation/useOpenDashboard'
 import OfflineBanner from '@/screens/account/OfflineBanner'
+import RestoreProgressCard from '@/screens/account/RestoreProgressCard'
 import SyncStatusButton from '@/screens/account/SyncStatusButton'
 import VehicleCard from '@/screens/garage/VehicleCard'
-import { useSyncNow } from '@/sync/syncHooks'
+import { useSyncNow, useSyncStatus } from '@/sync/syncHooks'
 import { PAINT_COLORS } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
 import { useIsOnline } from '@/utils/connectivity'
@@ -26,6 +28,7 @@ const GarageScreen = () => {
   const translate = useTranslate()
   const { vehicles } = useSelectedVehicle()
   const isOnline = useIsOnline()
+  const isRestoring = useSyncStatus().restoreProgress !== null
   const refreshControl = useRefreshControl(useSyncNow())
   const openDashboard = useOpenDashboard()
 
@@ -61,18 +64,27 @@ const GarageScreen = () => {
         refreshControl={refreshControl}
         contentContainerStyle={[screenStyles.listContent, styles.list]}
         renderItem={({ item }) => <VehicleCard vehicle={item} onPress={openDashboard} />}
-        ListHeaderComponent={isOnline ? null : OfflineBanner}
+        ListHeaderComponent={
+          isRestoring || !isOnline ? (
+            <Stack>
+              <OfflineBanner />
+              <RestoreProgressCard />
+            </Stack>
+          ) : null
+        }
         ListEmptyComponent={
-          <EmptyState
-            illustration={
-              <HeroPanel style={styles.emptyIllustration}>
-                <VehicleIllustration bodyStyle="sports" paintColor={PAINT_COLORS.silver} />
-              </HeroPanel>
-            }
-            title={translate('garage.emptyTitle')}
-            message={translate('garage.emptyMessage')}
-            action={{ label: translate('garage.addFirstCar'), onPress: openAddVehicle }}
-          />
+          isRestoring ? null : (
+            <EmptyState
+              illustration={
+                <HeroPanel style={styles.emptyIllustration}>
+                  <VehicleIllustration bodyStyle="sports" paintColor={PAINT_COLORS.silver} />
+                </HeroPanel>
+              }
+              title={translate('garage.emptyTitle')}
+              message={translate('garage.emptyMessage')}
+              action={{ label: translate('garage.addFirstCar'), onPress: openAddVehicle }}
+            />
+          )
         }
       />
     </Screen>
