@@ -1,10 +1,11 @@
 """Timestamps are UTC with millisecond precision, which is all that JavaScript clients keep."""
 
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 
 
 def truncate_to_milliseconds(value: datetime) -> datetime:
-    return value.replace(microsecond=value.microsecond // 1000 * 1000)
+    excess_microseconds = value.microsecond % 1000
+    return value - timedelta(microseconds=excess_microseconds) if excess_microseconds else value
 
 
 def get_current_time() -> datetime:

@@ -1,5 +1,6 @@
 """The ASGI entry point: `uvicorn rennbuch.main:app`."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,6 +15,8 @@ from rennbuch.sync.notifications import change_listener
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
+    # The imported modules live forever. Rescanning them took a tenth of a large push's time.
+    gc.freeze()
     async with change_listener.run_in_background():
         yield
     await get_engine().dispose()

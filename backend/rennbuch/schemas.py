@@ -8,6 +8,7 @@ from pydantic import (
     AwareDatetime,
     BaseModel,
     ConfigDict,
+    Field,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
@@ -38,19 +39,14 @@ class ErrorResponse(BaseModel):
     details: dict[str, Any] | None = None
 
 
-def normalize_timestamp(value: datetime) -> datetime:
-    if not MIN_TIMESTAMP <= value <= MAX_TIMESTAMP:
-        raise ValueError(f"year must be from {MIN_TIMESTAMP.year} to {MAX_TIMESTAMP.year}")
-    return truncate_to_milliseconds(value.astimezone(UTC))
-
-
 # PostgreSQL stores neither NUL nor a lone surrogate. Matching a pattern needs valid UTF-8, so
 # this constraint rejects both. Add a length: `Annotated[SafeString, Field(max_length=80)]`.
 SafeString = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 
 Timestamp = Annotated[
     AwareDatetime,
-    AfterValidator(normalize_timestamp),
+    Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
+    AfterValidator(truncate_to_milliseconds),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

@@ -1,6 +1,7 @@
+from dataclasses import dataclass
 from typing import Annotated, Any, Literal
 
-from pydantic import Field, SkipValidation
+from pydantic import Field, SkipValidation, with_config
 
 from rennbuch.schemas import Schema, Timestamp
 from rennbuch.sync.record_types import RecordTypeName
@@ -31,16 +32,19 @@ class PushRequest(Schema):
     data_epoch: DataEpoch | None = None
 
 
-class PushResult(Schema):
+# A push builds a thousand of these from validated values, which a dataclass does far faster.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class PushResult:
+    """`updatedAt` is the stored time. `record` is the stored record, for the client to adopt."""
+
     type: str
     id: str
     status: PushStatus
-    updated_at: Timestamp | None = Field(None, description="The stored time, if any.")
+    updated_at: Timestamp | None = None
     code: RejectionCode | None = None
-    field: str | None = Field(None, description="The first invalid field.")
-    record: SyncRecord | None = Field(
-        None, description="The stored record, when the client has to adopt it."
-    )
+    field: Annotated[str | None, Field(description="The first invalid field.")] = None
+    record: SyncRecord | None = None
 
 
 class PushResponse(Schema):

@@ -6,7 +6,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, ColumnElement, Text, any_, literal, select, text
+from sqlalchemy import ColumnElement, any_, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
@@ -46,9 +46,9 @@ def create_version(record_id: str, updated_at: datetime, data: RecordData | None
     )
 
 
-def match_any(values: Iterable[str]) -> ColumnElement[Any]:
-    """Returns `ANY(array)`, which binds one parameter where IN would bind one per value."""
-    return any_(literal(list(values), ARRAY(Text)))
+def match_any(record_ids: Iterable[str]) -> ColumnElement[Any]:
+    """Returns `ANY(array)` for record ids, bound as one string: the driver adapts lists slowly."""
+    return any_(func.string_to_array(",".join(record_ids), ","))
 
 
 async def load_versions(
@@ -89,7 +89,7 @@ class RecordWriter:
     def __init__(self, session: AsyncSession, locked_user: User) -> None:
         self.session = session
         self.user = locked_user
-        self.initial_revision = locked_user.revision
+        self.revision = locked_user.revision
         self.pending_versions: dict[str, RecordVersion] = {}
         self.released_attachment_ids: set[str] = set()
 
@@ -103,9 +103,9 @@ class RecordWriter:
         if not versions:
             return
         self.pending_versions = {}
-        for revision, version in enumerate(versions, start=self.user.revision + 1):
+        for revision, version in enumerate(versions, start=self.revision + 1):
             version.revision = revision
-        self.user.revision += len(versions)
+        self.revision += len(versions)
         await self.session.execute(
             text(UPSERT_SQL.format(table=record_type.model.__tablename__)),
             {"user_id": self.user.id, "versions": to_json(versions).decode()},
@@ -134,5 +134,6 @@ class RecordWriter:
             await delete_unreferenced_attachments(
                 self.session, self.user.id, self.released_attachment_ids
             )
-        if self.user.revision != self.initial_revision:
+        if self.revision != self.user.revision:
+            self.user.revision = self.revision
             await publish_change(self.session, self.user.id)
