@@ -57,6 +57,17 @@ export const getServiceInterval = (
   type: ServiceType,
 ): ServiceInterval => vehicle.serviceIntervals[type] ?? DEFAULT_SERVICE_INTERVALS[type]
 
+/** Returns the intervals that differ from their defaults, as `Vehicle.serviceIntervals` holds them. */
+export const getIntervalOverrides = (
+  intervals: Record<ServiceType, ServiceInterval>,
+): Vehicle['serviceIntervals'] =>
+  Object.fromEntries(
+    SERVICE_TYPES.filter((type) => {
+      const { distanceKm, months } = DEFAULT_SERVICE_INTERVALS[type]
+      return intervals[type].distanceKm !== distanceKm || intervals[type].months !== months
+    }).map((type) => [type, intervals[type]]),
+  )
+
 const calculateProgress = (remaining: number, total: number, dueSoon: number): LimitProgress => {
   const progress = clampToRange(1 - remaining / total, { minimum: 0, maximum: 1 })
   if (remaining < 0) return { status: 'overdue', progress }

@@ -25,3 +25,7 @@ export const groupServiceEntriesByYear = (entries: readonly ServiceEntry[]): Ser
   }
   return [...years.values()]
 }
+
+/** Returns the distinct shops, the most recently used first. */
+export const listShops = (entries: readonly ServiceEntry[]): string[] =>
+  [...new Set(sortServiceEntries(entries).map((entry) => entry.shop))].filter(Boolean)

@@ -1,6 +1,12 @@
 import { BUILT_IN_TRACKS } from '@/domain/builtInTracks'
 import type { Track } from '@/domain/records'
-import { findDuplicateTrack, findTrackByName, listTracks, searchTracks } from '@/domain/tracks'
+import {
+  findDuplicateTrack,
+  findTrackByName,
+  groupTracks,
+  listTracks,
+  searchTracks,
+} from '@/domain/tracks'
 
 const customTrack: Track = {
   id: 'custom',
@@ -74,4 +80,13 @@ test('a name that differs only by case and punctuation is a duplicate', () => {
 
 test('a track is not a duplicate of itself', () => {
   expect(findDuplicateTrack(customTrack.name, [customTrack], customTrack.id)).toBeUndefined()
+})
+
+test('custom and driven tracks are grouped before the countries', () => {
+  const groups = groupTracks(listTracks([customTrack]), new Set(['builtin-spa']))
+
+  expect(groups.slice(0, 2)).toMatchObject([
+    { key: 'own', tracks: [{ id: 'custom' }, { id: 'builtin-spa' }] },
+    { key: 'CA' },
+  ])
 })

@@ -1,4 +1,4 @@
-import { BUILT_IN_TRACKS, type BuiltInTrack } from '@/domain/builtInTracks'
+import { BUILT_IN_TRACKS, type BuiltInTrack, type CountryCode } from '@/domain/builtInTracks'
 import type { Track } from '@/domain/records'
 
 /** A built-in circuit or a track record that the user created. */
@@ -84,4 +84,24 @@ export const searchTracks = (tracks: readonly TrackInfo[], query: string): Track
     const searchText = splitWords([...getNames(track), city].join(' ')).join(' ')
     return queryWords.every((word) => searchText.includes(word))
   })
+}
+
+export interface TrackGroup {
+  key: 'own' | CountryCode
+  tracks: TrackInfo[]
+}
+
+/** Puts custom and already driven tracks in a first group, then the others by country. */
+export const groupTracks = (
+  tracks: readonly TrackInfo[],
+  drivenTrackIds: ReadonlySet<string>,
+): TrackGroup[] => {
+  const groups = new Map<TrackGroup['key'], TrackInfo[]>([['own', []]])
+  for (const track of tracks) {
+    const key = isBuiltInTrack(track) && !drivenTrackIds.has(track.id) ? track.countryCode : 'own'
+    groups.set(key, [...(groups.get(key) ?? []), track])
+  }
+  return [...groups]
+    .map(([key, groupedTracks]) => ({ key, tracks: groupedTracks }))
+    .filter((group) => group.tracks.length > 0)
 }

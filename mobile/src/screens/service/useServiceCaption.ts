@@ -1,3 +1,18 @@
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { Vehicle } from '@/domain/records'
+import { describeReminder } from '@/screens/service/reminderLabels'
+import { useReminders } from '@/screens/service/useReminders'
+import { useVehicleRecords } from '@/store/recordHooks'
 
-export const useServiceCaption = (_vehicle: Vehicle): string => ''
+/** Returns the Dashboard's caption: the most urgent reminder, or else the number of entries. */
+export const useServiceCaption = (vehicle: Vehicle): string => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const [reminder] = useReminders(vehicle)
+  const count = useVehicleRecords('serviceEntry', vehicle.id).length
+
+  if (reminder) {
+    return describeReminder(translate, formatter, reminder, 'caption')
+  }
+  return count > 0 ? translate('service.entryCount', { count }) : translate('service.logService')
+}

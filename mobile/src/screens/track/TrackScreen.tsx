@@ -1,5 +1,8 @@
 import VehicleTab from '@/components/VehicleTab'
+import TrackList from '@/screens/track/TrackList'
 
-const TrackScreen = () => <VehicleTab tabName="Track">{() => null}</VehicleTab>
+const TrackScreen = () => (
+  <VehicleTab tabName="Track">{(vehicle) => <TrackList vehicleId={vehicle.id} />}</VehicleTab>
+)
 
 export default TrackScreen

@@ -1,0 +1,112 @@
+import { useMemo } from 'react'
+import { Controller } from 'react-hook-form'
+
+import Button from '@/components/Button'
+import ChipGroup from '@/components/ChipGroup'
+import Field, { fieldStyles } from '@/components/form/Field'
+import FormDateField from '@/components/form/FormDateField'
+import FormNumberField from '@/components/form/FormNumberField'
+import FormTextField from '@/components/form/FormTextField'
+import SuggestedTextField from '@/components/form/SuggestedTextField'
+import Row from '@/components/Row'
+import Screen from '@/components/Screen'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { MAX_LENGTHS, RANGES } from '@/domain/limits'
+import { createMoneyCodec, createOdometerCodec } from '@/domain/numberCodec'
+import { SERVICE_TYPES, type ServiceEntry, type Vehicle } from '@/domain/records'
+import { listShops } from '@/domain/serviceHistory'
+import BillField from '@/screens/service/BillField'
+import { SERVICE_TYPE_ICONS } from '@/screens/service/serviceTypeIcons'
+import { useCurrentOdometerKm } from '@/screens/service/useCurrentOdometerKm'
+import { useServiceEntryForm } from '@/screens/service/useServiceEntryForm'
+import { useRecords } from '@/store/recordHooks'
+
+interface ServiceEntryFormProps {
+  vehicle: Vehicle
+  /** The entry to edit; undefined for a new one. */
+  entry?: ServiceEntry
+}
+
+const ServiceEntryForm = ({ vehicle, entry }: ServiceEntryFormProps) => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const { control, saveEntry, isSaving } = useServiceEntryForm(vehicle, entry)
+  const currentOdometerKm = useCurrentOdometerKm(vehicle)
+  const allEntries = useRecords('serviceEntry')
+  const shops = useMemo(() => listShops(allEntries), [allEntries])
+
+  return (
+    <Screen
+      title={translate(entry ? 'service.editEntry' : 'service.addEntry')}
+      footer={<Button label={translate('common.save')} isLoading={isSaving} onPress={saveEntry} />}
+    >
+      <Field label={translate('service.type')}>
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <ChipGroup
+              label={translate('service.type')}
+              options={SERVICE_TYPES.map((value) => ({
+                value,
+                label: translate(`common.serviceTypes.${value}`),
+                icon: SERVICE_TYPE_ICONS[value],
+              }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
+      <FormDateField control={control} name="date" label={translate('common.date')} />
+      <Row align="flex-start">
+        <FormNumberField
+          control={control}
+          name="odometerKm"
+          label={translate('common.odometer')}
+          placeholder={translate('common.optional')}
+          hint={
+            currentOdometerKm > 0
+              ? translate('service.latestReading', {
+                  odometer: formatter.formatQuantity('distance', currentOdometerKm),
+                })
+              : undefined
+          }
+          codec={createOdometerCodec(formatter)}
+          range={RANGES.odometerKm}
+          style={fieldStyles.column}
+        />
+        <FormNumberField
+          control={control}
+          name="costCents"
+          label={translate('service.cost')}
+          placeholder={translate('common.optional')}
+          codec={createMoneyCodec(formatter)}
+          range={RANGES.moneyCents}
+          style={fieldStyles.column}
+        />
+      </Row>
+      <SuggestedTextField
+        control={control}
+        name="shop"
+        label={translate('service.shop')}
+        maxLength={MAX_LENGTHS.shop}
+        suggestions={shops}
+      />
+      <Controller
+        control={control}
+        name="attachmentUri"
+        render={({ field }) => <BillField fileName={field.value} onChange={field.onChange} />}
+      />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={translate('common.notes')}
+        maxLength={MAX_LENGTHS.notes}
+        multiline
+      />
+    </Screen>
+  )
+}
+
+export default ServiceEntryForm

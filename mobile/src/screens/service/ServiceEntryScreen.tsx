@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native'
+
+import Button from '@/components/Button'
+import IconButton from '@/components/IconButton'
+import ListGroup from '@/components/ListGroup'
+import ListRow from '@/components/ListRow'
+import MissingRecordScreen from '@/components/MissingRecordScreen'
+import Screen from '@/components/Screen'
+import SectionHeader from '@/components/SectionHeader'
+import { useRecordActions } from '@/components/useRecordActions'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import type { RouteProps } from '@/navigation/types'
+import BillPreview from '@/screens/service/BillPreview'
+import { useRecord } from '@/store/recordHooks'
+
+const ServiceEntryScreen = ({ route }: RouteProps<'ServiceEntry'>) => {
+  const { entryId } = route.params
+  const navigation = useNavigation()
+  const translate = useTranslate()
+  const { formatDate, formatMoney, formatQuantity } = useFormatter()
+  const { deleteWithUndo } = useRecordActions()
+  const entry = useRecord('serviceEntry', entryId)
+
+  if (!entry) {
+    return <MissingRecordScreen />
+  }
+
+  const { odometerKm, costCents, shop, notes, attachmentUri } = entry
+  const openForm = () => navigation.navigate('EditServiceEntry', { entryId })
+  const deleteEntry = () => {
+    navigation.goBack()
+    deleteWithUndo([{ type: 'serviceEntry', id: entryId }], translate('service.entryDeleted'))
+  }
+
+  return (
+    <Screen
+      title={translate(`common.serviceTypes.${entry.type}`)}
+      actions={
+        <>
+          <IconButton
+            icon="pencil-outline"
+            label={translate('service.editEntry')}
+            onPress={openForm}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label={translate('service.deleteEntry')}
+            onPress={deleteEntry}
+          />
+        </>
+      }
+    >
+      <ListGroup>
+        <ListRow
+          icon="calendar-blank-outline"
+          title={formatDate(entry.date)}
+          subtitle={translate('common.date')}
+        />
+        {odometerKm !== null && (
+          <ListRow
+            icon="counter"
+            title={formatQuantity('distance', odometerKm)}
+            subtitle={translate('common.odometer')}
+          />
+        )}
+        {costCents !== null && (
+          <ListRow
+            icon="currency-usd"
+            title={formatMoney(costCents)}
+            subtitle={translate('service.cost')}
+          />
+        )}
+        {shop ? (
+          <ListRow icon="storefront-outline" title={shop} subtitle={translate('service.shop')} />
+        ) : null}
+        {notes ? (
+          <ListRow icon="note-text-outline" title={translate('common.notes')} subtitle={notes} />
+        ) : null}
+      </ListGroup>
+      {attachmentUri ? (
+        <>
+          <SectionHeader title={translate('service.bill.title')} />
+          <BillPreview fileName={attachmentUri} isExpanded />
+        </>
+      ) : (
+        <Button
+          variant="secondary"
+          icon="paperclip"
+          label={translate('service.bill.attach')}
+          onPress={openForm}
+        />
+      )}
+    </Screen>
+  )
+}
+
+export default ServiceEntryScreen

@@ -1,0 +1,89 @@
+import { memo } from 'react'
+import { StyleSheet } from 'react-native'
+
+import Icon from '@/components/Icon'
+import ListItem from '@/components/ListItem'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import Touchable from '@/components/Touchable'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { getToday } from '@/domain/calendarDate'
+import type { LapRow } from '@/domain/lapList'
+import { formatLapGap, formatLapTime } from '@/domain/lapTime'
+import type { Lap } from '@/domain/records'
+import { CONDITION_ICONS } from '@/screens/track/conditionIcons'
+import { spacing } from '@/theme/metrics'
+import { joinLabels } from '@/utils/joinLabels'
+
+interface LapListRowProps {
+  row: LapRow
+  bestLap: Lap
+  hasDate: boolean
+  onPress: (lapId: string) => void
+}
+
+const LapListRow = ({ row, bestLap, hasDate, onPress }: LapListRowProps) => {
+  const translate = useTranslate()
+  const { formatDate } = useFormatter()
+  const { lap, position } = row
+  const isBest = lap.id === bestLap.id
+  const isCurrentYear = lap.date.startsWith(getToday().slice(0, 4))
+
+  const time = formatLapTime(lap.timeMs)
+  const gap = isBest ? translate('track.best') : formatLapGap(lap.timeMs - bestLap.timeMs)
+  const conditions = translate(`common.conditions.${lap.conditions}`)
+  const details = joinLabels([
+    hasDate && formatDate(lap.date, isCurrentYear ? 'monthDay' : 'full'),
+    lap.tire,
+  ])
+
+  return (
+    <ListItem
+      isFirst={position === 1}
+      isLast={row.isLastInGroup}
+      background={isBest ? 'bestLapContainer' : 'surface'}
+    >
+      <Touchable
+        aria-label={[time, gap, conditions, details].filter(Boolean).join(', ')}
+        onPress={() => onPress(lap.id)}
+        style={styles.row}
+      >
+        <Text variant="figureSmall" color="textSecondary" style={styles.position}>
+          {position}
+        </Text>
+        <Stack gap="none" fill>
+          <Text variant="figure" color={isBest ? 'bestLap' : 'text'}>
+            {time}
+          </Text>
+          <Text variant="secondary" numberOfLines={1}>
+            {details || conditions}
+          </Text>
+        </Stack>
+        <Icon name={CONDITION_ICONS[lap.conditions]} size={18} color="textSecondary" />
+        <Text
+          variant="secondaryStrong"
+          color={isBest ? 'bestLap' : 'textSecondary'}
+          align="right"
+          maxFontSizeMultiplier={1.3}
+          style={styles.gap}
+        >
+          {gap}
+        </Text>
+      </Touchable>
+    </ListItem>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+  },
+  position: { minWidth: 22 },
+  gap: { minWidth: 54, fontVariant: ['tabular-nums'] },
+})
+
+export default memo(LapListRow)

@@ -1,0 +1,69 @@
+import { type UseFormReturn, useWatch } from 'react-hook-form'
+
+import Button from '@/components/Button'
+import { fieldStyles } from '@/components/form/Field'
+import FormNumberField from '@/components/form/FormNumberField'
+import Row from '@/components/Row'
+import SectionHeader from '@/components/SectionHeader'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { RANGES } from '@/domain/limits'
+import { createQuantityCodec } from '@/domain/numberCodec'
+import type { Units } from '@/domain/units'
+import { type LapFormValues, WHEELS } from '@/screens/track/lapFormValues'
+
+const FRACTION_DIGITS: Record<Units['pressure'], number> = { kPa: 1, psi: 1, bar: 2 }
+const AXLES = [WHEELS.slice(0, 2), WHEELS.slice(2)]
+
+interface PressureFieldsProps {
+  form: UseFormReturn<LapFormValues>
+}
+
+/** A lap has four pressures or none, so one filled field makes the other three required. */
+const PressureFields = ({ form: { control, setValue } }: PressureFieldsProps) => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const pressuresKpa = useWatch({ control, name: WHEELS })
+  const codec = createQuantityCodec(
+    formatter,
+    'pressure',
+    FRACTION_DIGITS[formatter.units.pressure],
+  )
+  const emptyWheels = WHEELS.filter((_, index) => pressuresKpa[index] === null)
+  const firstPressureKpa = pressuresKpa.find(Boolean)
+
+  return (
+    <>
+      <SectionHeader title={translate('track.pressures')} />
+      {AXLES.map((wheels) => (
+        <Row key={wheels[0]} align="flex-start">
+          {wheels.map((wheel) => (
+            <FormNumberField
+              key={wheel}
+              control={control}
+              name={wheel}
+              label={translate(`track.wheels.${wheel}`)}
+              codec={codec}
+              range={RANGES.pressureKpa}
+              isRequired={emptyWheels.length < WHEELS.length}
+              style={fieldStyles.column}
+            />
+          ))}
+        </Row>
+      ))}
+      {firstPressureKpa && emptyWheels.length > 0 ? (
+        <Button
+          variant="text"
+          icon="content-copy"
+          label={translate('track.copyPressure', { value: codec.formatWithUnit(firstPressureKpa) })}
+          onPress={() =>
+            emptyWheels.forEach((wheel) =>
+              setValue(wheel, firstPressureKpa, { shouldDirty: true, shouldValidate: true }),
+            )
+          }
+        />
+      ) : null}
+    </>
+  )
+}
+
+export default PressureFields

@@ -1,0 +1,48 @@
+import HeroPanel from '@/components/HeroPanel'
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import type { LapStatistics } from '@/domain/lapStatistics'
+import { formatLapTime } from '@/domain/lapTime'
+import type { TrackInfo } from '@/domain/tracks'
+import Statistic from '@/screens/track/Statistic'
+import { formatTrackLength } from '@/screens/track/trackLabels'
+import { joinLabels } from '@/utils/joinLabels'
+
+interface TrackHeroProps {
+  track: TrackInfo | undefined
+  statistics: LapStatistics
+}
+
+const TrackHero = ({ track, statistics }: TrackHeroProps) => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+
+  return (
+    <HeroPanel>
+      <Statistic
+        label={joinLabels([translate('track.bestLap'), formatTrackLength(formatter, track)])}
+        value={formatLapTime(statistics.bestLap.timeMs)}
+        variant="figureHero"
+      />
+      <Row>
+        <Stack fill>
+          <Statistic
+            label={translate('track.average')}
+            value={formatLapTime(statistics.averageMs)}
+            variant="figureMedium"
+          />
+        </Stack>
+        <Stack fill>
+          <Statistic
+            label={translate('track.laps')}
+            value={formatter.formatNumber(statistics.lapCount)}
+            variant="figureMedium"
+          />
+        </Stack>
+      </Row>
+    </HeroPanel>
+  )
+}
+
+export default TrackHero

@@ -1,0 +1,3 @@
+/** Joins the non-empty labels with a middle dot. */
+export const joinLabels = (labels: (string | null | undefined | false)[]): string =>
+  labels.filter(Boolean).join(' · ')
