@@ -11,12 +11,13 @@ interface TrackFieldProps {
   onChange: (trackId: string) => void
   label?: string
   error?: string
-  /** Prefills the name of a custom track, for example from an imported file. */
-  suggestedName?: string
+  hint?: string
+  /** Shown while `trackId` is null: a track that the caller will create, such as an imported one. */
+  pendingName?: string
 }
 
 /** Selects a built-in or custom track in a searchable list, which can also create a track. */
-const TrackField = ({ trackId, onChange, label, error, suggestedName }: TrackFieldProps) => {
+const TrackField = ({ trackId, onChange, label, error, hint, pendingName }: TrackFieldProps) => {
   const translate = useTranslate()
   const track = useTrack(trackId)
   const [isOpen, setIsOpen] = useState(false)
@@ -25,14 +26,15 @@ const TrackField = ({ trackId, onChange, label, error, suggestedName }: TrackFie
     <>
       <PickerField
         label={label ?? translate('track.track')}
-        valueText={trackId ? getTrackName(translate, track) : undefined}
+        valueText={trackId ? getTrackName(translate, track) : pendingName}
+        hint={hint}
         error={error}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <TrackPickerModal
           selectedTrackId={trackId}
-          suggestedName={suggestedName}
+          suggestedName={pendingName}
           onClose={() => setIsOpen(false)}
           onSelect={(selectedTrackId) => {
             setIsOpen(false)
