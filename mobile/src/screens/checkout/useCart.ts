@@ -1,0 +1,11 @@
+import { countCartUnits, getCartQuantity } from '@/domain/cart'
+import { useVehicleRecords } from '@/store/recordHooks'
+
+export const useCart = (vehicleId: string) => {
+  const items = useVehicleRecords('cartItem', vehicleId)
+  return {
+    items,
+    count: countCartUnits(items),
+    getQuantity: (partId: string) => getCartQuantity(items, partId),
+  }
+}
