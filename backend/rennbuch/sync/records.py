@@ -159,3 +159,9 @@ class BookingData(VehicleChildData):
     garage_name: Label
     garage_city: Label
     time_zone: Label
+    # `slot_start` in `time_zone`, as YYYY-MM-DDTHH:MM.
+    local_slot_start: Label
+    garage_address: Annotated[SafeString, Field(max_length=200)]
+    garage_phone: Label
+    garage_note: Notes
+    requested_at: Timestamp
