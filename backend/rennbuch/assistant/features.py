@@ -1,0 +1,98 @@
+"""Turns a question into the terms that the matcher compares."""
+
+import re
+from collections.abc import Iterable
+from itertools import combinations, pairwise
+
+from rapidfuzz import process
+from rapidfuzz.distance import DamerauLevenshtein
+
+from rennbuch.assistant.goals import parse_target
+from rennbuch.assistant.knowledge import Concepts
+from rennbuch.assistant.text import normalize_text
+
+STEM_LENGTH = 6
+MIN_CORRECTED_LENGTH = 6
+MIN_TWO_EDIT_LENGTH = 9
+TARGET_CONCEPT = "power_target"
+
+STOP_WORDS = frozenset(
+    """a an the i im m s ve d ll t my me it its is are am be was were been of to in on at for with
+    and or but so that this these those there do does did have has had got get you your we just
+    really very bit kind about as if from by would could will can any some please like
+    le la les l un une des de du j je ai mon ma mes moi ce c cet cette ces ca est sont suis il elle
+    y en au aux et ou mais que qu qui se sa son ses sur dans pour par avec tu te vous ne n pis
+    vraiment tres peu svp""".split()  # noqa: SIM905
+)
+
+
+def stem_word(word: str) -> str:
+    """Truncates, which suits English, French and the mix of both that owners write."""
+    return word.removesuffix("s")[:STEM_LENGTH] if len(word) > 3 else word
+
+
+class FeatureExtractor:
+    def __init__(self, concepts: Concepts, known_texts: Iterable[str]) -> None:
+        self.automotive_concepts = frozenset(concepts.automotive) | {TARGET_CONCEPT}
+        self.concepts_by_term = {
+            term: concept
+            for concept, terms in (concepts.automotive | concepts.general).items()
+            for term in terms
+        }
+        self.max_term_word_count = max(len(term.split()) for term in self.concepts_by_term)
+        words = normalize_text(" ".join([*known_texts, *self.concepts_by_term])).split()
+        self.known_words = frozenset(words)
+        # Only automotive terms with the same first letter are candidates: the topics contain a
+        # small part of each language, so most unknown words are not typos.
+        self.words_by_initial: dict[str, list[str]] = {}
+        for word in sorted(self.known_words):
+            if self.find_concept(word) in self.automotive_concepts:
+                self.words_by_initial.setdefault(word[0], []).append(word)
+
+    def find_concept(self, phrase: str) -> str | None:
+        if phrase in self.concepts_by_term:
+            return self.concepts_by_term[phrase]
+        last_word_start = phrase.rfind(" ") + 1
+        prefixes = (f"{phrase[:end]}*" for end in range(len(phrase), last_word_start, -1))
+        return next(filter(None, map(self.concepts_by_term.get, prefixes)), None)
+
+    def correct_word(self, word: str) -> str:
+        is_correctable = len(word) >= MIN_CORRECTED_LENGTH and word.isalpha()
+        if not is_correctable or word in self.known_words or self.find_concept(word):
+            return word
+        match = process.extractOne(
+            word,
+            self.words_by_initial.get(word[0], []),
+            scorer=DamerauLevenshtein.distance,
+            score_cutoff=2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1,
+        )
+        return match[0] if match else word
+
+    def correct_text(self, text: str) -> str:
+        """Returns normalized text in which each misspelled word is the nearest automotive term."""
+        separated = re.sub(r"\b(stage|stg|dot)(?=\d)", r"\1 ", normalize_text(text))
+        return " ".join(map(self.correct_word, separated.split()))
+
+    def list_concepts(self, text: str) -> list[str]:
+        """Returns the distinct concepts of normalized text. The longest term at a position wins."""
+        words = text.split()
+        concepts = {TARGET_CONCEPT, "power"} if parse_target(text) else set()
+        start = 0
+        while start < len(words):
+            next_start = start + 1
+            for end in range(min(len(words), start + self.max_term_word_count), start, -1):
+                if concept := self.find_concept(" ".join(words[start:end])):
+                    concepts.add(concept)
+                    next_start = end
+                    break
+            start = next_start
+        return sorted(concepts)
+
+    def list_concept_pairs(self, text: str) -> list[str]:
+        return [" ".join(pair) for pair in combinations(self.list_concepts(text), 2)]
+
+
+def list_stems(text: str) -> list[str]:
+    """Returns the stems of normalized text, without stop words, and each adjacent pair of them."""
+    stems = [stem_word(word) for word in text.split() if word not in STOP_WORDS]
+    return stems + [" ".join(pair) for pair in pairwise(stems)]

@@ -1,0 +1,139 @@
+"""Extracts the budget and the power or torque target from a question."""
+
+import re
+from dataclasses import dataclass
+from typing import Literal
+
+from rennbuch.assistant.text import fold_text
+from rennbuch.assistant.units import convert_to_metric
+
+SMALL_NUMBER_WORDS = {
+    **dict.fromkeys(("a", "one", "un"), 1),
+    **dict.fromkeys(("two", "deux", "a couple", "a couple of"), 2),
+    **dict.fromkeys(("three", "trois"), 3),
+    **dict.fromkeys(("four", "quatre"), 4),
+    **dict.fromkeys(("five", "cinq"), 5),
+    "six": 6,
+    **dict.fromkeys(("seven", "sept"), 7),
+    **dict.fromkeys(("eight", "huit"), 8),
+    **dict.fromkeys(("nine", "neuf"), 9),
+    **dict.fromkeys(("ten", "dix"), 10),
+    **dict.fromkeys(("twelve", "douze"), 12),
+    **dict.fromkeys(("fifteen", "quinze"), 15),
+    **dict.fromkeys(("twenty", "vingt"), 20),
+}
+SMALL_NUMBER = "|".join(SMALL_NUMBER_WORDS)
+SPELLED_AMOUNT_PATTERN = re.compile(
+    rf"\b(?=(?:(?:{SMALL_NUMBER}) )?mille\b|(?:{SMALL_NUMBER}) (?:thousand|grand|hundred|cent))"
+    rf"(?:(?:(?P<thousands>{SMALL_NUMBER}) )?(?P<thousand_word>thousand|grand|mille)\b)?"
+    rf"(?: ?(?P<hundreds>{SMALL_NUMBER}) (?:hundred|cents?)\b)?"
+)
+
+NUMBER = (
+    r"(?<![\w.,])(?P<integer>[1-9]\d{1,2}(?:[ ,.']\d{3})|[1-9](?:[ ,.']\d{3}){1,2}|\d{1,7})"
+    r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d)(?P<multiplier> ?(?:k|grand|thousand|mille)\b)?"
+)
+CURRENCY = r"\$|(?:dollars?|bucks|cad|piasses?|piastres?|balles)\b"
+AMOUNT_PATTERN = re.compile(rf"(?P<prefix>\$ ?)?{NUMBER}(?P<suffix> ?(?:{CURRENCY}))?")
+# A bare number is money only next to one of these words.
+BUDGET_CUE_BEFORE = re.compile(
+    r"\b(budget|spend|afford|under|below|less than|up to|max(imum)?|at most|no more than|i have"
+    r"|i.ve got|i got|with|for|moins de|pas plus de|jusqu.a|j.ai|avec|pour|depenser|mettre)"
+    r"(\W+(is|of|de|est|d|about|around|only|like|just|environ|juste|seulement|max(imum)?))*\W*$"
+)
+BUDGET_CUE_AFTER = re.compile(
+    r"\W*(budget|to spend|to play|max\b|tops|a depenser|a mettre|de budget)"
+)
+BARE_AMOUNT_END = re.compile(r"\s*($|[,.?!;]|(for|to|on|what|and|pour|a|en|sur|et|quoi|max)\b)")
+PAST_SPENDING_CUE = re.compile(r"\b(spent|paid|quoted( me)?|cost me|paye|depense|coute)( \w+)?\W*$")
+BARE_BUDGET_RANGE = range(150, 40_001)
+MODEL_YEAR_CUE = re.compile(r"\b(for|pour|with|avec|have|got|ai)\W*$")
+MODEL_YEAR_RANGE = range(1990, 2036)
+
+POWER_UNITS = r"[bw]?hp|horse ?power|horses|ponies|chevaux|ch|cv|forces|kw"
+TORQUE_UNITS = r"nm|lbs?.?(?:ft|pi)|ft.?lbs?|w?tq"
+INCREASE_WORDS = r"more|extra|additional|de plus|supplementaires?|en plus"
+TARGET_PATTERN = re.compile(
+    r"(?P<increase_before>(?:\+|\b(?:add|adding|gain|another|extra|ajouter|gagner|chercher|by))"
+    r" ?(?:about |around |environ |like |un )?)?"
+    rf"(?<![\w.,$])(?P<value>\d{{2,4}})\+? ?(?P<increase_between>(?:{INCREASE_WORDS}) )?"
+    rf"(?P<wheel>wheel )?(?P<unit>{POWER_UNITS}|{TORQUE_UNITS})\b"
+    rf"(?P<increase_after> (?:{INCREASE_WORDS})\b)?(?P<wheel_after> (?:at the wheels|aux roues))?"
+)
+
+
+@dataclass(frozen=True)
+class Target:
+    quantity: Literal["power", "torque"]
+    # In kW or Nm.
+    value: float
+    is_increase: bool = False
+    is_at_wheels: bool = False
+
+
+@dataclass(frozen=True)
+class Goal:
+    budget_cents: int | None
+    target: Target | None
+    # The folded question without its amounts of money.
+    subject: str
+
+
+def replace_spelled_amount(match: re.Match[str]) -> str:
+    thousands = SMALL_NUMBER_WORDS.get(match["thousands"], 1) if match["thousand_word"] else 0
+    hundreds = SMALL_NUMBER_WORDS.get(match["hundreds"], 0)
+    amount = thousands * 1000 + hundreds * 100
+    if amount == 0:
+        return match[0]
+    return f"${amount}" if match["thousand_word"] == "grand" else str(amount)
+
+
+def get_amount_cents(match: re.Match[str]) -> int:
+    cents = int(re.sub(r"\D", "", match["integer"])) * 100
+    cents += int((match["fraction"] or "").ljust(2, "0"))
+    return cents * 1000 if match["multiplier"] else cents
+
+
+def is_money(match: re.Match[str]) -> bool:
+    if match["prefix"] or match["suffix"] or "grand" in match[0]:
+        return True
+    before, after = match.string[: match.start()], match.string[match.end() :]
+    dollars = get_amount_cents(match) // 100
+    if BUDGET_CUE_AFTER.match(after) or re.search(r"budget( is| of| de| est de)?\W*$", before):
+        return True
+    could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and dollars != 2000
+    if dollars not in BARE_BUDGET_RANGE or (could_be_year and MODEL_YEAR_CUE.search(before)):
+        return False
+    return bool(BUDGET_CUE_BEFORE.search(before) and BARE_AMOUNT_END.match(after))
+
+
+def parse_target(text: str) -> Target | None:
+    """Returns the last figure, since "from 300 hp to 400 hp" ends with the target."""
+    matches = list(TARGET_PATTERN.finditer(text))
+    if not matches:
+        return None
+    match = matches[-1]
+    unit, value = match["unit"], int(match["value"])
+    is_power = re.fullmatch(POWER_UNITS, unit) is not None
+    is_metric = unit in ("kw", "nm")
+    return Target(
+        quantity="power" if is_power else "torque",
+        value=value if is_metric else convert_to_metric(value, "hp" if is_power else "lbFt"),
+        is_increase=any(match[f"increase_{name}"] for name in ("before", "between", "after")),
+        is_at_wheels=bool(unit.startswith("w") or match["wheel"] or match["wheel_after"]),
+    )
+
+
+def parse_goal(question: str) -> Goal:
+    """Of several amounts the last one counts, which is also the upper end of a range."""
+    text = SPELLED_AMOUNT_PATTERN.sub(replace_spelled_amount, " ".join(fold_text(question).split()))
+    amounts = [match for match in AMOUNT_PATTERN.finditer(text) if is_money(match)]
+    budgets = [match for match in amounts if not PAST_SPENDING_CUE.search(text[: match.start()])]
+    subject = text
+    for match in reversed(amounts):
+        subject = f"{subject[: match.start()]} {subject[match.end() :]}"
+    return Goal(
+        budget_cents=get_amount_cents(budgets[-1]) if budgets else None,
+        target=parse_target(subject),
+        subject=subject,
+    )

@@ -1,0 +1,16 @@
+import re
+import unicodedata
+
+LIGATURES = str.maketrans({"œ": "oe", "æ": "ae"})
+WORD_PATTERN = re.compile(r"[a-z0-9]+")
+
+
+def fold_text(text: str) -> str:
+    """Returns `text` in lower case, without accents and with ordinary spaces."""
+    decomposed = unicodedata.normalize("NFKD", text.casefold().translate(LIGATURES))
+    return "".join(character for character in decomposed if not unicodedata.combining(character))
+
+
+def normalize_text(text: str) -> str:
+    """Returns the folded words of `text`, separated by single spaces."""
+    return " ".join(WORD_PATTERN.findall(fold_text(text)))
