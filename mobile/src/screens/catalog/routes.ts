@@ -1,5 +1,7 @@
+import PartDetailScreen from '@/screens/catalog/PartDetailScreen'
+
 export type CatalogParamList = {
   PartDetail: { partId: string; vehicleId: string }
 }
 
-export const catalogScreens = {}
+export const catalogScreens = { PartDetail: PartDetailScreen }

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native'
+
+import Button from '@/components/Button'
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import { useTranslate } from '@/context/SettingsContext'
+import type { PartImpact } from '@/domain/catalog'
+import type { PartActions } from '@/screens/catalog/usePartActions'
+
+interface PartActionButtonsProps {
+  actions: PartActions
+  buildState: PartImpact['buildState']
+  isOutOfStock: boolean
+}
+
+const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButtonsProps) => {
+  const translate = useTranslate()
+
+  return (
+    <Stack gap="sm">
+      {isOutOfStock && (
+        <Text variant="secondary" align="center">
+          {translate('catalog.outOfStockHint')}
+        </Text>
+      )}
+      <Row gap="sm" align="stretch">
+        <Button
+          variant="secondary"
+          icon={buildState ? 'check' : undefined}
+          label={translate(buildState ? `parts.states.${buildState}` : 'catalog.addToPlan')}
+          isDisabled={buildState !== null || actions.isSaving}
+          onPress={actions.addToPlan}
+          style={styles.button}
+        />
+        <Button
+          icon="cart-plus"
+          label={translate('catalog.addToCart')}
+          isDisabled={isOutOfStock || actions.isSaving}
+          onPress={actions.addToCart}
+          style={styles.button}
+        />
+      </Row>
+    </Stack>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1 },
+})
+
+export default PartActionButtons

@@ -1,0 +1,78 @@
+import { StyleSheet } from 'react-native'
+
+import Card from '@/components/Card'
+import Gauge from '@/components/Gauge'
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import type { CatalogPart, PartImpact, ScoreChange } from '@/domain/catalog'
+import { getAttributeDeltaLabels } from '@/lang/partLabels'
+import { type ColorName, getDeltaColor } from '@/theme/colors'
+import { spacing } from '@/theme/metrics'
+import { useTheme } from '@/theme/theme'
+
+interface PartImpactCardProps {
+  part: CatalogPart
+  impact: PartImpact
+  background: ColorName
+}
+
+/** The vehicle's power, torque and scores before and after the part. */
+const PartImpactCard = ({ part, impact, background }: PartImpactCardProps) => {
+  const { colors } = useTheme()
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const { powerBefore, powerAfter, scoreChange, otherScoreChanges } = impact
+
+  const formatScoreChange = ({ system, before, after }: ScoreChange) =>
+    `${translate(`parts.systems.${system}`)}\u00A0${before}\u00A0→\u00A0${after}`
+
+  const renderFigure = (quantity: 'power' | 'torque', before: number, after: number) => (
+    <Stack accessible gap="none" style={styles.figure}>
+      <Text variant="label">{translate(`common.${quantity}`)}</Text>
+      <Text variant="figureSmall">
+        {before === after ? '' : `${formatter.formatValue(quantity, before)} → `}
+        {formatter.formatQuantity(quantity, after)}
+      </Text>
+      {before === after ? (
+        <Text variant="caption">{translate('catalog.noChange')}</Text>
+      ) : (
+        <Text variant="captionStrong" color={getDeltaColor(after - before)}>
+          {formatter.formatQuantityDelta(quantity, after - before)}
+        </Text>
+      )}
+    </Stack>
+  )
+
+  return (
+    <Card style={[styles.card, { backgroundColor: colors[background] }]}>
+      <Row accessible>
+        <Gauge score={scoreChange.after} />
+        <Stack fill gap="none">
+          <Text variant="bodyStrong">{formatScoreChange(scoreChange)}</Text>
+          <Text variant="secondary">
+            {getAttributeDeltaLabels(translate, formatter, part.attributeDeltas).join(' · ')}
+          </Text>
+          {otherScoreChanges.length > 0 && (
+            <Text variant="secondaryMedium">
+              {otherScoreChanges.map(formatScoreChange).join(' · ')}
+            </Text>
+          )}
+        </Stack>
+      </Row>
+      <Row wrap align="flex-start" style={[styles.figures, { borderTopColor: colors.outline }]}>
+        {renderFigure('power', powerBefore.powerKw, powerAfter.powerKw)}
+        {renderFigure('torque', powerBefore.torqueNm, powerAfter.torqueNm)}
+      </Row>
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.md },
+  figures: { paddingTop: spacing.md, borderTopWidth: 1 },
+  figure: { flexGrow: 1 },
+})
+
+export default PartImpactCard

@@ -1,0 +1,30 @@
+import Row from '@/components/Row'
+import Stack from '@/components/Stack'
+import Text from '@/components/Text'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { type CatalogPart, getCatalogPartName } from '@/domain/catalog'
+import StockBadge from '@/screens/catalog/StockBadge'
+
+interface PartSummaryProps {
+  part: CatalogPart
+}
+
+const PartSummary = ({ part }: PartSummaryProps) => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+
+  return (
+    <Stack gap="none">
+      <Text variant="label">{`${translate(`parts.systems.${part.system}`)} · ${part.brand}`}</Text>
+      <Text variant="headline" role="heading">
+        {getCatalogPartName(part, formatter.locale)}
+      </Text>
+      <Row wrap justify="space-between" gap="sm">
+        <Text variant="figureMedium">{formatter.formatMoney(part.priceCents)}</Text>
+        <StockBadge stockQty={part.stockQty} />
+      </Row>
+    </Stack>
+  )
+}
+
+export default PartSummary
