@@ -13,6 +13,8 @@ from sqlalchemy.orm import DeclarativeBase
 
 from rennbuch.config import get_settings
 
+CONNECT_TIMEOUT_SECONDS = 10
+
 ResultT = TypeVar("ResultT")
 
 
@@ -41,7 +43,7 @@ def create_database_engine() -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
-        connect_args={"options": "-c timezone=UTC"},
+        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 
 

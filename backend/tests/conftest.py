@@ -1,12 +1,15 @@
 """Fixtures for all features. A run creates, migrates and finally drops a database of its own."""
 
+import asyncio
 import os
 import secrets
+import socket
 from importlib import import_module
 from uuid import uuid4
 
 import httpx2
 import pytest
+import uvicorn
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine, make_url, select, text
 
@@ -89,6 +92,18 @@ def app():
     from rennbuch.main import app
 
     return app
+
+
+@pytest.fixture(scope="session")
+async def server_url(app, database):
+    """The address of the app on a loopback port, served from the tests' event loop."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        server_task = asyncio.create_task(server.serve([listener]))
+        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = True
+        await server_task
 
 
 @pytest.fixture

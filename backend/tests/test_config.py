@@ -25,3 +25,10 @@ def test_cors_origins_are_comma_separated(monkeypatch):
     monkeypatch.setenv("CORS_ORIGINS", "http://localhost:8081, https://example.com")
 
     assert Settings().cors_origins == ["http://localhost:8081", "https://example.com"]
+
+
+@pytest.mark.parametrize("path", ["backend/.env.example", "docs/configuration.md"])
+def test_every_setting_is_documented(pytestconfig, path):
+    text = (pytestconfig.rootpath.parent / path).read_text(encoding="utf-8")
+
+    assert [name for name in Settings.model_fields if name.upper() not in text] == []

@@ -1,6 +1,22 @@
-import pytest
+import re
 
+import pytest
+from fastapi import FastAPI
+
+from rennbuch.back_office.routes import router
 from tests.helpers import PASSWORD, submit_form
+
+
+def list_protected_routes():
+    """Returns the method and a sample path of every back-office route but sign-in and sign-out."""
+    app = FastAPI()
+    app.include_router(router)
+    return [
+        (method, re.sub(r"{\w+}", "1", path))
+        for path, operations in app.openapi()["paths"].items()
+        for method in operations
+        if "/sign-" not in path
+    ]
 
 
 async def sign_in(browser, email, password=PASSWORD):
@@ -9,10 +25,19 @@ async def sign_in(browser, email, password=PASSWORD):
     )
 
 
-async def test_visitor_is_sent_to_sign_in(anonymous_client):
-    response = await anonymous_client.get("/back-office")
+async def test_every_route_sends_a_visitor_to_sign_in(anonymous_client):
+    for method, path in list_protected_routes():
+        response = await anonymous_client.request(method, path)
 
-    assert response.headers["Location"] == "/back-office/sign-in"
+        assert response.headers.get("Location") == "/back-office/sign-in", path
+
+
+async def test_every_form_requires_a_csrf_token(staff_browser):
+    for method, path in list_protected_routes():
+        if method != "get":
+            response = await staff_browser.request(method, path)
+
+            assert "This form has expired" in response.text, path
 
 
 @pytest.mark.parametrize(("role", "section"), [("staff", "orders"), ("partner", "bookings")])
@@ -34,7 +59,15 @@ async def test_customer_cannot_sign_in(anonymous_client, user):
 async def test_customer_with_a_garage_session_is_refused(create_browser, user):
     browser = await create_browser(user)
 
-    assert (await browser.get("/back-office")).status_code == 403
+    for method, path in list_protected_routes():
+        assert "doesn’t have access" in (await browser.request(method, path)).text, path
+
+
+@pytest.mark.parametrize("section", ["parts", "orders"])
+async def test_partner_cannot_open_staff_sections(create_browser, create_account, section):
+    browser = await create_browser(await create_account(role="partner"))
+
+    assert (await browser.get(f"/back-office/{section}")).status_code == 403
 
 
 async def test_wrong_password_keeps_the_email_but_not_the_password(anonymous_client, user):

@@ -1,12 +1,10 @@
 import asyncio
 import json
-import socket
 from contextlib import asynccontextmanager
 from datetime import timedelta
 from uuid import uuid4
 
 import pytest
-import uvicorn
 from sqlalchemy import text
 from websockets import connect
 
@@ -20,19 +18,12 @@ LISTENER_FILTER = "FROM pg_stat_activity WHERE datname = current_database() AND 
 
 
 @pytest.fixture(scope="module")
-async def socket_url(app, database):
-    """Serves the app on a loopback port, once its LISTEN connection is open."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
-    with (
-        socket.create_server(("127.0.0.1", 0)) as listener,
-        change_listener.subscribe(uuid4()) as event,
-    ):
+async def socket_url(server_url):
+    """The WebSocket's address, once the LISTEN connection is open."""
+    with change_listener.subscribe(uuid4()) as connected_event:
         async with change_listener.run_in_background():
-            server_task = asyncio.create_task(server.serve([listener]))
-            await asyncio.wait_for(event.wait(), TIMEOUT_SECONDS)
-            yield f"ws://127.0.0.1:{listener.getsockname()[1]}/sync/notifications"
-            server.should_exit = True
-            await server_task
+            await asyncio.wait_for(connected_event.wait(), TIMEOUT_SECONDS)
+            yield f"{server_url.replace('http', 'ws')}/sync/notifications"
 
 
 async def receive_type(connection):

@@ -126,3 +126,11 @@ async def test_another_users_car_cannot_be_removed(browser, other_client):
     await submit_form(browser, f"/garage/vehicles/{vehicle['id']}/delete")
 
     assert (await pull_records(other_client))[vehicle["id"]]["deletedAt"] is None
+
+
+@pytest.mark.parametrize("action", ["edit", "delete"])
+async def test_change_without_a_csrf_token_is_refused(browser, client, action):
+    vehicle = create_vehicle()
+    await push_records(client, vehicle)
+
+    assert (await browser.post(f"/garage/vehicles/{vehicle['id']}/{action}")).status_code == 403

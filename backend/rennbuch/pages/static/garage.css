@@ -155,6 +155,10 @@
     grid-template-columns: repeat(3, minmax(0, 1fr));
   }
   .score h3 {
+    font-size: min(1rem, 4vw);
+  }
+  .vehicle-summary .details {
+    column-gap: 1rem;
     font-size: 0.875rem;
   }
 }

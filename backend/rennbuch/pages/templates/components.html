@@ -68,8 +68,8 @@
   <p>{{ question }}</p>
   <form class="actions" method="post" action="{{ action }}">
     {{ csrf_field() }}
-    <button type="button" class="button" popovertarget="{{ id }}" popovertargetaction="hide" autofocus>{{ t("pages.cancel") }}</button>
-    <button class="button {{ class }}">{{ label }}</button>
+    <button type="button" class="button small" popovertarget="{{ id }}" popovertargetaction="hide" autofocus>{{ t("pages.cancel") }}</button>
+    <button class="button small {{ class }}">{{ label }}</button>
   </form>
 </div>
 {% endmacro %}

@@ -38,7 +38,7 @@
 {% set system_name = t("pages.systems." ~ system) %}
 <div class="card score" role="img" aria-label="{{ t('web_garage.build.score', system=system_name, score=score) }}">
   <svg viewBox="0 0 100 90">
-    {% for class, length in (("track", 100), ("added", score), ("base", [score, 50] | min)) %}
+    {% for class, length in (("track", 100), ("added", score if score > 50 else 0), ("base", [score, 50] | min)) %}
     <path class="{{ class }}" d="M20.3 79.7A42 42 0 1 1 79.7 79.7" pathLength="100" stroke-dasharray="{{ length }} 101"/>
     {% endfor %}
     <text class="figure" x="50" y="62">{{ score }}</text>

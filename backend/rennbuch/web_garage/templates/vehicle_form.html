@@ -26,11 +26,11 @@
     {{ ui.input_field(form, "model", t("web_garage.form.model"), required="") }}
     {{ ui.input_field(form, "trim", t("web_garage.form.trim")) }}
     {% endif %}
-    {{ ui.input_field(form, "paint_color", t("web_garage.form.paint_color"), "color") }}
     {{ ui.input_field(form, "stock_power_hp", t("web_garage.form.stock_power_hp"), inputmode="decimal", required="") }}
     {{ ui.input_field(form, "stock_torque_lb_ft", t("web_garage.form.stock_torque_lb_ft"), inputmode="decimal", required="") }}
     {{ ui.input_field(form, "odometer_km", t("web_garage.form.odometer_km"), inputmode="numeric") }}
-    <div class="wide">{{ ui.input_field(form, "vin", t("web_garage.form.vin"), autocapitalize="characters", spellcheck="false") }}</div>
+    {{ ui.input_field(form, "vin", t("web_garage.form.vin"), autocapitalize="characters", spellcheck="false") }}
+    {{ ui.input_field(form, "paint_color", t("web_garage.form.paint_color"), "color") }}
   </div>
   <div class="actions">
     <button class="button primary">{{ t("pages.save") }}</button>
