@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { useQueryClient } from '@tanstack/react-query'
 import { type ReactNode, useCallback, useEffect, useState } from 'react'
 
+import { showToast } from '@/components/toast'
 import { GarageContext, useGarageClient, useGarageState } from '@/context/GarageContext'
 import { usePlatform } from '@/context/PlatformContext'
-import { useSettings } from '@/context/SettingsContext'
+import { useSettings, useTranslate } from '@/context/SettingsContext'
 import { updateLocale } from '@/services/authService'
 import { GarageClient } from '@/sync/garageClient'
 import { startSyncTriggers } from '@/sync/syncTriggers'
@@ -23,6 +24,7 @@ interface BackgroundWorkProps {
 const BackgroundWork = ({ onLoadError }: BackgroundWorkProps) => {
   const { network } = usePlatform()
   const { locale } = useSettings().settings
+  const translate = useTranslate()
   const queryClient = useQueryClient()
   const client = useGarageClient()
   const { database } = useGarageState((state) => state.recordStore)
@@ -45,15 +47,18 @@ const BackgroundWork = ({ onLoadError }: BackgroundWorkProps) => {
     }
   }, [client, locale, syncEngine])
 
-  // Cached responses, such as orders, belong to the account that requested them.
   useEffect(
     () =>
       client.state.subscribe((state, previous) => {
+        if (state.isSessionExpired && !previous.isSessionExpired) {
+          showToast({ message: translate('account.sessionExpired'), tone: 'error' })
+        }
+        // Cached responses, such as orders, belong to the account that requested them.
         if (previous.account && state.account?.userId !== previous.account.userId) {
           void queryClient.resetQueries()
         }
       }),
-    [client, queryClient],
+    [client, queryClient, translate],
   )
 
   return null
@@ -83,7 +88,10 @@ const GarageProvider = ({ children, renderLoadError }: GarageProviderProps) => {
     }
   }, [client, handleLoadError, hasLoadFailed, platform])
 
-  useEffect(() => () => client?.stopSyncEngine(), [client])
+  useEffect(() => {
+    client?.startSyncEngine()
+    return () => client?.stopSyncEngine()
+  }, [client])
 
   if (hasLoadFailed) {
     return renderLoadError(() => setHasLoadFailed(false))

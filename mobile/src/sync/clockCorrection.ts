@@ -4,6 +4,13 @@ import type { Transaction } from '@/store/transaction'
 /** A smaller difference between two offsets is put down to latency and drift. */
 const CLOCK_CHANGE_THRESHOLD_MS = 15_000
 
+export interface ClockSample {
+  serverTimeMs: number
+  /** The device's time when the request was sent, and when its response arrived. */
+  sentAtMs: number
+  receivedAtMs: number
+}
+
 /**
  * Stores the offset to the server's clock. If the device's clock was set since the last sync, a
  * queued change may carry a wrong time: its true time lies between the last server time known at the
@@ -12,9 +19,13 @@ const CLOCK_CHANGE_THRESHOLD_MS = 15_000
 export const correctClock = (
   transaction: Transaction,
   pushQueue: readonly StoredRecord[],
-  { serverTimeMs, deviceTimeMs }: { serverTimeMs: number; deviceTimeMs: number },
+  { serverTimeMs, sentAtMs, receivedAtMs }: ClockSample,
 ): void => {
-  const clockOffsetMs = serverTimeMs - deviceTimeMs
+  if (Math.abs(receivedAtMs - sentAtMs) > CLOCK_CHANGE_THRESHOLD_MS) {
+    // The app was suspended during the request, so the server's time is out of date.
+    return
+  }
+  const clockOffsetMs = serverTimeMs - receivedAtMs
   const shiftMs = clockOffsetMs - transaction.metadata.clockOffsetMs
   transaction.updateMetadata({ clockOffsetMs, lastServerTimeMs: serverTimeMs })
   if (Math.abs(shiftMs) < CLOCK_CHANGE_THRESHOLD_MS) {

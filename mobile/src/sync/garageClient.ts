@@ -138,9 +138,7 @@ export class GarageClient {
       })
       await database.removeUnreadableCopies()
     } finally {
-      if (this.sessions.session) {
-        this.startSyncEngine()
-      }
+      this.startSyncEngine()
     }
   }
 
@@ -165,8 +163,11 @@ export class GarageClient {
     this.state.setState({ syncEngine: null, syncActivity: IDLE_ACTIVITY })
   }
 
-  private startSyncEngine(): void {
-    this.stopSyncEngine()
+  /** Does nothing while signed out or when the engine is running. */
+  startSyncEngine(): void {
+    if (!this.sessions.session || this.state.getState().syncEngine) {
+      return
+    }
     const { database } = this.state.getState().recordStore
     const syncEngine = new SyncEngine(
       { ...this.dependencies, database, apiClient: this.apiClient },

@@ -8,14 +8,7 @@ const applyPage = (
   { database, crashReporter }: SyncContext,
   transaction: Transaction,
   page: PullPage,
-  deviceTimeMs: number,
 ): void => {
-  const serverTimeMs = Date.parse(page.serverTime)
-  correctClock(transaction, database.cache.getStoredGroup('pushQueue'), {
-    serverTimeMs,
-    deviceTimeMs,
-  })
-
   const { dataEpoch } = transaction.metadata
   if (dataEpoch !== null && page.dataEpoch > dataEpoch) {
     // The account's data was deleted from another device. Nothing here may be uploaded again.
@@ -39,7 +32,7 @@ export const pullChanges = async (
   context: SyncContext,
   onPage?: (page: PullPage) => void,
 ): Promise<void> => {
-  const { database, apiClient, signal } = context
+  const { database, apiClient, getTime, signal } = context
   let hasMore = true
   while (hasMore || database.metadata.needsFullPull) {
     if (database.metadata.needsFullPull) {
@@ -47,11 +40,13 @@ export const pullChanges = async (
         transaction.updateMetadata({ cursor: null, needsFullPull: false }),
       )
     }
+    const sentAtMs = getTime()
     const page = await pullRecords(apiClient, database.metadata.cursor, signal)
-    const deviceTimeMs = context.getTime()
-    await commitUnlessAborted(context, (transaction) =>
-      applyPage(context, transaction, page, deviceTimeMs),
-    )
+    const sample = { serverTimeMs: Date.parse(page.serverTime), sentAtMs, receivedAtMs: getTime() }
+    await commitUnlessAborted(context, (transaction) => {
+      correctClock(transaction, database.cache.getStoredGroup('pushQueue'), sample)
+      applyPage(context, transaction, page)
+    })
     onPage?.(page)
     hasMore = page.hasMore
   }

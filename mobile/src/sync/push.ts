@@ -150,8 +150,8 @@ export const pushChanges = async (context: SyncContext): Promise<boolean> => {
     await commitUnlessAborted(context, (transaction) =>
       batch.forEach((sent, index) => {
         const result = results[index]
-        if (result?.id !== sent.id) {
-          throw new Error(`push result at index=${index} does not match the request`)
+        if (!result) {
+          throw new Error(`push response has no result at index=${index}`)
         }
         applyResult(context, transaction, sent, result, filesToUpload)
       }),

@@ -94,6 +94,18 @@ describe('last write wins', () => {
   )
 })
 
+test('a response that arrives after the app was suspended does not set the clock', async () => {
+  server.overrideRoute('GET', '/sync', async (_request, handle) => {
+    const response = await handle()
+    advanceClock(DAY_MS)
+    return response
+  })
+
+  await phone.sync()
+
+  expect(phone.store.database.metadata.clockOffsetMs).toBe(0)
+})
+
 describe('deletion', () => {
   test('a deleted car does not return from a stale phone', async () => {
     await phone.store.deleteRecords([VEHICLE])

@@ -17,11 +17,8 @@ export const account = {
   },
   upload: {
     title: 'Add this garage to your account?',
-    message: {
-      one: 'The car on this phone, with its parts, laps and service history, will be backed up to %{email}.',
-      other:
-        'The %{count} cars on this phone, with their parts, laps and service history, will be backed up to %{email}.',
-    },
+    message:
+      'The cars, parts, laps and service history on this phone will be backed up to %{email}.',
     confirm: 'Back up and sign in',
     cancel: 'Stay signed out',
   },

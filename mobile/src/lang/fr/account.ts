@@ -19,11 +19,8 @@ export const account: typeof english = {
   },
   upload: {
     title: 'Ajouter ce garage à votre compte?',
-    message: {
-      one: 'La voiture de ce téléphone, avec ses pièces, ses tours et ses entretiens, sera sauvegardée dans le compte %{email}.',
-      other:
-        'Les %{count} voitures de ce téléphone, avec leurs pièces, leurs tours et leurs entretiens, seront sauvegardées dans le compte %{email}.',
-    },
+    message:
+      'Les voitures, pièces, tours et entretiens de ce téléphone seront sauvegardés dans le compte %{email}.',
     confirm: 'Sauvegarder et continuer',
     cancel: 'Ne pas me connecter',
   },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { ActivityIndicator } from 'react-native'
 
 import ListGroup from '@/components/ListGroup'
@@ -20,6 +20,7 @@ const AccountSection = () => {
   const translate = useTranslate()
   const requestConfirmation = useConfirmation()
   const getErrorMessage = useErrorMessage()
+  const queryClient = useQueryClient()
   const isOnline = useIsOnline()
   const { account, isSessionExpired, signOut, deleteAccountData } = useAccount()
   const { phase, pendingCount } = useSyncStatus()
@@ -27,7 +28,10 @@ const AccountSection = () => {
   const deletion = useMutation({
     networkMode: 'always',
     mutationFn: deleteAccountData,
-    onSuccess: () => showToast({ message: translate('account.deleteData.done'), tone: 'success' }),
+    onSuccess: () => {
+      void queryClient.resetQueries()
+      showToast({ message: translate('account.deleteData.done'), tone: 'success' })
+    },
     onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
   })
 

@@ -17,8 +17,8 @@ export const useSignIn = () => {
 
   const confirmGarageChange = async ({ userId, email }: Session): Promise<boolean> => {
     const { garageOwner, recordStore } = client.state.getState()
-    const vehicleCount = recordStore.getRecords('vehicle').length
-    if (vehicleCount === 0 || garageOwner?.userId === userId) {
+    await recordStore.database.loadHistory()
+    if (recordStore.database.cache.getStoredCount('all') === 0 || garageOwner?.userId === userId) {
       return true
     }
     return requestConfirmation(
@@ -33,7 +33,7 @@ export const useSignIn = () => {
           }
         : {
             title: translate('account.upload.title'),
-            message: translate('account.upload.message', { count: vehicleCount, email }),
+            message: translate('account.upload.message', { email }),
             confirmLabel: translate('account.upload.confirm'),
             cancelLabel: translate('account.upload.cancel'),
           },
