@@ -7,7 +7,8 @@ import type { FakeServerState } from './serverState'
 /** The client's end of the notification WebSocket. */
 export const openFakeSocket = (state: FakeServerState, isReachable: boolean): WebSocketLike => {
   const events = new EventEmitter()
-  const emit = (type: string, event = {}) => queueMicrotask(() => events.emit(type, event))
+  const emit = (type: string, event = {}) =>
+    void Promise.resolve().then(() => events.emit(type, event))
   const sendChanged = () => emit('message', { data: JSON.stringify({ type: 'changed' }) })
   const close = (): void => {
     state.accounts.forEach((account) => account.changeListeners.delete(sendChanged))

@@ -18,7 +18,7 @@ const OfflineBanner = () => {
     account && pendingCount > 0
       ? translate('account.sync.offlinePending', { count: pendingCount })
       : translate('account.sync.offline')
-  return <Banner icon="cloud-off-outline" message={message} />
+  return <Banner tone="warning" icon="cloud-off-outline" message={message} />
 }
 
 export default OfflineBanner

@@ -17,7 +17,13 @@ const RequestBanner = ({ error, onRetry }: RequestBannerProps) => {
   const isOnline = useIsOnline()
 
   if (!isOnline) {
-    return <Banner icon="cloud-off-outline" message={translate('account.offlineNotice')} />
+    return (
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={translate('account.offlineNotice')}
+      />
+    )
   }
   if (!error) {
     return null

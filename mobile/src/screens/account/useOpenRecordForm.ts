@@ -11,10 +11,12 @@ export const useOpenRecordForm = (): ((draft: TypedDraft) => void) => {
         return navigation.navigate('EditVehicle', { vehicleId: record.id })
       case 'buildPart':
         return navigation.navigate('BuildList', { vehicleId: record.vehicleId })
+      case 'track':
+        return navigation.navigate('EditTrack', { trackId: record.id })
+      case 'lap':
+        return navigation.navigate('EditLap', { lapId: record.id })
       case 'serviceEntry':
-        return navigation.navigate('Tabs', { screen: 'Service' })
-      default:
-        return navigation.navigate('Tabs', { screen: 'Track' })
+        return navigation.navigate('EditServiceEntry', { entryId: record.id })
     }
   }
 }
