@@ -3,13 +3,14 @@
 from datetime import UTC, datetime, timedelta
 
 
-def truncate_to_milliseconds(value: datetime) -> datetime:
+def normalize_timestamp(value: datetime) -> datetime:
+    value = value.astimezone(UTC)
     excess_microseconds = value.microsecond % 1000
     return value - timedelta(microseconds=excess_microseconds) if excess_microseconds else value
 
 
 def get_current_time() -> datetime:
-    return truncate_to_milliseconds(datetime.now(UTC))
+    return normalize_timestamp(datetime.now(UTC))
 
 
 def format_timestamp(value: datetime) -> str:

@@ -15,7 +15,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-from rennbuch.clock import format_timestamp, truncate_to_milliseconds
+from rennbuch.clock import format_timestamp, normalize_timestamp
 
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
@@ -46,7 +46,7 @@ SafeString = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
-    AfterValidator(truncate_to_milliseconds),
+    AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]

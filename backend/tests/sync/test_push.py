@@ -46,6 +46,14 @@ async def test_omitted_fields_get_defaults_and_unknown_fields_are_dropped(client
     assert "userId" not in data
 
 
+async def test_time_is_stored_in_utc_to_the_millisecond(client):
+    [result] = await push_records(
+        client, edit_record(create_vehicle(), "2026-06-01T20:00:00.123456+19:30")
+    )
+
+    assert result["updatedAt"] == "2026-06-01T00:30:00.123Z"
+
+
 async def test_newer_edit_wins(client):
     vehicle = create_vehicle()
     await push_records(client, vehicle)
