@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native'
+
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import type { Vehicle } from '@/domain/records'
@@ -8,7 +10,7 @@ interface VehicleHeadingProps {
 }
 
 const VehicleHeading = ({ vehicle }: VehicleHeadingProps) => (
-  <Stack gap="none" fill>
+  <Stack gap="none" style={styles.heading}>
     <Text variant="label">
       {[`${vehicle.year} ${vehicle.make}`, vehicle.generation].filter(Boolean).join(' · ')}
     </Text>
@@ -17,5 +19,9 @@ const VehicleHeading = ({ vehicle }: VehicleHeadingProps) => (
     </Text>
   </Stack>
 )
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, flexShrink: 1 },
+})
 
 export default VehicleHeading

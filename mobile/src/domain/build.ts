@@ -77,12 +77,11 @@ export const markInstalled = (part: Draft<BuildPart>, event: PartEvent): Draft<B
   previousInstalls: part.state === 'removed' ? getInstallPeriods(part) : part.previousInstalls,
 })
 
-export const markRemoved = (part: Draft<BuildPart>, event: PartEvent): Draft<BuildPart> => ({
-  ...part,
-  state: 'removed',
-  removedAt: event.date,
-  removedOdoKm: event.odometerKm,
-})
+/** An event before the install is moved to the install date, so no period ends before it starts. */
+export const markRemoved = (part: Draft<BuildPart>, event: PartEvent): Draft<BuildPart> =>
+  part.installedAt !== null && event.date < part.installedAt
+    ? { ...part, state: 'removed', removedAt: part.installedAt, removedOdoKm: null }
+    : { ...part, state: 'removed', removedAt: event.date, removedOdoKm: event.odometerKm }
 
 /** Returns the installed parts that occupy the candidate's exclusive group. */
 export const findConflictingParts = <Part extends PartEffect>(
@@ -158,3 +157,10 @@ export const calculateInvestedCents = (parts: readonly BuildPart[]): number =>
 
 export const calculatePlannedCents = (parts: readonly BuildPart[]): number =>
   sumCostCents(parts.filter((part) => part.state === 'planned'))
+
+const getLatestActivity = (part: BuildPart): string =>
+  `${part.removedAt ?? part.installedAt ?? ''} ${part.createdAt}`
+
+/** Returns the parts by their last removal, install or creation, newest first. */
+export const sortPartsByRecency = (parts: readonly BuildPart[]): BuildPart[] =>
+  [...parts].sort((a, b) => getLatestActivity(b).localeCompare(getLatestActivity(a)))

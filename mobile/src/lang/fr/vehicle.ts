@@ -23,7 +23,6 @@ export const vehicle: typeof english = {
   model: 'Modèle',
   trim: 'Version',
   baseTrim: 'De base',
-  confirmTrim: 'Confirmez la version',
   body: 'Carrosserie',
   driveType: 'Rouage',
   transmission: 'Boîte de vitesses',
@@ -36,6 +35,19 @@ export const vehicle: typeof english = {
     suv: 'VUS',
     wagon: 'Familiale',
   },
+  bodyTypes: {
+    sedan: 'Berline',
+    coupe: 'Coupé',
+    convertible: 'Cabriolet',
+    targa: 'Targa',
+    hatchback: 'À hayon',
+    liftback: 'Berline à hayon',
+    wagon: 'Familiale',
+    suv: 'VUS',
+    suv_coupe: 'VUS coupé',
+    van: 'Fourgonnette',
+  },
+  changeModel: 'Changer l’année, le modèle ou la version',
   driveTypes: {
     FWD: 'Traction',
     RWD: 'Propulsion',
@@ -67,7 +79,6 @@ export const vehicle: typeof english = {
   saveToGarage: 'Ajouter au garage',
   needsVin: 'Entrez un NIV valide pour enregistrer.',
   needsTrim: 'Choisissez votre voiture pour enregistrer.',
-  needsVariant: 'Répondez aux choix ci-dessus pour trouver les bonnes pièces.',
   errors: {
     invalid_vin: 'Ce NIV n’est pas valide.',
     unsupported_make:

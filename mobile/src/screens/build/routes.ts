@@ -1,6 +1,22 @@
+import type { VehicleSystem } from '@/domain/systems'
+import BuildListScreen from '@/screens/build/BuildListScreen'
+import BuildPartScreen from '@/screens/build/BuildPartScreen'
+import PartEventScreen from '@/screens/build/PartEventScreen'
+import PartFormScreen from '@/screens/build/PartFormScreen'
+import SystemDetailScreen from '@/screens/build/SystemDetailScreen'
+
 export type BuildParamList = {
   BuildList: { vehicleId: string }
-  SystemDetail: { vehicleId: string; system: string }
+  SystemDetail: { vehicleId: string; system: VehicleSystem }
+  BuildPart: { vehicleId: string; partId: string }
+  PartForm: { vehicleId: string; partId?: string; system?: VehicleSystem }
+  PartEvent: { vehicleId: string; partId: string; action: 'install' | 'remove' }
 }
 
-export const buildScreens = {}
+export const buildScreens = {
+  BuildList: BuildListScreen,
+  SystemDetail: SystemDetailScreen,
+  BuildPart: BuildPartScreen,
+  PartForm: PartFormScreen,
+  PartEvent: PartEventScreen,
+}

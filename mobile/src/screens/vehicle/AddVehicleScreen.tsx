@@ -1,0 +1,5 @@
+import VehicleForm from '@/screens/vehicle/VehicleForm'
+
+const AddVehicleScreen = () => <VehicleForm />
+
+export default AddVehicleScreen

@@ -1,0 +1,100 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+import { type UseFormReturn, useWatch } from 'react-hook-form'
+
+import Button from '@/components/Button'
+import SegmentedControl from '@/components/SegmentedControl'
+import { useTranslate } from '@/context/SettingsContext'
+import type { TrimVariant } from '@/domain/trims'
+import ModelPickers from '@/screens/vehicle/ModelPickers'
+import ModelTextFields from '@/screens/vehicle/ModelTextFields'
+import type { IdentitySource, VehicleFormValues } from '@/screens/vehicle/vehicleFormValues'
+import VinField from '@/screens/vehicle/VinField'
+import VinStatus from '@/screens/vehicle/VinStatus'
+import { MAKE_BY_WMI } from '@/services/generated/vehicleSnapshot'
+import type { DecodedVin } from '@/services/vehicleService'
+
+interface IdentityFieldsProps {
+  form: UseFormReturn<VehicleFormValues>
+  source: IdentitySource
+  onSourceChange: (source: IdentitySource) => void
+  hasVinTab: boolean
+  isIdentified: boolean
+  variants: readonly TrimVariant[]
+  vinQuery: UseQueryResult<DecodedVin>
+}
+
+/** The fields that say which car this is. */
+const IdentityFields = ({
+  form,
+  source,
+  onSourceChange,
+  hasVinTab,
+  isIdentified,
+  variants,
+  vinQuery,
+}: IdentityFieldsProps) => {
+  const translate = useTranslate()
+  const { control, getValues, setValue } = form
+  const vin = useWatch({ control, name: 'vin' })
+
+  const preselectMake = (enteredVin: string) =>
+    setValue('make', getValues('make') ?? MAKE_BY_WMI[enteredVin.slice(0, 3)] ?? null)
+
+  /** Carries over what the VIN has told so far. */
+  const leaveVinTab = () => {
+    const decoded = vinQuery.data
+    if (decoded) {
+      setValue('year', decoded.year)
+      setValue('make', decoded.make)
+      setValue('model', decoded.model)
+    }
+    preselectMake(vin)
+    onSourceChange('pickers')
+  }
+
+  return (
+    <>
+      {hasVinTab && (
+        <SegmentedControl
+          label={translate('garage.addCar')}
+          options={[
+            { value: true, label: translate('vehicle.vinTab') },
+            { value: false, label: translate('vehicle.manualTab') },
+          ]}
+          value={source === 'vin'}
+          onChange={(isVinTab) => (isVinTab ? onSourceChange('vin') : leaveVinTab())}
+        />
+      )}
+      {source === 'vin' ? (
+        <VinField control={control} isConfirmed={isIdentified} />
+      ) : (
+        <VinField key="optional" control={control} isOptional onVinChange={preselectMake} />
+      )}
+      {source === 'vin' && !isIdentified && (
+        <VinStatus vin={vin} vinQuery={vinQuery} onOpenPickers={leaveVinTab} />
+      )}
+      {source === 'pickers' && (
+        <>
+          <ModelPickers control={control} variants={variants} />
+          <Button
+            variant="text"
+            label={translate('vehicle.notListed')}
+            onPress={() => onSourceChange('text')}
+          />
+        </>
+      )}
+      {source === 'text' && (
+        <>
+          <ModelTextFields control={control} />
+          <Button
+            variant="text"
+            label={translate('vehicle.chooseFromList')}
+            onPress={() => onSourceChange('pickers')}
+          />
+        </>
+      )}
+    </>
+  )
+}
+
+export default IdentityFields

@@ -1,0 +1,63 @@
+import type { UseQueryResult } from '@tanstack/react-query'
+
+import Banner from '@/components/Banner'
+import Button from '@/components/Button'
+import Skeleton from '@/components/Skeleton'
+import { useTranslate } from '@/context/SettingsContext'
+import { findVinProblem } from '@/domain/vin'
+import { useErrorMessage } from '@/lang/useErrorMessage'
+import { getErrorCode } from '@/services/apiError'
+import type { DecodedVin } from '@/services/vehicleService'
+
+const FINAL_ERROR_CODES = ['invalid_vin', 'unsupported_make', 'vin_not_decoded']
+
+interface VinStatusProps {
+  vin: string
+  vinQuery: UseQueryResult<DecodedVin>
+  onOpenPickers: () => void
+}
+
+/** Explains why the VIN names no car yet, and offers the pickers. */
+const VinStatus = ({ vin, vinQuery, onOpenPickers }: VinStatusProps) => {
+  const translate = useTranslate()
+  const getErrorMessage = useErrorMessage()
+  const { data, error, isFetching, isPaused, refetch } = vinQuery
+
+  if (isFetching) {
+    return <Skeleton heights={[190, 36, 52]} />
+  }
+
+  const retryAction = { label: translate('common.retry'), onPress: refetch }
+  const hasFailed = isPaused || error || data || findVinProblem(vin) === 'checkDigit'
+
+  return (
+    <>
+      {isPaused && (
+        <Banner tone="warning" icon="cloud-off-outline" message={translate('vehicle.vinOffline')} />
+      )}
+      {error && !isPaused && (
+        <Banner
+          tone="error"
+          message={getErrorMessage(error)}
+          action={FINAL_ERROR_CODES.includes(getErrorCode(error)) ? undefined : retryAction}
+        />
+      )}
+      {data && (
+        <Banner
+          message={translate('vehicle.vinWithoutTrim', {
+            name: `${data.year} ${data.make} ${data.model}`,
+          })}
+        />
+      )}
+      {hasFailed && (
+        <Button
+          variant="secondary"
+          label={translate('vehicle.useManualTab')}
+          onPress={onOpenPickers}
+        />
+      )}
+    </>
+  )
+}
+
+export default VinStatus
