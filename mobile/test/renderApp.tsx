@@ -81,7 +81,8 @@ export const readStoredRecords = async <Type extends RecordType>(
 
 const pressLastMatch = async (role: 'button' | 'radio', name: string | RegExp) => {
   const matches = await screen.findAllByRole(role, { name })
-  await act(async () => fireEvent.press(matches[matches.length - 1]!))
+  // fireEvent returns the handler's promise, which can be waiting for a dialog.
+  await act(async () => void fireEvent.press(matches[matches.length - 1]!))
 }
 
 /** Of equal names, an open sheet's or dialog's button is pressed. */
