@@ -1,0 +1,66 @@
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from rennbuch.accounts.service import lock_user
+from rennbuch.bookings.errors import TimeZoneInUseError
+from rennbuch.bookings.forms import GarageForm
+from rennbuch.bookings.models import Booking, PartnerGarage
+from rennbuch.bookings.notifications import save_booking_record
+from rennbuch.bookings.queries import match_upcoming, select_bookings
+from rennbuch.bookings.schemas import GarageResponse
+from rennbuch.bookings.slots import load_schedules
+from rennbuch.clock import get_current_time
+
+ALL_GARAGES = select(PartnerGarage).order_by(PartnerGarage.city, PartnerGarage.name)
+
+
+async def list_available_garages(session: AsyncSession) -> list[GarageResponse]:
+    """Returns every listed garage with its free slots, in five queries."""
+    garages = (await session.scalars(ALL_GARAGES.where(PartnerGarage.is_listed))).all()
+    schedules = await load_schedules(session, garages)
+    occupied_slots = set(
+        await session.execute(select(Booking.garage_id, Booking.slot_start).where(match_upcoming()))
+    )
+    now = get_current_time()
+    return [
+        GarageResponse(
+            id=garage.id,
+            name=garage.name,
+            address=garage.address,
+            city=garage.city,
+            phone=garage.phone,
+            time_zone=garage.time_zone,
+            slots=[
+                garage.convert_to_local_time(slot_start)
+                for slot_start in schedules[garage.id].list_bookable_slots(now)
+                if (garage.id, slot_start) not in occupied_slots
+            ],
+        )
+        for garage in garages
+    ]
+
+
+async def create_garage(session: AsyncSession, fields: GarageForm) -> PartnerGarage:
+    garage = PartnerGarage(**dict(fields))
+    session.add(garage)
+    await session.flush()
+    return garage
+
+
+async def update_garage(session: AsyncSession, garage: PartnerGarage, fields: GarageForm) -> None:
+    """Also rewrites the synced records of upcoming bookings, which copy the garage's details."""
+    is_affected = (Booking.garage_id == garage.id) & match_upcoming()
+    # A fixed lock order keeps two updates from deadlocking.
+    user_ids = select(Booking.user_id).where(is_affected).distinct().order_by(Booking.user_id)
+    for user_id in (await session.scalars(user_ids)).all():
+        await lock_user(session, user_id)
+    bookings = (await session.scalars(select_bookings().where(is_affected))).all()
+    if bookings and fields.time_zone != garage.time_zone:
+        raise TimeZoneInUseError(
+            f"time_zone={fields.time_zone} would move {len(bookings)} upcoming bookings"
+        )
+
+    for name, value in fields:
+        setattr(garage, name, value)
+    for booking in bookings:
+        await save_booking_record(session, booking)
