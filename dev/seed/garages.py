@@ -9,7 +9,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from dev.seed.accounts import seed_login
 from rennbuch.bookings.forms import GarageForm
 from rennbuch.bookings.garages import create_garage
-from rennbuch.bookings.logins import find_partner_garage
 from rennbuch.bookings.models import GarageLogin, PartnerGarage
 from rennbuch.bookings.slots import add_weekly_slots
 

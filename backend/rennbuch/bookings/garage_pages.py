@@ -18,7 +18,8 @@ from rennbuch.pages.page import CurrentPage, Page
 
 GARAGES_PATH = "/back-office/garages"
 
-router = APIRouter(prefix="/garages")
+list_router = APIRouter(prefix="/garages")
+detail_router = APIRouter(prefix="/garages/{garage_id}")
 
 
 def create_garage_form(garage: PartnerGarage) -> Form:
@@ -45,7 +46,7 @@ async def render_garage(
     )
 
 
-@router.get("")
+@list_router.get("")
 async def show_garages(session: DatabaseSession, page: CurrentPage) -> Response:
     available_garages = await garages.list_available_garages(session)
     return page.render(
@@ -55,13 +56,13 @@ async def show_garages(session: DatabaseSession, page: CurrentPage) -> Response:
     )
 
 
-@router.get("/new")
+@list_router.get("/new")
 async def show_new_garage(session: DatabaseSession, page: CurrentPage) -> Response:
     form = Form({"locale": page.locale, "time_zone": "America/Toronto", "is_listed": "true"})
     return await render_garage(session, page, None, form)
 
 
-@router.post("/new")
+@list_router.post("/new")
 async def submit_new_garage(
     session: DatabaseSession, page: CurrentPage, form: SubmittedForm
 ) -> Response:
@@ -72,14 +73,14 @@ async def submit_new_garage(
     return page.redirect(f"{GARAGES_PATH}/{garage.id}", notice="bookings.notices.garage_created")
 
 
-@router.get("/{garage_id}")
+@detail_router.get("")
 async def show_garage(
     session: DatabaseSession, page: CurrentPage, garage: RequestedGarage
 ) -> Response:
     return await render_garage(session, page, garage, create_garage_form(garage))
 
 
-@router.post("/{garage_id}")
+@detail_router.post("")
 async def submit_garage(
     session: DatabaseSession, page: CurrentPage, form: SubmittedForm, garage: RequestedGarage
 ) -> Response:
@@ -93,7 +94,7 @@ async def submit_garage(
     return page.redirect(f"{GARAGES_PATH}/{garage.id}", notice="bookings.notices.saved")
 
 
-@router.post("/{garage_id}/logins")
+@detail_router.post("/logins")
 async def submit_login(
     session: DatabaseSession, page: CurrentPage, form: SubmittedForm, garage: RequestedGarage
 ) -> Response:
@@ -107,7 +108,7 @@ async def submit_login(
     return page.redirect(f"{GARAGES_PATH}/{garage.id}", notice="bookings.notices.invited")
 
 
-@router.post("/{garage_id}/logins/{user_id}/remove")
+@detail_router.post("/logins/{user_id}/remove")
 async def remove_login(
     session: DatabaseSession, page: CurrentPage, garage: RequestedGarage, user_id: UUID
 ) -> Response:

@@ -33,7 +33,7 @@ class Schedule:
         return any(first <= local_date <= last for first, last in self.closures)
 
     def get_slots(self, local_date: date) -> dict[datetime, bool]:
-        """Maps the UTC start of each slot of that date, in ascending order, to whether it is open."""
+        """Returns whether each slot of `local_date` is open, by UTC start in ascending order."""
         if self.is_closed_on(local_date):
             return {}
         is_open_by_time = dict.fromkeys(self.weekly_times[local_date.weekday()], True)

@@ -145,7 +145,9 @@ async def cancel_booking(session: AsyncSession, customer: User, booking_id: UUID
     return booking
 
 
-async def cancel_orphaned_bookings(session: AsyncSession, *, booking_id: UUID | None = None) -> None:
+async def cancel_orphaned_bookings(
+    session: AsyncSession, *, booking_id: UUID | None = None
+) -> None:
     """Cancels the upcoming bookings whose vehicle is deleted, and commits each one.
 
     Deleting a vehicle leaves a tombstone in place of each of its booking records.

@@ -38,7 +38,7 @@ async def load_calendar_week(
             Booking.garage_id == garage.id, match_upcoming()
         )
     )
-    booking_ids: dict[datetime, UUID] = {start: booking_id for start, booking_id in bookings}
+    booking_ids: dict[datetime, UUID] = {row.slot_start: row.id for row in bookings}
     now = get_current_time()
 
     days = []
