@@ -6,6 +6,7 @@ from functools import cache
 from typing import Annotated, Any, ClassVar, TypeVar
 
 from fastapi import Depends
+from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
@@ -43,6 +44,7 @@ def create_database_engine() -> AsyncEngine:
         max_overflow=0,
         pool_pre_ping=True,
         hide_parameters=True,
+        json_deserializer=from_json,
         connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
 

@@ -70,7 +70,7 @@ def upgrade() -> None:
     for table_name in RECORD_TABLES:
         op.create_table(
             table_name,
-            sa.Column("user_id", sa.Uuid, create_user_reference(), primary_key=True),
+            sa.Column("user_id", sa.Uuid, primary_key=True),
             sa.Column("id", sa.Text, primary_key=True),
             sa.Column("revision", sa.BigInteger, nullable=False),
             sa.Column("updated_at", TIMESTAMP, nullable=False),

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index
+from sqlalchemy import BigInteger, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rennbuch.database import Base
@@ -13,9 +13,8 @@ class RecordRow(Base):
 
     __abstract__ = True
 
-    user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
-    )
+    # No foreign key: a writer holds the user's row lock, and a check per row slows a push.
+    user_id: Mapped[UUID] = mapped_column(primary_key=True)
     id: Mapped[str] = mapped_column(primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]

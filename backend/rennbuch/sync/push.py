@@ -65,7 +65,7 @@ def create_result(
             type=record_type.name,
             id=record_id,
             updated_at=stored.updated_at,
-            deleted_at=stored.updated_at if stored.data is None else None,
+            deleted_at=stored.deleted_at,
             data=stored.data,
         )
     return PushResult(

@@ -24,6 +24,10 @@ class RecordVersion:
     capped_updated_at: datetime | None = None
     revision: int = 0
 
+    @property
+    def deleted_at(self) -> datetime | None:
+        return self.updated_at if self.data is None else None
+
 
 @dataclass(slots=True)
 class Resolution:

@@ -2,11 +2,13 @@
 
 from collections.abc import Collection, Iterable
 from datetime import datetime
-from typing import Any
+from typing import Any, cast
 from uuid import UUID
 
+from psycopg import AsyncConnection
+from psycopg.types.json import set_json_dumps
 from pydantic_core import to_json
-from sqlalchemy import ColumnElement, any_, func, select, text
+from sqlalchemy import ColumnElement, any_, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
@@ -16,22 +18,17 @@ from rennbuch.sync.record_types import RECORD_TYPES, VEHICLE, RecordType
 from rennbuch.sync.records import RecordData, VehicleChildData
 from rennbuch.sync.resolution import RecordVersion, calculate_next_timestamp
 
-# One JSON parameter is three times as fast as a VALUES list.
-UPSERT_SQL = """
-    INSERT INTO {table} (user_id, id, revision, updated_at, deleted_at, capped_updated_at,
-                         data, vehicle_id, attachment_id)
-    SELECT :user_id, id, revision, updated_at, CASE WHEN data IS NULL THEN updated_at END,
-           capped_updated_at, data, vehicle_id, attachment_id
-    FROM jsonb_populate_recordset(NULL::{table}, CAST(:versions AS jsonb))
-    ON CONFLICT (user_id, id) DO UPDATE SET
-        revision = excluded.revision,
-        updated_at = excluded.updated_at,
-        deleted_at = excluded.deleted_at,
-        capped_updated_at = excluded.capped_updated_at,
-        data = excluded.data,
-        vehicle_id = excluded.vehicle_id,
-        attachment_id = excluded.attachment_id
-"""
+COPY_COLUMN_TYPES = {
+    "user_id": "uuid",
+    "id": "text",
+    "revision": "bigint",
+    "updated_at": "timestamptz",
+    "deleted_at": "timestamptz",
+    "capped_updated_at": "timestamptz",
+    "data": "jsonb",
+    "vehicle_id": "text",
+    "attachment_id": "text",
+}
 
 
 def create_version(record_id: str, updated_at: datetime, data: RecordData | None) -> RecordVersion:
@@ -83,6 +80,32 @@ async def load_deleted_vehicle_ids(
     )
 
 
+async def insert_versions(
+    session: AsyncSession, user_id: UUID, record_type: RecordType, versions: list[RecordVersion]
+) -> None:
+    """Uses COPY, which takes half the time of the fastest INSERT, in the session's transaction."""
+    connection = await (await session.connection()).get_raw_connection()
+    table_name, column_names = record_type.model.__tablename__, ", ".join(COPY_COLUMN_TYPES)
+    async with cast(AsyncConnection, connection.driver_connection).cursor() as cursor:
+        set_json_dumps(to_json, cursor)
+        async with cursor.copy(f"COPY {table_name} ({column_names}) FROM STDIN BINARY") as copy:
+            copy.set_types(list(COPY_COLUMN_TYPES.values()))
+            for version in versions:
+                await copy.write_row(
+                    (
+                        user_id,
+                        version.id,
+                        version.revision,
+                        version.updated_at,
+                        version.deleted_at,
+                        version.capped_updated_at,
+                        version.data,
+                        version.vehicle_id,
+                        version.attachment_id,
+                    )
+                )
+
+
 class RecordWriter:
     """Collects one transaction's writes. Call `flush` after each record type, then `finish`."""
 
@@ -91,25 +114,35 @@ class RecordWriter:
         self.user = locked_user
         self.revision = locked_user.revision
         self.pending_versions: dict[str, RecordVersion] = {}
+        self.replaced_ids: set[str] = set()
         self.released_attachment_ids: set[str] = set()
 
     def add(self, version: RecordVersion, stored: RecordVersion | None) -> None:
         self.pending_versions[version.id] = version
-        if version.data is None and stored and stored.attachment_id:
+        if stored is None:
+            return
+        self.replaced_ids.add(stored.id)
+        if version.data is None and stored.attachment_id:
             self.released_attachment_ids.add(stored.attachment_id)
 
     async def flush(self, record_type: RecordType) -> None:
         versions = list(self.pending_versions.values())
         if not versions:
             return
-        self.pending_versions = {}
+        replaced_ids = self.replaced_ids
+        self.pending_versions, self.replaced_ids = {}, set()
         for revision, version in enumerate(versions, start=self.revision + 1):
             version.revision = revision
         self.revision += len(versions)
-        await self.session.execute(
-            text(UPSERT_SQL.format(table=record_type.model.__tablename__)),
-            {"user_id": self.user.id, "versions": to_json(versions).decode()},
-        )
+        if replaced_ids:
+            model = record_type.model
+            await self.session.execute(
+                delete(model).where(
+                    model.user_id == self.user.id, model.id == match_any(replaced_ids)
+                ),
+                execution_options={"synchronize_session": False},
+            )
+        await insert_versions(self.session, self.user.id, record_type, versions)
         if record_type is VEHICLE:
             await self.delete_children(
                 {version.id: version.updated_at for version in versions if version.data is None}
