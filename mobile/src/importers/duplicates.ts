@@ -37,6 +37,10 @@ export const findDuplicateLaps = (
   return new Set(pairByKey(incoming, new Set<Lap | PlannedLap>(existing), getKey))
 }
 
+/** The preview can assign `other` or `repair` to an entry that has no type. */
+const getNamedType = ({ type }: EntryIdentity) =>
+  type === 'other' || type === 'repair' ? null : type
+
 /**
  * An entry is a duplicate when it was imported before, whatever unit or type was then chosen, or
  * when an entry with other notes has the same date, type, cost and reading.
@@ -48,7 +52,7 @@ export const findDuplicateEntries = (
   const unpaired = new Set<EntryIdentity>(existing)
   const reimported = new Set(
     pairByKey(incoming, unpaired, (entry) =>
-      [entry.date, entry.costCents, entry.notes || (entry.type ?? 'other')].join('|'),
+      [entry.date, entry.costCents, entry.notes || getNamedType(entry)].join('|'),
     ),
   )
   const retyped = pairByKey(

@@ -2,16 +2,21 @@ import type { CalendarDate } from '@/domain/calendarDate'
 import type { Lap, ServiceEntry, ServiceType, TrackConditions } from '@/domain/records'
 import type { Units } from '@/domain/units'
 
-export type ImportFormat =
-  | 'raceChrono'
-  | 'trackAddict'
-  | 'aim'
-  | 'harrysLapTimer'
-  | 'lapTable'
-  | 'lapList'
-  | 'serviceTable'
-  | 'fuelio'
-  | 'drivvo'
+export type ImportKind = 'laps' | 'serviceEntries'
+
+export const FORMAT_KINDS = {
+  raceChrono: 'laps',
+  trackAddict: 'laps',
+  aim: 'laps',
+  harrysLapTimer: 'laps',
+  lapTable: 'laps',
+  lapList: 'laps',
+  serviceTable: 'serviceEntries',
+  fuelio: 'serviceEntries',
+  drivvo: 'serviceEntries',
+} satisfies Record<string, ImportKind>
+
+export type ImportFormat = keyof typeof FORMAT_KINDS
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const
 

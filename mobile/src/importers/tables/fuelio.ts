@@ -6,7 +6,12 @@ import { type Section, splitSections } from '@/importers/tables/sections'
 import { createServiceEntryReader, SERVICE_COLUMN_NAMES } from '@/importers/tables/serviceTable'
 import { interpretDates, listCells, readTable } from '@/importers/tables/table'
 import { parseDecimal } from '@/importers/text'
-import type { DateOrder, ExclusionReason, ImportedServiceEntry, ParsedImport } from '@/importers/types'
+import type {
+  DateOrder,
+  ExclusionReason,
+  ImportedServiceEntry,
+  ParsedImport,
+} from '@/importers/types'
 
 const SECTION_NAME_PATTERN =
   /^(vehicle|log|costcategories|costs|favstations|pictures|category|triplog|routes)$/
@@ -72,7 +77,13 @@ export const parseFuelio = (text: string): ParsedImport | null => {
     const { records, errors } = readRows(table, (reader) => {
       const isSkipped = reader.getText('isTemplate') === '1' || reader.getText('isIncome') === '1'
       const entry = isSkipped ? null : readEntry(reader)
-      return entry && { ...entry, odometerUnit, exclusionReason: getExclusionReason(reader, entry, dateOrder) }
+      return (
+        entry && {
+          ...entry,
+          odometerUnit,
+          exclusionReason: getExclusionReason(reader, entry, dateOrder),
+        }
+      )
     })
     return { laps: [], serviceEntries: records, errors }
   })

@@ -14,19 +14,17 @@ const TIME_PATTERN = new RegExp(
 const GAP_PATTERN = /(^|\s|\()[+−-]\d[\d:.,]*/g
 
 /**
- * A line holds one time with an optional label (`Lap 3: 1:45.200 +0.531`), or only times in one
- * notation. Any other line gives no time, because it may hold sector times or costs.
+ * A line holds one time with an optional label (`Lap 3: 1:45.200 +0.531`), or only times with
+ * minutes. Any other line gives no time, because it may hold sector times, samples or costs.
  */
 const parseLine = (line: string): ImportedLap[] => {
   if (line.length > MAX_LINE_LENGTH) return []
   const text = line.replace(GAP_PATTERN, ' ')
   const timeTexts = text.match(TIME_PATTERN) ?? []
   const label = text.replace(TIME_PATTERN, ' ')
-  const notationCount = new Set(timeTexts.map((timeText) => /[:']/.test(timeText))).size
+  const hasMinutes = timeTexts.every((timeText) => /[:']/.test(timeText))
   const isValid =
-    timeTexts.length === 1
-      ? /^\D*(\d{1,3}\D*)?$/.test(label)
-      : notationCount === 1 && !/\w/.test(label)
+    timeTexts.length === 1 ? /^\D*(\d{1,3}\D*)?$/.test(label) : hasMinutes && !/\w/.test(label)
   const timesMs = isValid ? timeTexts.map(parseImportedLapTime) : []
   if (!timesMs.every((timeMs) => timeMs !== null)) return []
   return timesMs.map((timeMs) =>

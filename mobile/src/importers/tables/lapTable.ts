@@ -29,12 +29,12 @@ const LAP_COLUMN_NAMES = {
   rearRight: 'rear right, pressure rr, rr, arrière droit, ard',
   notes: NOTES_COLUMN_NAMES,
   vehicle: VEHICLE_COLUMN_NAMES,
-  sampleChannel: 'latitude, lat, gps latitude, rpm, throttle',
 }
 
 type LapField = keyof typeof LAP_COLUMN_NAMES
 type LapRowReader = RowReader<LapField>
 
+const MIN_SAMPLE_STEP_COUNT = 60
 const PRESSURE_FIELDS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
 
 const CONDITION_PATTERNS: Record<TrackConditions, RegExp> = {
@@ -49,8 +49,7 @@ export const matchLapHeader: HeaderMatcher<LapField> = (cells) => {
   const columns = matchLapColumns(cells)
   const hasPressures = PRESSURE_FIELDS.every((field) => columns[field])
   if (!hasPressures) PRESSURE_FIELDS.forEach((field) => delete columns[field])
-  // In the log of an unknown data logger, `Time` is the time of a sample, not of a lap.
-  return columns.time && !columns.sampleChannel ? columns : null
+  return columns.time ? columns : null
 }
 
 /** Timing systems can omit the leading zero of the seconds, as in `1:9.178`. */
@@ -122,6 +121,13 @@ const readLap = (reader: LapRowReader, dateOrder: DateOrder): ImportedLap | null
       reader.getText('label') === '0' ? 'outLap' : findLabelExclusion(reader.getText('label')),
   }
   return timeMs === null ? null : createImportedLap({ timeMs, ...fields })
+}
+
+/** In the log of an unknown data logger, `Time` is a clock that advances by small steps. */
+export const isSampleLog = (table: Table<LapField>): boolean => {
+  const seconds = listCells(table, 'time').map(parseDecimal).filter(Number.isFinite)
+  const steps = seconds.slice(1).map((value, index) => value - (seconds[index] ?? 0))
+  return steps.length >= MIN_SAMPLE_STEP_COUNT && steps.every((step) => step >= 0 && step <= 1)
 }
 
 export const parseLapTable = (table: Table<LapField>): ParsedImport =>

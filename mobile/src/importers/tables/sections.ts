@@ -17,6 +17,9 @@ export const splitSections = (text: string, namePattern: RegExp): Section[] => {
   const markers = lines
     .map((line, index) => ({ name: normalizeText(MARKER_PATTERN.exec(line)?.[1] ?? ''), index }))
     .filter(({ name }) => namePattern.test(name))
+  // A first marker inside a quoted cell belongs to a note of a plain table.
+  const quoteCount = lines.slice(0, markers[0]?.index).join('').split('"').length - 1
+  if (quoteCount % 2 === 1) return []
   return markers.map(({ name, index }, markerIndex) => ({
     name,
     text: lines.slice(index + 1, markers[markerIndex + 1]?.index).join('\n'),

@@ -2,7 +2,7 @@ import { ImportError } from '@/importers/importError'
 import { parseDrivvo } from '@/importers/tables/drivvo'
 import { parseFuelio } from '@/importers/tables/fuelio'
 import { parseLapList } from '@/importers/tables/lapList'
-import { matchLapHeader, parseLapTable } from '@/importers/tables/lapTable'
+import { isSampleLog, matchLapHeader, parseLapTable } from '@/importers/tables/lapTable'
 import { matchServiceHeader, parseServiceTable } from '@/importers/tables/serviceTable'
 import { readTable } from '@/importers/tables/table'
 import type { FormatParser, ParsedImport } from '@/importers/types'
@@ -14,6 +14,9 @@ const parsePlainTable = (text: string): ParsedImport | null => {
   const serviceTable = readTable(text, matchServiceHeader)
   const hasAmounts = serviceTable?.columns.cost ?? serviceTable?.columns.odometer
   const lapTable = readTable(text, matchLapHeader)
+  if (lapTable && isSampleLog(lapTable)) {
+    throw new ImportError('unrecognizedFormat', 'the time column holds samples, not lap times')
+  }
   if (lapTable && (!hasAmounts || lapTable.columns.track)) return parseLapTable(lapTable)
   return serviceTable && parseServiceTable(serviceTable)
 }

@@ -1,5 +1,7 @@
+import ExportScreen from '@/screens/export/ExportScreen'
+
 export type ExportParamList = {
   ExportBuildSheet: { vehicleId: string }
 }
 
-export const exportScreens = {}
+export const exportScreens = { ExportBuildSheet: ExportScreen }
