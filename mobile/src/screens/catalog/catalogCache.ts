@@ -17,7 +17,6 @@ export const MAX_CACHED_VEHICLE_COUNT = 5
 const MAX_CACHED_TEXT_LENGTH = 800_000
 
 const snapshotSchema = z.object({
-  savedAtMs: z.number(),
   /** The number of fitting parts, which can exceed the number of saved ones. */
   totalCount: z.number(),
   parts: z.array(catalogPartSchema),
@@ -48,7 +47,7 @@ export const downloadSnapshot = async (
       }
     }
   } while (cursor && partsById.size < MAX_CACHED_PART_COUNT && textLength < MAX_CACHED_TEXT_LENGTH)
-  return { savedAtMs: Date.now(), totalCount, parts: [...partsById.values()] }
+  return { totalCount, parts: [...partsById.values()] }
 }
 
 /** Returns null when nothing readable is stored. */
