@@ -6,7 +6,7 @@ from typing import Annotated
 import typer
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rennbuch.catalog.importing.columns import build_template
+from rennbuch.catalog.importing.downloads import build_template
 from rennbuch.catalog.importing.importer import import_catalog
 from rennbuch.catalog.importing.report import ImportProblem, ImportReport, PartChange
 from rennbuch.database import run_with_session

@@ -4,7 +4,8 @@ from fastapi import APIRouter, Response
 from starlette.datastructures import UploadFile
 
 from rennbuch.catalog.importing import jobs
-from rennbuch.catalog.importing.columns import COLUMNS, build_template
+from rennbuch.catalog.importing.columns import COLUMNS
+from rennbuch.catalog.importing.downloads import build_fitment_key_list, build_template
 from rennbuch.catalog.importing.reader import MAX_FILE_BYTES
 from rennbuch.catalog.importing.report import ImportReport
 from rennbuch.catalog.part_pages import MULTIPART_OVERHEAD_BYTES, PARTS_PATH
@@ -33,8 +34,12 @@ async def show_imports(page: CurrentPage, session: DatabaseSession) -> Response:
 
 @router.get("/template.csv")
 async def download_template() -> Response:
-    headers = {"Content-Disposition": 'attachment; filename="catalog-template.csv"'}
-    return Response(build_template(), media_type="text/csv", headers=headers)
+    return create_csv_response("catalog-template.csv", build_template())
+
+
+@router.get("/fitment-keys.csv")
+async def download_fitment_keys() -> Response:
+    return create_csv_response("fitment-keys.csv", build_fitment_key_list())
 
 
 @router.post("", max_body_size=MAX_FILE_BYTES + MULTIPART_OVERHEAD_BYTES)
@@ -61,3 +66,8 @@ async def show_import(import_id: UUID, page: CurrentPage, session: DatabaseSessi
 async def confirm_import(import_id: UUID, page: CurrentPage, session: DatabaseSession) -> Response:
     await jobs.confirm_upload(session, import_id)
     return page.redirect(f"{IMPORTS_PATH}/{import_id}")
+
+
+def create_csv_response(file_name: str, content: bytes) -> Response:
+    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
+    return Response(content, media_type="text/csv", headers=headers)

@@ -18,7 +18,7 @@ PRODUCT_LINES_PATH = Path(__file__).parent / "product_lines.csv"
 COPIED_COLUMNS = ("brand", "system", "name_en", "name_fr", "exclusive_group", "required_groups")
 
 # Vehicles whose stock power differs by more than this ratio get separate engine products.
-POWER_BAND_RATIO = 1.3
+POWER_BAND_RATIO = 1.15
 # A low car with this much power gets the track range even if it is no performance model.
 PERFORMANCE_POWER_KW = 200
 # Above this stock power, engines have less headroom and parts cost more.

@@ -1,10 +1,8 @@
 """The columns of the catalog CSV. docs/catalog.md describes them."""
 
-import csv
 from collections.abc import Callable
 from dataclasses import dataclass
 from functools import partial
-from io import StringIO
 
 from rennbuch.catalog.importing import cells, numbers
 from rennbuch.catalog.search import compact_text
@@ -66,12 +64,3 @@ FIELDS_BY_SPELLING = {
 def find_field(header_cell: str) -> str | None:
     """Returns the key of COLUMNS for a header, whatever its case, accents and punctuation."""
     return FIELDS_BY_SPELLING.get(compact_text(header_cell))
-
-
-def build_template() -> bytes:
-    """Returns the header and one example row. The BOM makes Excel read the file as UTF-8."""
-    output = StringIO()
-    writer = csv.writer(output)
-    writer.writerow(column.name for column in COLUMNS.values())
-    writer.writerow(column.example for column in COLUMNS.values())
-    return output.getvalue().encode("utf-8-sig")

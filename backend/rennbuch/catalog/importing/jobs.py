@@ -26,6 +26,8 @@ PROCESS_IMPORT_JOB = "process_catalog_import"
 FEED_FILE_NAME = "feed.csv"
 FEED_READ_TIMEOUT_SECONDS = 30
 FEED_TOTAL_TIMEOUT_SECONDS = 600
+# After this, a feed whose job keeps failing is replaced by a new download.
+FEED_IMPORT_TIMEOUT = timedelta(hours=1)
 RECENT_IMPORT_COUNT = 20
 IMPORT_RETENTION = timedelta(days=7)
 
@@ -99,8 +101,9 @@ async def process_import(session: AsyncSession, import_id: UUID) -> None:
 
 async def refresh_from_feed(session: AsyncSession, feed_url: str) -> None:
     """Downloads the feed and queues its import. A failed download is listed as rejected."""
-    pending_feed = select(CatalogImport.id).filter_by(source="feed", status="importing").exists()
-    if await session.scalar(select(pending_feed)):
+    pending_feed = select(CatalogImport.id).filter_by(source="feed", status="importing")
+    is_recent = CatalogImport.created_at > get_current_time() - FEED_IMPORT_TIMEOUT
+    if await session.scalar(pending_feed.where(is_recent)):
         return
     # Only the latest feed file is kept, and only its result is listed.
     previous_feeds = delete(CatalogImport).filter_by(source="feed").returning(CatalogImport.id)

@@ -1,6 +1,7 @@
 """Parses numbers as spreadsheets write them in English and French Canada."""
 
 import re
+from contextlib import suppress
 from decimal import Decimal
 
 from rennbuch.catalog.importing.report import ImportProblemError
@@ -41,10 +42,11 @@ def parse_price_cents(text: str) -> int:
 def parse_stock_quantity(text: str) -> int:
     if AMBIGUOUS_PATTERN.fullmatch(text.strip()):
         raise ImportProblemError("ambiguous_quantity")
-    quantity = _parse_grouped_decimal(text.strip())
-    if quantity != quantity.to_integral_value() or not 0 <= quantity <= MAX_STOCK_QUANTITY:
-        raise ImportProblemError("quantity_out_of_range", maximum=MAX_STOCK_QUANTITY)
-    return int(quantity)
+    with suppress(ImportProblemError):
+        quantity = _parse_grouped_decimal(text.strip())
+        if quantity == quantity.to_integral_value() and 0 <= quantity <= MAX_STOCK_QUANTITY:
+            return int(quantity)
+    raise ImportProblemError("invalid_quantity", maximum=MAX_STOCK_QUANTITY)
 
 
 def parse_delta(text: str, *, limit: int) -> float:

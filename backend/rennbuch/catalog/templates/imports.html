@@ -19,7 +19,10 @@
     <p>{{ t("catalog.imports.format_new") }}</p>
     <p class="actions">{% for name in required_columns %}<span class="badge">{{ name }}</span>{% endfor %}</p>
     <p>{{ t("catalog.imports.format_update") }}</p>
-    <div class="actions"><a class="button" href="/back-office/parts/imports/template.csv" download>{{ t("catalog.imports.template") }}</a></div>
+    <div class="actions">
+      <a class="button" href="/back-office/parts/imports/template.csv" download>{{ t("catalog.imports.template") }}</a>
+      <a class="button" href="/back-office/parts/imports/fitment-keys.csv" download>{{ t("catalog.imports.fitment_keys") }}</a>
+    </div>
   </section>
 </div>
 {% if imports %}

@@ -10,7 +10,7 @@ from rennbuch.catalog.models import CatalogImport
 from rennbuch.clock import get_current_time
 from rennbuch.outbox.models import OutboxJob
 from rennbuch.outbox.service import run_due_jobs
-from tests.catalog.factories import build_row, format_csv
+from tests.catalog.factories import GOLF_R_KEY, build_row, format_csv
 from tests.helpers import submit_form
 
 FEED_URL = "https://feed.example.com/catalog.csv?key=secret-key"
@@ -88,13 +88,19 @@ async def test_rejected_upload_lists_its_problem_in_french(upload_rows, staff_br
     page = await staff_browser.get(path, params={"lang": "fr"})
 
     assert "&lt;douze&gt;" in page.text
-    assert "Entrez un nombre" in page.text
+    assert "Entrez un nombre entier" in page.text
 
 
 async def test_template_can_be_downloaded(staff_browser):
     response = await staff_browser.get("/back-office/parts/imports/template.csv")
 
     assert response.content.decode("utf-8-sig").startswith("sku,brand,name_en")
+
+
+async def test_fitment_key_list_names_each_vehicle(staff_browser):
+    response = await staff_browser.get("/back-office/parts/imports/fitment-keys.csv")
+
+    assert f"{GOLF_R_KEY},Volkswagen,Golf R,Mk7," in response.text
 
 
 async def test_feed_is_imported_without_confirmation(refresh_feed, load_parts):

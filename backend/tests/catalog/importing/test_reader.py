@@ -5,7 +5,8 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from rennbuch.catalog.importing import reader as reader_module
-from rennbuch.catalog.importing.columns import COLUMNS, build_template
+from rennbuch.catalog.importing.columns import COLUMNS
+from rennbuch.catalog.importing.downloads import build_template
 from rennbuch.catalog.importing.reader import open_catalog
 from rennbuch.catalog.importing.report import ImportProblemError, ImportReport
 from rennbuch.vehicles.trims import load_trims

@@ -115,13 +115,11 @@ const CatalogBrowser = ({ vehicle, fitmentKey, system, onSystemChange }: Catalog
         onEndReachedThreshold={1}
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={
-          <View style={styles.toolbar}>
-            <ListingToolbar
-              partCount={isReady ? listing.totalCount : null}
-              options={options}
-              onChange={setOptions}
-            />
-          </View>
+          <ListingToolbar
+            partCount={isReady ? listing.totalCount : null}
+            options={options}
+            onChange={setOptions}
+          />
         }
         ListEmptyComponent={
           <ListingPlaceholder
@@ -157,7 +155,6 @@ const CatalogBrowser = ({ vehicle, fitmentKey, system, onSystemChange }: Catalog
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: PAGE_MARGIN },
-  toolbar: { paddingBottom: spacing.xs },
   item: { paddingBottom: spacing.sm },
 })
 

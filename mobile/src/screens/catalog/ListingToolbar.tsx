@@ -7,6 +7,7 @@ import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { CATALOG_SORTS, type CatalogFilter } from '@/domain/catalogFilter'
+import { spacing } from '@/theme/metrics'
 
 export type ListingOptions = Pick<CatalogFilter, 'sort' | 'isInStockOnly'>
 
@@ -24,7 +25,7 @@ const ListingToolbar = ({ partCount, options, onChange }: ListingToolbarProps) =
   const sortName = translate(`catalog.sorts.${options.sort}`)
 
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm" style={styles.toolbar}>
       <Text variant="label" aria-live="polite" style={styles.count}>
         {partCount !== null &&
           translate('catalog.partCount', { count: partCount, number: formatNumber(partCount) })}
@@ -58,7 +59,8 @@ const ListingToolbar = ({ partCount, options, onChange }: ListingToolbarProps) =
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, flexShrink: 1 },
+  toolbar: { rowGap: 0, paddingBottom: spacing.xs },
+  count: { flexGrow: 1 },
 })
 
 export default ListingToolbar

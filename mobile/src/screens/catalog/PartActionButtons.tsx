@@ -4,6 +4,7 @@ import Button from '@/components/Button'
 import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useTranslate } from '@/context/SettingsContext'
 import type { PartImpact } from '@/domain/catalog'
 import type { PartActions } from '@/screens/catalog/usePartActions'
@@ -16,6 +17,7 @@ interface PartActionButtonsProps {
 
 const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButtonsProps) => {
   const translate = useTranslate()
+  const buttonStyle = useIsTextLarge() ? styles.fullWidthButton : styles.button
 
   return (
     <Stack gap="sm">
@@ -24,21 +26,21 @@ const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButt
           {translate('catalog.outOfStockHint')}
         </Text>
       )}
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         <Button
           variant="secondary"
           icon={buildState ? 'check' : undefined}
           label={translate(buildState ? `parts.states.${buildState}` : 'catalog.addToPlan')}
           isDisabled={buildState !== null || actions.isSaving}
           onPress={actions.addToPlan}
-          style={styles.button}
+          style={buttonStyle}
         />
         <Button
           icon="cart-plus"
           label={translate('catalog.addToCart')}
           isDisabled={isOutOfStock || actions.isSaving}
           onPress={actions.addToCart}
-          style={styles.button}
+          style={buttonStyle}
         />
       </Row>
     </Stack>
@@ -47,6 +49,7 @@ const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButt
 
 const styles = StyleSheet.create({
   button: { flex: 1 },
+  fullWidthButton: { width: '100%' },
 })
 
 export default PartActionButtons

@@ -9,17 +9,15 @@ import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { type CatalogPart, getCatalogPartName, type PartImpact } from '@/domain/catalog'
 import PartImage from '@/screens/catalog/PartImage'
 import StockBadge from '@/screens/catalog/StockBadge'
+import { getDeltaColor } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 const IMAGE_SIZE = 76
 
 interface PartCardProps {
-  part: Pick<
-    CatalogPart,
-    'brand' | 'nameEn' | 'nameFr' | 'system' | 'priceCents' | 'stockQty' | 'imageUrl'
-  >
-  /** The line above the name. Defaults to the system and the brand. */
+  part: CatalogPart
+  /** The line above the name. Defaults to the system, the brand and the power gain. */
   caption?: string
   buildState?: PartImpact['buildState']
   onPress: () => void
@@ -44,9 +42,16 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
     >
       <PartImage part={part} size={IMAGE_SIZE} />
       <Stack fill gap="none">
-        <Text variant="label" numberOfLines={1}>
-          {caption ?? `${translate(`parts.systems.${part.system}`)} · ${part.brand}`}
-        </Text>
+        <Row gap="sm">
+          <Text variant="label" numberOfLines={1} style={styles.caption}>
+            {caption ?? `${translate(`parts.systems.${part.system}`)} · ${part.brand}`}
+          </Text>
+          {caption === undefined && part.powerDeltaKw !== 0 && (
+            <Text variant="captionStrong" color={getDeltaColor(part.powerDeltaKw)}>
+              {formatter.formatQuantityDelta('power', part.powerDeltaKw)}
+            </Text>
+          )}
+        </Row>
         <Text variant="bodyStrong" numberOfLines={3}>
           {getCatalogPartName(part, formatter.locale)}
         </Text>
@@ -54,8 +59,10 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
           <Text variant="figure" style={styles.price}>
             {formatter.formatMoney(part.priceCents)}
           </Text>
-          {buildState && <Badge label={translate(`parts.states.${buildState}`)} />}
-          <StockBadge stockQty={part.stockQty} />
+          <Row wrap gap="xs" style={styles.badges}>
+            {buildState && <Badge label={translate(`parts.states.${buildState}`)} />}
+            <StockBadge stockQty={part.stockQty} />
+          </Row>
         </Row>
       </Stack>
     </Touchable>
@@ -70,6 +77,8 @@ const styles = StyleSheet.create({
     padding: 10,
     borderRadius: radius.card,
   },
+  caption: { flex: 1 },
+  badges: { flexShrink: 1 },
   offer: { marginTop: spacing.xs },
   price: { flexGrow: 1 },
 })

@@ -76,7 +76,7 @@ const PartDetail = ({ vehicle, loadedPart, onRefresh }: PartDetailProps) => {
                   icon={isMissing ? 'alert-outline' : 'check'}
                   title={getPartGroupLabel(translate, group)}
                   subtitle={translate(
-                    isMissing ? 'catalog.notInstalled' : 'parts.states.installed',
+                    isMissing ? 'catalog.upgradeMissing' : 'catalog.upgradeInstalled',
                   )}
                 />
               )

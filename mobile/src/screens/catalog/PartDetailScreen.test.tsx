@@ -27,7 +27,7 @@ test('the detail shows the net gain, the replaced part and the prerequisite', as
 
   expect(await screen.findByText('230 → 245 kW')).toBeOnTheScreen()
   expect(screen.getByText('Replaces: Stage 1 tune')).toBeOnTheScreen()
-  expect(screen.getByText('Also requires: Downpipe')).toBeOnTheScreen()
+  expect(screen.getByText('Upgrades it needs: Downpipe')).toBeOnTheScreen()
 })
 
 test('a part on the build cannot be planned again', async () => {

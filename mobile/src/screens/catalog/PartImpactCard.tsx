@@ -25,6 +25,10 @@ const PartImpactCard = ({ part, impact, background }: PartImpactCardProps) => {
   const formatter = useFormatter()
   const { powerBefore, powerAfter, scoreChange, otherScoreChanges } = impact
 
+  const attributeLabels = getAttributeDeltaLabels(translate, formatter, part.attributeDeltas).map(
+    (label) => label.replaceAll(' ', '\u00A0'),
+  )
+
   const formatScoreChange = ({ system, before, after }: ScoreChange) =>
     `${translate(`parts.systems.${system}`)}\u00A0${before}\u00A0→\u00A0${after}`
 
@@ -51,9 +55,7 @@ const PartImpactCard = ({ part, impact, background }: PartImpactCardProps) => {
         <Gauge score={scoreChange.after} />
         <Stack fill gap="none">
           <Text variant="bodyStrong">{formatScoreChange(scoreChange)}</Text>
-          <Text variant="secondary">
-            {getAttributeDeltaLabels(translate, formatter, part.attributeDeltas).join(' · ')}
-          </Text>
+          <Text variant="secondary">{attributeLabels.join(' · ')}</Text>
           {otherScoreChanges.length > 0 && (
             <Text variant="secondaryMedium">
               {otherScoreChanges.map(formatScoreChange).join(' · ')}

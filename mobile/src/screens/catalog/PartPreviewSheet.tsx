@@ -6,6 +6,7 @@ import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import { useTranslate } from '@/context/SettingsContext'
 import { calculatePartImpact, type CatalogPart } from '@/domain/catalog'
+import { clampToRange } from '@/domain/limits'
 import type { Vehicle } from '@/domain/records'
 import type { OutdatedCause } from '@/screens/catalog/outdatedCause'
 import PartActionButtons from '@/screens/catalog/PartActionButtons'
@@ -16,7 +17,9 @@ import PartSummary from '@/screens/catalog/PartSummary'
 import { usePartActions } from '@/screens/catalog/usePartActions'
 import { useVehicleRecords } from '@/store/recordHooks'
 
-const IMAGE_HEIGHT_FRACTION = 0.19
+// The image takes the height that the rest leaves, so that the buttons need no scrolling.
+const HEIGHT_WITHOUT_IMAGE = 680
+const IMAGE_HEIGHT_RANGE = { minimum: 72, maximum: 190 }
 
 interface PartPreviewSheetProps {
   part: CatalogPart
@@ -35,13 +38,14 @@ const PartPreviewSheet = ({
 }: PartPreviewSheetProps) => {
   const translate = useTranslate()
   const { height } = useWindowDimensions()
+  const imageHeight = clampToRange(height - HEIGHT_WITHOUT_IMAGE, IMAGE_HEIGHT_RANGE)
   const impact = calculatePartImpact(part, vehicle, useVehicleRecords('buildPart', vehicle.id))
   // The sheet's content is rendered in a portal, which has no navigation context.
   const actions = usePartActions(part, vehicle.id, onClose)
 
   return (
     <Sheet onClose={onClose}>
-      <PartImage part={part} size={height * IMAGE_HEIGHT_FRACTION} width="100%" />
+      <PartImage part={part} size={imageHeight} width="100%" />
       <Stack gap="sm">
         <PartSummary part={part} />
         {outdatedCause && (

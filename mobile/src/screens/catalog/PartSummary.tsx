@@ -16,7 +16,7 @@ const PartSummary = ({ part }: PartSummaryProps) => {
   return (
     <Stack gap="none">
       <Text variant="label">{`${translate(`parts.systems.${part.system}`)} · ${part.brand}`}</Text>
-      <Text variant="headline" role="heading">
+      <Text variant="title" role="heading">
         {getCatalogPartName(part, formatter.locale)}
       </Text>
       <Row wrap justify="space-between" gap="sm">

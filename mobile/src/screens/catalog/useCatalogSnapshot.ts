@@ -1,4 +1,4 @@
-import { skipToken, useQuery } from '@tanstack/react-query'
+import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { usePlatform } from '@/context/PlatformContext'
 import { useSettings } from '@/context/SettingsContext'
@@ -24,20 +24,22 @@ interface SnapshotState {
 /** Returns the offline copy of a vehicle's catalog, and keeps it up to date while online. */
 export const useCatalogSnapshot = (fitmentKey: string | null): SnapshotState => {
   const client = useApiClient()
+  const queryClient = useQueryClient()
   const { crashReporter } = usePlatform()
   const { locale } = useSettings().settings
 
+  const storedQueryKey = ['catalog', 'storedSnapshot', fitmentKey]
   const stored = useQuery({
-    queryKey: ['catalog', 'storedSnapshot', fitmentKey],
+    queryKey: storedQueryKey,
     queryFn: fitmentKey ? () => readSnapshot(fitmentKey) : skipToken,
     networkMode: 'always',
     staleTime: Infinity,
-    // A later mount reads the storage again, which a download may have updated.
-    gcTime: 0,
   })
 
   const downloadAndStore = async (key: string) => {
     const snapshot = await downloadSnapshot(client, key, locale)
+    // The stored copy answers when the language changes while offline.
+    queryClient.setQueryData(storedQueryKey, snapshot)
     await writeSnapshot(key, snapshot).catch((error: unknown) =>
       crashReporter.reportError(error, { operation: 'writeCatalogSnapshot' }),
     )
