@@ -12,6 +12,7 @@ import StockBadge from '@/screens/catalog/StockBadge'
 import { getDeltaColor } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
+import { joinLabels } from '@/utils/joinLabels'
 
 const IMAGE_SIZE = 76
 
@@ -44,7 +45,7 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
       <Stack fill gap="none">
         <Row gap="sm">
           <Text variant="label" numberOfLines={1} style={styles.caption}>
-            {caption ?? `${translate(`parts.systems.${part.system}`)} · ${part.brand}`}
+            {caption ?? joinLabels([translate(`parts.systems.${part.system}`), part.brand])}
           </Text>
           {caption === undefined && part.powerDeltaKw !== 0 && (
             <Text variant="captionStrong" color={getDeltaColor(part.powerDeltaKw)}>

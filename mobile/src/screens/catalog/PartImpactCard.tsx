@@ -11,6 +11,7 @@ import { getAttributeDeltaLabels } from '@/lang/partLabels'
 import { type ColorName, getDeltaColor } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface PartImpactCardProps {
   part: CatalogPart
@@ -55,10 +56,10 @@ const PartImpactCard = ({ part, impact, background }: PartImpactCardProps) => {
         <Gauge score={scoreChange.after} />
         <Stack fill gap="none">
           <Text variant="bodyStrong">{formatScoreChange(scoreChange)}</Text>
-          <Text variant="secondary">{attributeLabels.join(' · ')}</Text>
+          <Text variant="secondary">{joinLabels(attributeLabels)}</Text>
           {otherScoreChanges.length > 0 && (
             <Text variant="secondaryMedium">
-              {otherScoreChanges.map(formatScoreChange).join(' · ')}
+              {joinLabels(otherScoreChanges.map(formatScoreChange))}
             </Text>
           )}
         </Stack>

@@ -4,6 +4,7 @@ import Text from '@/components/Text'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { type CatalogPart, getCatalogPartName } from '@/domain/catalog'
 import StockBadge from '@/screens/catalog/StockBadge'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface PartSummaryProps {
   part: CatalogPart
@@ -15,7 +16,9 @@ const PartSummary = ({ part }: PartSummaryProps) => {
 
   return (
     <Stack gap="none">
-      <Text variant="label">{`${translate(`parts.systems.${part.system}`)} · ${part.brand}`}</Text>
+      <Text variant="label">
+        {joinLabels([translate(`parts.systems.${part.system}`), part.brand])}
+      </Text>
       <Text variant="title" role="heading">
         {getCatalogPartName(part, formatter.locale)}
       </Text>
