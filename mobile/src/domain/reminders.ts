@@ -2,7 +2,7 @@ import { addMonths } from 'date-fns/addMonths'
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 
 import { toCalendarDate, toLocalDate, type CalendarDate } from '@/domain/calendarDate'
-import { clampToRange, type NumberRange } from '@/domain/limits'
+import type { NumberRange } from '@/domain/limits'
 import { getCurrentOdometerKm } from '@/domain/odometer'
 import {
   SERVICE_TYPES,
@@ -18,7 +18,7 @@ export type ReminderStatus = 'overdue' | 'dueSoon' | 'upcoming'
 
 interface LimitProgress {
   status: ReminderStatus
-  /** Consumed fraction of the interval, from 0 to 1. */
+  /** Consumed fraction of the interval, above 1 when overdue. */
   progress: number
 }
 
@@ -69,7 +69,7 @@ export const getIntervalOverrides = (
   )
 
 const calculateProgress = (remaining: number, total: number, dueSoon: number): LimitProgress => {
-  const progress = clampToRange(1 - remaining / total, { minimum: 0, maximum: 1 })
+  const progress = 1 - remaining / total
   if (remaining < 0) return { status: 'overdue', progress }
   const isDueSoon = remaining <= Math.min(dueSoon, total * DUE_SOON_MAX_FRACTION)
   return { status: isDueSoon ? 'dueSoon' : 'upcoming', progress }

@@ -14,7 +14,7 @@ export const track: typeof english = {
   emptyTrackTitle: 'Aucun tour ici pour l’instant',
   emptyTrackMessage: 'Votre premier tour sera le temps à battre.',
   tracksWithoutLaps: 'Vos autres circuits',
-  lastDriven: 'Dernière sortie le %{date}',
+  lastDriven: 'Sortie du %{date}',
   best: 'Record',
   bestLap: 'Meilleur tour',
   bestTime: 'Record %{time}',
@@ -26,7 +26,7 @@ export const track: typeof english = {
     fastest: 'Plus rapides',
     byDay: 'Par jour',
   },
-  allConditions: 'Toutes conditions',
+  allConditions: 'Toutes les conditions',
   allTires: 'Tous les pneus',
   clearFilters: 'Effacer',
   filterSummary: {

@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native'
 import { useMemo, useState } from 'react'
-import { SectionList, StyleSheet, View } from 'react-native'
+import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
+import Button from '@/components/Button'
 import ChipGroup from '@/components/ChipGroup'
 import EmptyState from '@/components/EmptyState'
 import IconButton from '@/components/IconButton'
@@ -25,6 +26,9 @@ import { useSyncNow } from '@/sync/syncHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
 
+/** On a narrower phone, a third header action would leave no room for the vehicle's name. */
+const MIN_IMPORT_ACTION_WIDTH = 375
+
 interface ServiceLogProps {
   vehicle: Vehicle
 }
@@ -34,6 +38,7 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const { formatMoney } = useFormatter()
+  const { width } = useWindowDimensions()
   const refreshControl = useRefreshControl(useSyncNow())
   const isHistoryLoaded = useIsHistoryLoaded()
   const entries = useVehicleRecords('serviceEntry', vehicleId)
@@ -98,11 +103,13 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
       actions={
         <>
           <VehicleSwitcher />
-          <IconButton
-            icon="tray-arrow-down"
-            label={translate('service.importHistory')}
-            onPress={openImport}
-          />
+          {width >= MIN_IMPORT_ACTION_WIDTH && (
+            <IconButton
+              icon="tray-arrow-down"
+              label={translate('service.importHistory')}
+              onPress={openImport}
+            />
+          )}
           <IconButton icon="plus" label={translate('service.addEntry')} onPress={openEntryForm} />
         </>
       }
@@ -116,6 +123,16 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={listHeader}
         ListEmptyComponent={isHistoryLoaded ? emptyState : <Skeleton heights={[140, 44, 280]} />}
+        ListFooterComponent={
+          entries.length > 0 ? (
+            <Button
+              variant="text"
+              label={translate('service.importFromApp')}
+              onPress={openImport}
+              style={styles.importButton}
+            />
+          ) : null
+        }
         renderSectionHeader={({ section: { key, totalCents } }) => (
           <View style={styles.sectionHeader}>
             <SectionHeader
@@ -135,6 +152,7 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
 }
 
 const styles = StyleSheet.create({
+  importButton: { marginTop: spacing.sm },
   sectionHeader: { paddingVertical: spacing.sm },
 })
 

@@ -9,15 +9,15 @@ import { listTires, type LapFilter } from '@/domain/lapList'
 import { TRACK_CONDITIONS, type Lap } from '@/domain/records'
 import { CONDITION_ICONS } from '@/screens/track/conditionIcons'
 
-/** The first option is the unfiltered one. */
+/** Shows the filter's name until a value is chosen. */
 const FilterChip = <Value,>(props: SelectionProps<Value | null>) => {
   const [isOpen, setIsOpen] = useState(false)
-  const selectedOption = props.options.find((option) => option.value === props.value)
+  const selectedOption = props.options.find(({ value }) => value !== null && value === props.value)
 
   return (
     <>
       <Chip
-        label={selectedOption?.label ?? String(props.value)}
+        label={selectedOption?.label ?? props.label}
         isSelected={props.value !== null}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}

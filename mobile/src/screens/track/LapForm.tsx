@@ -25,8 +25,16 @@ import { type LapFormOptions, useLapForm } from '@/screens/track/useLapForm'
 const LapForm = (props: LapFormOptions) => {
   const translate = useTranslate()
   const formatter = useFormatter()
-  const { form, vehicleLaps, bestTimeMs, changeDate, saveAndClose, saveAndAddAnother } =
-    useLapForm(props)
+  const {
+    form,
+    vehicleLaps,
+    bestTimeMs,
+    isComplete,
+    changeDate,
+    close,
+    saveAndClose,
+    saveAndAddAnother,
+  } = useLapForm(props)
   const { control } = form
   const tires = useMemo(() => listTires(vehicleLaps), [vehicleLaps])
   const isNewLap = !props.lap
@@ -45,8 +53,8 @@ const LapForm = (props: LapFormOptions) => {
             />
           )}
           <Button
-            label={translate('common.save')}
-            onPress={saveAndClose}
+            label={translate(isComplete ? 'common.done' : 'common.save')}
+            onPress={isComplete ? close : saveAndClose}
             style={styles.saveButton}
           />
         </Row>

@@ -45,7 +45,7 @@ const ProgressCard = ({ points, onOpenLap }: ProgressCardProps) => {
       </Text>
       <View
         aria-hidden
-        pointerEvents="box-only"
+        testID="progress-chart"
         style={styles.chart}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         onStartShouldSetResponder={() => true}
@@ -97,7 +97,8 @@ const ProgressCard = ({ points, onOpenLap }: ProgressCardProps) => {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xs, paddingBottom: spacing.xs },
-  chart: { height: CHART_HEIGHT },
+  // `box-only` keeps locationX relative to the chart, whichever shape is touched.
+  chart: { height: CHART_HEIGHT, pointerEvents: 'box-only' },
   caption: { marginHorizontal: -spacing.md },
   day: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 })

@@ -7,8 +7,8 @@ import { formatLapTime } from '@/domain/lapTime'
 import {
   CHART_HEIGHT,
   type ChartLayout,
+  createMarkerLabel,
   PLOT_INSETS,
-  truncateLabel,
 } from '@/screens/track/chartLayout'
 import { useTheme } from '@/theme/theme'
 import { FONT_FAMILIES } from '@/theme/typography'
@@ -38,15 +38,12 @@ const ProgressChart = ({ points, selectedIndex, layout, width }: ProgressChartPr
   const bestTimeMs = Math.min(...points.map(({ lap }) => lap.timeMs))
   const bestIndex = points.findIndex(({ lap }) => lap.timeMs === bestTimeMs)
 
-  const markers = points.flatMap(({ installedParts: [part, ...otherParts] }, index) =>
-    part
-      ? {
-          x: getX(index - 0.5),
-          name: getPartName(part, locale),
-          suffix: otherParts.length > 0 ? ` +${otherParts.length}` : '',
-        }
-      : [],
-  )
+  const markers = points
+    .map(({ installedParts }, index) => ({
+      x: getX(index - 0.5),
+      partNames: installedParts.map((part) => getPartName(part, locale)),
+    }))
+    .filter(({ partNames }) => partNames.length > 0)
 
   const lastIndex = points.length - 1
   const isSingleYear = new Set(points.map(({ lap }) => lap.date.slice(0, 4))).size === 1
@@ -66,9 +63,9 @@ const ProgressChart = ({ points, selectedIndex, layout, width }: ProgressChartPr
           <Line x1={PLOT_INSETS.left - 10} x2={width} stroke={colors.outline} />
         </G>
       ))}
-      {markers.map(({ x, name, suffix }, index) => {
+      {markers.map(({ x, partNames }, index) => {
         const labelWidth = (markers[index + 1]?.x ?? width) - x - 2 * LABEL_OFFSET
-        const label = truncateLabel(name, labelWidth, suffix)
+        const label = createMarkerLabel(partNames, labelWidth)
         return (
           <G key={x} x={x}>
             <Line

@@ -4,7 +4,7 @@ import { clampToRange } from '@/domain/limits'
 export const CHART_HEIGHT = 150
 export const PLOT_INSETS = { left: 48, right: 10, top: 24, bottom: 26 }
 
-const MIN_LABEL_LENGTH = 6
+const MIN_NAME_LENGTH = 6
 const LABEL_CHARACTER_WIDTH = 6.4
 
 export interface ChartLayout {
@@ -37,9 +37,17 @@ export const createChartLayout = (points: readonly ProgressPoint[], width: numbe
   }
 }
 
-/** Shortens `name` so that it fits `width` with `suffix`. Returns '' when too little would remain. */
-export const truncateLabel = (name: string, width: number, suffix: string): string => {
-  const maxLength = Math.floor(width / LABEL_CHARACTER_WIDTH) - suffix.length
-  if (name.length <= maxLength) return name + suffix
-  return maxLength < MIN_LABEL_LENGTH ? '' : `${name.slice(0, maxLength - 1).trimEnd()}…${suffix}`
+/** Returns `Coilovers +2`, shortened to `Coilo… +2` or `+3` to fit `width`, or else ''. */
+export const createMarkerLabel = (partNames: readonly string[], width: number): string => {
+  const [name = '', ...otherNames] = partNames
+  const suffix = otherNames.length > 0 ? ` +${otherNames.length}` : ''
+  const maxLength = Math.floor(width / LABEL_CHARACTER_WIDTH)
+  const maxNameLength = maxLength - suffix.length
+
+  if (name.length <= maxNameLength) return name + suffix
+  if (maxNameLength >= MIN_NAME_LENGTH) {
+    return `${name.slice(0, maxNameLength - 1).trimEnd()}…${suffix}`
+  }
+  const countLabel = `+${partNames.length}`
+  return countLabel.length <= maxLength ? countLabel : ''
 }

@@ -47,6 +47,7 @@ export const useLapForm = (options: LapFormOptions) => {
   const [defaultValues] = useState(() => createInitialValues(options, vehicleLaps))
   // The id exists before submission, so a double tap saves one lap.
   const [lapId, setLapId] = useState(() => lap?.id ?? createRecordId())
+  const [hasSavedLap, setHasSavedLap] = useState(false)
   const form = useForm({ defaultValues })
   const leaveForm = useDiscardGuard(form.formState.isDirty)
 
@@ -94,6 +95,7 @@ export const useLapForm = (options: LapFormOptions) => {
 
   const startNextLap = (values: LapFormValues) => {
     setLapId(createRecordId())
+    setHasSavedLap(true)
     form.setFocus('timeText')
     form.reset({ ...values, timeText: '', notes: '' }, { keepFieldsRef: true })
   }
@@ -113,7 +115,10 @@ export const useLapForm = (options: LapFormOptions) => {
     form,
     vehicleLaps,
     bestTimeMs: bestOtherLap?.timeMs,
+    /** True after "Save and add another", until the user edits the next lap. */
+    isComplete: hasSavedLap && !form.formState.isDirty,
     changeDate,
+    close: () => leaveForm(),
     saveAndClose: createSubmitHandler(() => leaveForm()),
     saveAndAddAnother: createSubmitHandler(startNextLap),
   }
