@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test'
 
+export const BILL_SIZE = { width: 420, height: 480 }
+
 const BILL_HTML = `
   <body style="margin: 0; padding: 40px; background: #fbf8f0; font: 22px/2 monospace">
     <h1>Atelier Nord</h1>
@@ -9,7 +11,7 @@ const BILL_HTML = `
 /** Renders an invented bill in the browser context of `page`, as a file for `Phone.pickFile`. */
 export const createBillPhoto = async (page: Page) => {
   const billPage = await page.context().newPage()
-  await billPage.setViewportSize({ width: 420, height: 480 })
+  await billPage.setViewportSize(BILL_SIZE)
   await billPage.setContent(BILL_HTML)
   const buffer = await billPage.screenshot()
   await billPage.close()

@@ -1,0 +1,47 @@
+import { createBillPhoto } from '../support/sampleBill'
+import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
+import { SAMPLE_LOGS } from '../support/sampleLogs'
+import { captureScreens } from '../support/screenshots'
+
+captureScreens('service log', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
+  const { translate } = phone
+  const billPhoto = await createBillPhoto(phone.page)
+  await phone.openTab('Service')
+  await capture(phone, 'service-list')
+
+  await phone.press(new RegExp(`^${translate('service.remindersAndOdometer')}`))
+  await capture(phone, 'service-reminders')
+  await phone.goBack()
+
+  await phone.press(new RegExp(`^${translate('common.serviceTypes.brakes')}, `))
+  await capture(phone, 'service-entry-bill-unavailable')
+  await phone.goBack()
+
+  await phone.press(translate('service.addEntry'))
+  await capture(phone, 'service-add-entry')
+  await phone.fill(translate('common.odometer'), '845000')
+  await phone.fill(translate('service.cost'), '178,85')
+  await phone.press('Atelier Nord')
+  await phone.press(translate('service.bill.attach'))
+  await capture(phone, 'service-attach-bill')
+  await phone.pickFile(new RegExp(translate('common.picker.choosePhoto')), billPhoto)
+  await phone.getButton(translate('service.bill.remove')).scrollIntoViewIfNeeded()
+  await capture(phone, 'service-add-entry-filled')
+  await phone.press(translate('common.save'))
+  await capture(phone, 'service-odometer-check')
+  await phone.press(translate('service.odometerCheck.confirm'))
+
+  await phone.setOffline(true)
+  await capture(phone, 'service-offline-overdue')
+  await phone.press(
+    new RegExp(`^${translate('common.serviceTypes.oil')}, .*${translate('service.bill.attached')}`),
+  )
+  await capture(phone, 'service-entry')
+})
+
+captureScreens('empty service log', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: [{ type: 'vehicle', record: GOLF_R }] })
+  await phone.openTab('Service')
+  await capture(phone, 'service-empty')
+})

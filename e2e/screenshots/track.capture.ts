@@ -1,0 +1,62 @@
+import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
+import { SAMPLE_LOGS } from '../support/sampleLogs'
+import { captureScreens } from '../support/screenshots'
+
+captureScreens('track log', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
+  const { translate } = phone
+  const chart = phone.page.getByTestId('progress-chart')
+  await phone.openTab('Track')
+  await capture(phone, 'track-list')
+
+  await phone.press(/^Mont-Tremblant/)
+  await capture(phone, 'track-detail')
+  await phone.press(translate('track.tires'))
+  await phone.select('Pilot Sport 4S')
+  await phone.select(translate('track.orders.byDay'))
+  await chart.click()
+  await capture(phone, 'track-detail-filtered')
+
+  await phone.press(translate('track.clearFilters'))
+  await phone.select(translate('track.orders.fastest'))
+  await chart.click({ position: { x: 50, y: 60 } })
+  await phone.press(/ · 1:57\.610/)
+  await capture(phone, 'track-lap')
+  await phone.getByText(translate('track.build.removed')).scrollIntoViewIfNeeded()
+  await capture(phone, 'track-lap-build')
+  await phone.goBack()
+
+  await phone.press(translate('track.addLap'))
+  await phone.getField(translate('track.lapTime')).pressSequentially('151904')
+  await capture(phone, 'track-add-lap')
+  await phone.press(translate('track.saveAndAddAnother'))
+  await capture(phone, 'track-new-best')
+  await phone.fill(translate('track.lapTime'), '51904')
+  await capture(phone, 'track-suspicious-time')
+})
+
+captureScreens('first lap', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: [{ type: 'vehicle', record: GOLF_R }] })
+  const { translate } = phone
+  await phone.openTab('Track')
+  await capture(phone, 'track-empty')
+
+  await phone.press(translate('track.addLap'))
+  await phone.press(translate('common.save'))
+  await capture(phone, 'track-add-lap-errors')
+  await phone.openPicker(translate('track.track'))
+  await capture(phone, 'track-picker')
+  await phone.fill(translate('track.picker.search'), 'Autocross Laval')
+  await capture(phone, 'track-picker-no-results')
+  await phone.press(translate('track.picker.addCustomTrack'))
+  await phone.fill(translate('track.length'), '1,265')
+  await capture(phone, 'track-new-track')
+  await phone.press(translate('track.saveTrack'))
+
+  await phone.fill(translate('track.lapTime'), '58300')
+  await phone.press(translate('common.save'))
+  await phone.press(/^Autocross Laval/)
+  await capture(phone, 'track-detail-one-lap')
+  await phone.press(translate('track.editTrack'))
+  await capture(phone, 'track-edit-track')
+})
