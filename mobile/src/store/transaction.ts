@@ -36,6 +36,10 @@ export class Transaction {
   }
 
   put(stored: StoredRecord): void {
+    if (stored.type === 'vehicle' && stored.record && this.get(stored)?.record === null) {
+      // The deletion is overruled before the server applied it, but the children are already gone.
+      this.updateMetadata({ needsFullPull: true })
+    }
     this.setChange(stored, stored)
   }
 

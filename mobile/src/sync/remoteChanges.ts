@@ -64,10 +64,6 @@ const mergeLiveRecord = (transaction: Transaction, remote: StoredRecord): void =
     return
   }
 
-  if (remote.type === 'vehicle' && local?.record === null) {
-    // A newer edit overruled the local deletion, which has already removed the children.
-    transaction.updateMetadata({ needsFullPull: true })
-  }
   const isEcho =
     local && !local.queuedChange && JSON.stringify(local.record) === JSON.stringify(remote.record)
   if (isEcho) {

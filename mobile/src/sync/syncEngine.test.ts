@@ -128,6 +128,15 @@ describe('deletion', () => {
     expect(phone.store.getRecords('lap')).toHaveLength(1)
   })
 
+  test('a car that is saved again before its deletion is pushed gets its children back', async () => {
+    await phone.store.deleteRecords([VEHICLE])
+    await saveModel(phone, 'GTI')
+
+    await syncInOrder(phone)
+
+    expect(phone.store.getRecords('lap')).toHaveLength(1)
+  })
+
   test('an acknowledged deletion leaves no record key', async () => {
     await phone.store.deleteRecords([VEHICLE])
 

@@ -42,6 +42,10 @@ export const useSyncStatus = (): SyncStatus => {
   return { ...activity, phase, pendingCount, attentionCount, lastSyncAt }
 }
 
+/** True during the account's first pull on this phone. */
+export const useIsRestoring = (): boolean =>
+  useGarageState((state) => state.syncActivity.restoreProgress !== null)
+
 /** Returns a function that pulls and pushes, and resolves with false on failure or when signed out. */
 export const useSyncNow = (): (() => Promise<boolean>) => useGarageClient().syncNow
 

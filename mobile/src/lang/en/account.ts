@@ -31,6 +31,7 @@ export const account = {
   restore: {
     title: 'Restoring your garage',
     message: 'Your cars, parts, laps and service history are on their way.',
+    failed: 'Your garage has not finished syncing with this phone.',
     connecting: 'Connecting…',
     progress: '%{received} of %{total} items',
     continue: 'Continue in the background',
@@ -105,7 +106,8 @@ export const account = {
     },
   },
   attention: {
-    title: 'Needs attention',
+    banner: { one: '1 item needs your attention.', other: '%{count} items need your attention.' },
+    review: 'Review',
     saveAsCopy: 'Save as a copy',
     chooseVehicle: 'Save to which car?',
     needsVehicle: 'To keep it, first add a car or save its car as a copy.',

@@ -33,6 +33,7 @@ export const account: typeof english = {
   restore: {
     title: 'Restauration de votre garage',
     message: 'Vos voitures, pièces, tours et entretiens sont en route.',
+    failed: 'La synchronisation de votre garage avec ce téléphone n’est pas terminée.',
     connecting: 'Connexion…',
     progress: '%{received} éléments sur %{total}',
     continue: 'Continuer en arrière-plan',
@@ -110,7 +111,8 @@ export const account: typeof english = {
     },
   },
   attention: {
-    title: 'À vérifier',
+    banner: { one: '1 élément est à vérifier.', other: '%{count} éléments sont à vérifier.' },
+    review: 'Voir',
     saveAsCopy: 'Enregistrer une copie',
     chooseVehicle: 'Pour quelle voiture?',
     needsVehicle:

@@ -9,7 +9,6 @@ import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import type { RecordType } from '@/domain/records'
 import { FEATURE_ICONS } from '@/theme/icons'
-import { spacing } from '@/theme/metrics'
 
 const RECORD_TYPE_ICONS: Record<RecordType, IconName> = {
   vehicle: 'car-side',
@@ -38,7 +37,7 @@ interface AttentionCardProps {
 }
 
 const AttentionCard = ({ type, title, subtitle, cause, actions }: AttentionCardProps) => (
-  <Card style={styles.card}>
+  <Card>
     <Stack>
       <Row>
         <IconTile icon={RECORD_TYPE_ICONS[type]} />
@@ -66,7 +65,6 @@ const AttentionCard = ({ type, title, subtitle, cause, actions }: AttentionCardP
 )
 
 const styles = StyleSheet.create({
-  card: { marginBottom: spacing.md },
   action: { flexGrow: 1, flexShrink: 1 },
 })
 

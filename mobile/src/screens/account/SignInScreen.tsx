@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
-import { Keyboard } from 'react-native'
+import { Keyboard, StyleSheet } from 'react-native'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
+import HeroPanel from '@/components/HeroPanel'
 import Screen from '@/components/Screen'
 import SegmentedControl from '@/components/SegmentedControl'
 import Stack from '@/components/Stack'
+import VehicleIllustration from '@/components/VehicleIllustration'
 import { useAccount } from '@/context/AccountContext'
 import { useGarageClient } from '@/context/GarageContext'
 import { useTranslate } from '@/context/SettingsContext'
@@ -18,6 +20,7 @@ import RequestBanner from '@/screens/account/RequestBanner'
 import RestoreProgressCard from '@/screens/account/RestoreProgressCard'
 import { type SignInMode, useSignIn } from '@/screens/account/useSignIn'
 import type { Credentials } from '@/services/authService'
+import { PAINT_COLORS } from '@/theme/colors'
 import { useIsOnline } from '@/utils/connectivity'
 
 const MODES: SignInMode[] = ['signIn', 'createAccount']
@@ -83,7 +86,12 @@ const SignInScreen = () => {
           />
         }
       >
-        <RestoreProgressCard />
+        <Stack>
+          <HeroPanel style={styles.illustration}>
+            <VehicleIllustration bodyStyle="coupe" paintColor={PAINT_COLORS.silver} />
+          </HeroPanel>
+          <RestoreProgressCard />
+        </Stack>
       </Screen>
     )
   }
@@ -133,5 +141,9 @@ const SignInScreen = () => {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  illustration: { paddingVertical: 40 },
+})
 
 export default SignInScreen

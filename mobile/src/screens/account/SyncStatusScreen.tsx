@@ -1,20 +1,20 @@
-import { FlatList } from 'react-native'
+import { FlatList, StyleSheet } from 'react-native'
 
 import Screen, { screenStyles } from '@/components/Screen'
-import SectionHeader from '@/components/SectionHeader'
 import { useRefreshControl } from '@/components/useRefreshControl'
-import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { useTranslate } from '@/context/SettingsContext'
 import RejectedRecordCard from '@/screens/account/RejectedRecordCard'
+import SyncDetails from '@/screens/account/SyncDetails'
 import SyncSummary from '@/screens/account/SyncSummary'
 import UnreadableRecordCard from '@/screens/account/UnreadableRecordCard'
 import { useRecordSelector } from '@/store/recordHooks'
 import { getRecordKey, type RecordReference } from '@/store/recordTypes'
 import type { StoredRecord } from '@/store/storedRecord'
 import { useSyncNow } from '@/sync/syncHooks'
+import { spacing } from '@/theme/metrics'
 
 const SyncStatusScreen = () => {
   const translate = useTranslate()
-  const { formatNumber } = useFormatter()
   const refreshControl = useRefreshControl(useSyncNow())
   const rejected = useRecordSelector(({ database }) => database.cache.getStoredGroup('rejected'))
   const unreadable = useRecordSelector(({ database }) => database.unreadableRecords)
@@ -38,22 +38,17 @@ const SyncStatusScreen = () => {
             <UnreadableRecordCard reference={item} />
           )
         }
-        ListHeaderComponent={
-          <>
-            <SyncSummary />
-            {items.length > 0 && (
-              <SectionHeader
-                title={translate('account.attention.title')}
-                detail={formatNumber(items.length)}
-              />
-            )}
-          </>
-        }
+        ListHeaderComponent={SyncSummary}
+        ListFooterComponent={SyncDetails}
         refreshControl={refreshControl}
-        contentContainerStyle={screenStyles.listContent}
+        contentContainerStyle={[screenStyles.listContent, styles.list]}
       />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  list: { gap: spacing.md },
+})
 
 export default SyncStatusScreen

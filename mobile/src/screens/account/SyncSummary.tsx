@@ -5,35 +5,25 @@ import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import Card from '@/components/Card'
 import Icon from '@/components/Icon'
-import ListGroup from '@/components/ListGroup'
-import ListRow from '@/components/ListRow'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import { useAccount } from '@/context/AccountContext'
-import { useFormatter, useTranslate } from '@/context/SettingsContext'
-import { toCalendarDate } from '@/domain/calendarDate'
-import type { Formatter } from '@/domain/formatter'
+import { useTranslate } from '@/context/SettingsContext'
 import { translateErrorCode } from '@/lang/i18n'
 import RestoreProgressCard from '@/screens/account/RestoreProgressCard'
 import { SYNC_PHASE_ICONS } from '@/screens/account/syncPhaseIcons'
 import { useSyncNow, useSyncStatus } from '@/sync/syncHooks'
 import { useIsOnline } from '@/utils/connectivity'
 
-const formatTimestamp = ({ formatDate, languageTag }: Formatter, timestamp: string): string => {
-  const date = new Date(timestamp)
-  const time = date.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' })
-  return `${formatDate(toCalendarDate(date))}, ${time}`
-}
-
 const SyncSummary = () => {
   const navigation = useNavigation()
   const translate = useTranslate()
-  const formatter = useFormatter()
   const isOnline = useIsOnline()
   const syncNow = useSyncNow()
   const { account, isSessionExpired } = useAccount()
   const status = useSyncStatus()
   const { icon, color } = SYNC_PHASE_ICONS[status.phase]
+  const failureCause = translateErrorCode(translate, status.errorCode ?? '')
 
   return (
     <Stack>
@@ -51,7 +41,7 @@ const SyncSummary = () => {
               <Text color="textSecondary" align="center">
                 {translate(`account.sync.details.${status.phase}`, {
                   count: status.attentionCount,
-                  cause: translateErrorCode(translate, status.errorCode ?? ''),
+                  cause: failureCause,
                 })}
               </Text>
             </Stack>
@@ -73,28 +63,8 @@ const SyncSummary = () => {
           </Stack>
         </Card>
       )}
-      {account && (
-        <ListGroup>
-          <ListRow
-            icon="account-circle-outline"
-            title={translate('account.sync.account')}
-            subtitle={account.email}
-          />
-          <ListRow
-            icon="clock-outline"
-            title={translate('account.sync.lastSync')}
-            subtitle={
-              status.lastSyncAt
-                ? formatTimestamp(formatter, status.lastSyncAt)
-                : translate('account.sync.never')
-            }
-          />
-          <ListRow
-            icon="cloud-upload-outline"
-            title={translate('account.sync.waiting')}
-            trailing={<Text variant="figure">{formatter.formatNumber(status.pendingCount)}</Text>}
-          />
-        </ListGroup>
+      {status.phase === 'needsAttention' && status.errorCode && (
+        <Banner tone="error" message={failureCause} />
       )}
     </Stack>
   )

@@ -1,0 +1,49 @@
+import ListGroup from '@/components/ListGroup'
+import ListRow from '@/components/ListRow'
+import Text from '@/components/Text'
+import { useAccount } from '@/context/AccountContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { toCalendarDate } from '@/domain/calendarDate'
+import type { Formatter } from '@/domain/formatter'
+import AccountBenefits from '@/screens/account/AccountBenefits'
+import { useSyncStatus } from '@/sync/syncHooks'
+
+const formatTimestamp = ({ formatDate, languageTag }: Formatter, timestamp: string): string => {
+  const date = new Date(timestamp)
+  const time = date.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' })
+  return `${formatDate(toCalendarDate(date))}, ${time}`
+}
+
+const SyncDetails = () => {
+  const translate = useTranslate()
+  const formatter = useFormatter()
+  const { account } = useAccount()
+  const { lastSyncAt, pendingCount } = useSyncStatus()
+
+  if (!account) {
+    return <AccountBenefits />
+  }
+  return (
+    <ListGroup>
+      <ListRow
+        icon="account-circle-outline"
+        title={translate('account.sync.account')}
+        subtitle={account.email}
+      />
+      <ListRow
+        icon="clock-outline"
+        title={translate('account.sync.lastSync')}
+        subtitle={
+          lastSyncAt ? formatTimestamp(formatter, lastSyncAt) : translate('account.sync.never')
+        }
+      />
+      <ListRow
+        icon="cloud-upload-outline"
+        title={translate('account.sync.waiting')}
+        trailing={<Text variant="figure">{formatter.formatNumber(pendingCount)}</Text>}
+      />
+    </ListGroup>
+  )
+}
+
+export default SyncDetails
