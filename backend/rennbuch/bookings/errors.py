@@ -1,4 +1,5 @@
 from rennbuch.errors import ConflictError, NotFoundError
+from rennbuch.rate_limits.service import RateLimitError
 
 
 class GarageNotFoundError(NotFoundError):
@@ -19,6 +20,10 @@ class SlotUnavailableError(ConflictError):
 
 class BookingLimitError(ConflictError):
     code = "booking_limit_reached"
+
+
+class DailyBookingLimitError(RateLimitError):
+    code = "daily_booking_limit_reached"
 
 
 class BookingClosedError(ConflictError):

@@ -13,6 +13,7 @@ from rennbuch.accounts.service import lock_user
 from rennbuch.bookings.errors import (
     BookingClosedError,
     BookingLimitError,
+    DailyBookingLimitError,
     IdempotencyKeyReusedError,
     SlotUnavailableError,
     VehicleNotSyncedError,
@@ -86,6 +87,7 @@ async def check_booking_limits(session: AsyncSession, customer: User) -> None:
         f"booking:user:{customer.id}",
         limit=MAX_DAILY_BOOKING_COUNT,
         resets_at=get_current_time() + timedelta(days=1),
+        error_type=DailyBookingLimitError,
     )
 
 

@@ -183,7 +183,7 @@ async def test_booking_and_cancelling_in_a_loop_is_limited(
 
     response = await request_booking(client, garage, vehicle, slotStart=slot)
 
-    assert get_error(response) == (429, "rate_limited")
+    assert get_error(response) == (429, "daily_booking_limit_reached")
 
 
 async def test_client_cannot_set_the_status_through_sync(client, booking):

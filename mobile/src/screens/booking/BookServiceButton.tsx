@@ -1,3 +1,25 @@
-const BookServiceButton = (_props: { vehicleId: string }) => null
+import { useNavigation } from '@react-navigation/native'
+
+import Button from '@/components/Button'
+import { useTranslate } from '@/context/SettingsContext'
+import { useIsOnline } from '@/utils/connectivity'
+
+interface BookServiceButtonProps {
+  vehicleId: string
+}
+
+const BookServiceButton = ({ vehicleId }: BookServiceButtonProps) => {
+  const navigation = useNavigation()
+  const translate = useTranslate()
+  const isOnline = useIsOnline()
+
+  return (
+    <Button
+      label={translate(isOnline ? 'booking.title' : 'booking.needsConnection')}
+      isDisabled={!isOnline}
+      onPress={() => navigation.navigate('BookService', { vehicleId })}
+    />
+  )
+}
 
 export default BookServiceButton
