@@ -1,9 +1,9 @@
 import { formatSlot, groupSlotsByDay } from '@/domain/bookingSlots'
 import { createFormatter } from '@/domain/formatter'
-import { createDefaultSettings, getUnits, type Locale } from '@/domain/settings'
+import { createDefaultSettings, resolveUnits, type Locale } from '@/domain/settings'
 
 const formatIn = (locale: Locale, slot: string) =>
-  formatSlot(slot, createFormatter(locale, getUnits(createDefaultSettings(locale, 'CA'))))
+  formatSlot(slot, createFormatter(locale, resolveUnits(createDefaultSettings(locale, 'CA'))))
 
 test.each<[Locale, string, string]>([
   ['en', '2026-11-02T09:00:00-05:00', 'Mon, Nov 2 · 9:00\u00A0a.m.'],
