@@ -45,7 +45,13 @@ def create_database_engine() -> AsyncEngine:
         pool_pre_ping=True,
         hide_parameters=True,
         json_deserializer=from_json,
-        connect_args={"options": "-c timezone=UTC", "connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args={
+            "options": "-c timezone=UTC",
+            "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+            # A prepared statement ends up with one plan for all parameters. Planned while an
+            # account was small, it made the push of a large one twenty times slower.
+            "prepare_threshold": None,
+        },
     )
 
 
