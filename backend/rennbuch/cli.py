@@ -8,9 +8,7 @@ from alembic.config import Config
 from rennbuch.accounts.commands import app as accounts_commands
 from rennbuch.api import create_api
 from rennbuch.assistant.commands import app as assistant_commands
-from rennbuch.bookings.commands import app as bookings_commands
 from rennbuch.catalog.commands import app as catalog_commands
-from rennbuch.orders.commands import app as orders_commands
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
@@ -23,8 +21,6 @@ app = typer.Typer(
 for feature_commands in (
     accounts_commands,
     catalog_commands,
-    orders_commands,
-    bookings_commands,
     assistant_commands,
 ):
     app.add_typer(feature_commands)

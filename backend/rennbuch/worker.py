@@ -4,6 +4,8 @@ from collections.abc import Awaitable, Callable
 from datetime import timedelta
 
 from celery import Celery
+from celery.beat import PersistentScheduler, ScheduleEntry
+from kombu import Producer
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.config import get_settings
@@ -32,12 +34,24 @@ def get_broker_url() -> str:
     return f"sqla+{settings.sqlalchemy_url.render_as_string(hide_password=False)}"
 
 
+class ReconnectingScheduler(PersistentScheduler):
+    """Opens a connection for each task. The cached one does not survive a PostgreSQL restart."""
+
+    def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
+        with self.app.connection_for_write() as connection:
+            super().apply_entry(entry, self.app.amqp.Producer(connection, auto_declare=False))
+
+
 app = Celery(
     "rennbuch",
     broker=get_broker_url(),
     include=["rennbuch.models", *(f"rennbuch.{package}.tasks" for package in TASK_PACKAGES)],
 )
-app.conf.update(task_ignore_result=True, worker_enable_remote_control=False)
+app.conf.update(
+    task_ignore_result=True,
+    worker_enable_remote_control=False,
+    beat_scheduler=f"{__name__}:ReconnectingScheduler",
+)
 
 
 def register_periodic_task(interval: timedelta) -> Callable[[PeriodicTask], PeriodicTask]:
