@@ -16,6 +16,7 @@ import {
   retryRecord,
   saveRecordAsCopy,
 } from '@/sync/rejectedRecords'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface RejectedRecordCardProps {
   stored: StoredRecord
@@ -68,7 +69,7 @@ const RejectedRecordCard = ({ stored }: RejectedRecordCardProps) => {
       <AttentionCard
         type={stored.type}
         title={describeRecord(translate, formatter, draft)}
-        subtitle={vehicle ? `${typeLabel} · ${getVehicleTitle(vehicle)}` : typeLabel}
+        subtitle={joinLabels([typeLabel, vehicle && getVehicleTitle(vehicle)])}
         cause={canBeCopied ? cause : `${cause} ${translate('account.attention.needsVehicle')}`}
         actions={[...getKeepActions(), discard]}
       />

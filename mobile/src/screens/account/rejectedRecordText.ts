@@ -6,6 +6,7 @@ import { account } from '@/lang/en/account'
 import type { Translate } from '@/lang/i18n'
 import type { TypedDraft } from '@/store/recordTypes'
 import type { StoredRecord } from '@/store/storedRecord'
+import { joinLabels } from '@/utils/joinLabels'
 
 const isTranslatedField = (field: string): field is keyof typeof account.attention.fields =>
   Object.hasOwn(account.attention.fields, field)
@@ -32,9 +33,9 @@ export const describeRecord = (
     case 'track':
       return record.name
     case 'lap':
-      return `${formatLapTime(record.timeMs)} · ${formatDate(record.date)}`
+      return joinLabels([formatLapTime(record.timeMs), formatDate(record.date)])
     case 'serviceEntry':
-      return `${translate(`common.serviceTypes.${record.type}`)} · ${formatDate(record.date)}`
+      return joinLabels([translate(`common.serviceTypes.${record.type}`), formatDate(record.date)])
     default:
       return translate(`account.recordTypes.${type}`)
   }

@@ -10,7 +10,7 @@ export const useOpenRecordForm = (): ((draft: TypedDraft) => void) => {
       case 'vehicle':
         return navigation.navigate('EditVehicle', { vehicleId: record.id })
       case 'buildPart':
-        return navigation.navigate('BuildList', { vehicleId: record.vehicleId })
+        return navigation.navigate('PartForm', { vehicleId: record.vehicleId, partId: record.id })
       case 'track':
         return navigation.navigate('EditTrack', { trackId: record.id })
       case 'lap':
