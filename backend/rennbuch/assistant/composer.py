@@ -34,7 +34,7 @@ def answer_topic(context: VehicleContext, intent: Intent, topic: Topic) -> Answe
     if topic.kind in ADVICE_KINDS:
         return Advisor(context, intent, topic).answer_question()
     if topic.kind == "weak_points":
-        topic = find_weak_points_topic(context) or topic
+        topic = find_weak_points_topic(context, intent) or topic
     compute_answer = GARAGE_ANSWER_FUNCTIONS.get(topic.kind)
     computed_answer = compute_answer(context, intent) if compute_answer else None
     return computed_answer or Answer([describe_topic(context, topic, intent)])

@@ -119,6 +119,8 @@ class VehicleContext:
         installed_parts = self.get_parts("installed")
         if "natural" in traits and "supercharger" in list_occupied_groups(installed_parts):
             traits = traits - {"natural"} | {"supercharged"}
+        if "ecu_tune" in self.owned_groups:
+            traits.add("tuned")
         has_stock_brakes = all(part.data.system != "Braking" for part in installed_parts)
         if has_stock_brakes and self.is_significant_gain(self.build.power_delta_kw):
             traits.add("added_power_on_stock_brakes")

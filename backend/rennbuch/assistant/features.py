@@ -15,6 +15,15 @@ STEM_LENGTH = 6
 MIN_CORRECTED_LENGTH = 6
 MIN_TWO_EDIT_LENGTH = 9
 TARGET_CONCEPT = "power_target"
+# "stage2" and "92db" are two words each.
+JOINED_NUMBER_PATTERN = re.compile(r"\b(stage|stg|dot)(?=\d)|(\d)(?=(db|mm|pt|psi|km|kg|lbs?)\b)")
+# A make, model, generation or engine code says which car it is, not what the question is about.
+VEHICLE_NAME_PATTERN = re.compile(
+    r"\b(audi|bmw|bimmer|porsche|mercedes|benz|amg|vw|volkswagen|(golf|mk ?\d( 5)?)( r)?|gti|gli"
+    r"|jetta|tt( ?rs)?|cayman|boxster|carrera|macan|cayenne|panamera|gt[234]|9[189]\d|718"
+    r"|(rs|sq|[abmqrsxz])[1-35-9]|(rs|[amsxz])4|m?[1-8]\d\d(xi|i|d)|ea\d{3}|[mw][12]\d\d"
+    r"|(?!e[358][05]\b)[befgmns]\d\d|(c|cla|gla|a) ?(43|45|63)s?)\b"
+)
 
 STOP_WORDS = frozenset(
     """a an the i im m s ve d ll t my me it its is are am be was were been of to in on at for with
@@ -24,6 +33,10 @@ STOP_WORDS = frozenset(
     y en au aux et ou mais que qu qui se sa son ses sur dans pour par avec tu te vous ne n pis
     vraiment tres peu svp""".split()  # noqa: SIM905
 )
+
+
+def remove_vehicle_names(text: str) -> str:
+    return " ".join(VEHICLE_NAME_PATTERN.sub(" ", text).split())
 
 
 def stem_word(word: str) -> str:
@@ -70,7 +83,7 @@ class FeatureExtractor:
 
     def correct_text(self, text: str) -> str:
         """Returns normalized text in which each misspelled word is the nearest automotive term."""
-        separated = re.sub(r"\b(stage|stg|dot)(?=\d)", r"\1 ", normalize_text(text))
+        separated = JOINED_NUMBER_PATTERN.sub(r"\g<0> ", normalize_text(text))
         return " ".join(map(self.correct_word, separated.split()))
 
     def list_concepts(self, text: str) -> list[str]:

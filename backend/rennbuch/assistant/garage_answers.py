@@ -4,20 +4,22 @@ from collections.abc import Callable, Sequence
 
 from rennbuch.assistant.answer import Answer
 from rennbuch.assistant.context import VehicleContext
-from rennbuch.assistant.features import STOP_WORDS
 from rennbuch.assistant.intent import Intent
 from rennbuch.assistant.knowledge import TopicKind
+from rennbuch.assistant.lap_answers import (
+    answer_best_lap,
+    answer_lap_progress,
+    answer_part_effect,
+    answer_part_usage,
+)
 from rennbuch.assistant.remarks import (
     describe_imbalance,
     describe_listed_parts,
     describe_unmet_requirement,
 )
-from rennbuch.assistant.schemas import ServiceReminder, TrackSummary
-from rennbuch.assistant.text import normalize_text
+from rennbuch.assistant.schemas import ServiceReminder
 from rennbuch.sync.records import BuildPartData, ServiceType
 
-MAX_LISTED_TRACK_COUNT = 4
-GENERIC_TRACK_WORDS = STOP_WORDS | {"circuit", "track", "piste", "park", "course", "full", "best"}
 SERVICE_TYPES_BY_CONCEPT: dict[str, ServiceType] = {
     "oil": "oil",
     "oil_change": "oil",
@@ -28,30 +30,6 @@ SERVICE_TYPES_BY_CONCEPT: dict[str, ServiceType] = {
 
 # Returns None when the records hold nothing to compute from; the topic's own text then applies.
 GarageAnswerFunction = Callable[[VehicleContext, Intent], Answer | None]
-
-
-def describe_track(context: VehicleContext, track: TrackSummary) -> str:
-    writer = context.writer
-    return writer.format_sentence(
-        "single_lap" if track.lap_count == 1 else "best_lap",
-        track=track.track_name,
-        best=writer.highlight_text(writer.format_lap_time(track.best_lap_ms)),
-        average=writer.format_lap_time(track.average_lap_ms),
-        count=writer.format_number(track.lap_count),
-    )
-
-
-def find_named_tracks(context: VehicleContext, intent: Intent) -> Sequence[TrackSummary]:
-    """Returns the tracks that share the most words with the question; all of them if none does."""
-    words = set(intent.text.split()) - GENERIC_TRACK_WORDS
-    tracks = context.request.track_summaries
-    counts = [len(words.intersection(normalize_text(track.track_name).split())) for track in tracks]
-    return [track for track, count in zip(tracks, counts, strict=True) if count == max(counts)]
-
-
-def answer_best_lap(context: VehicleContext, intent: Intent) -> Answer | None:
-    tracks = find_named_tracks(context, intent)[:MAX_LISTED_TRACK_COUNT]
-    return Answer([[describe_track(context, track)] for track in tracks]) if tracks else None
 
 
 def sum_prices(parts: Sequence[BuildPartData]) -> int:
@@ -153,6 +131,9 @@ def answer_build_summary(context: VehicleContext, intent: Intent) -> Answer | No
 
 GARAGE_ANSWER_FUNCTIONS: dict[TopicKind, GarageAnswerFunction] = {
     "best_lap": answer_best_lap,
+    "lap_progress": answer_lap_progress,
+    "part_effect": answer_part_effect,
+    "part_usage": answer_part_usage,
     "spending": answer_spending,
     "next_service": answer_next_service,
     "current_power": answer_current_power,

@@ -11,9 +11,10 @@ from rennbuch.assistant.matcher import Ranking, load_matcher
 
 # Classifier margins. A question without an automotive term has to resemble a phrasing closely.
 MIN_SCORE = -0.72
-MIN_NON_AUTOMOTIVE_SCORE = -0.3
+MIN_GENERAL_SCORE = -0.3
+MIN_SMALL_TALK_SCORE = 0.1
 MIN_REFUSAL_SCORE = -0.55
-MAX_SECOND_TOPIC_GAP = 0.15
+MAX_SECOND_TOPIC_GAP = 0.2
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
 
@@ -56,11 +57,12 @@ def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
         if "unrelated" in ranking.concepts:
             return topics["unrelated"]
         has_budget = goal.budget_cents is not None
-        if best.score >= MIN_NON_AUTOMOTIVE_SCORE and (best.topic.part_groups or not has_budget):
+        min_score = MIN_SMALL_TALK_SCORE if best.topic.kind == "small_talk" else MIN_GENERAL_SCORE
+        if best.score >= min_score and (best.topic.part_groups or not has_budget):
             return best.topic
         if has_budget:
             return best.topic if best.topic.kind == "power_plan" else topics["next_upgrade"]
-        return topics["unrelated"]
+        return None if ranking.concepts and best.topic.id != "unrelated" else topics["unrelated"]
     if best.topic.kind == "refusal" and best.score < MIN_REFUSAL_SCORE:
         return topics["unrelated"] if "unrelated" in ranking.concepts else None
     if best.score >= MIN_SCORE:

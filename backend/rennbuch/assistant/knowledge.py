@@ -21,6 +21,9 @@ TopicKind = Literal[
     "refusal",
     "small_talk",
     "best_lap",
+    "lap_progress",
+    "part_effect",
+    "part_usage",
     "spending",
     "next_service",
     "weakest_system",
@@ -44,6 +47,7 @@ Trait = Literal[
     "FWD",
     "RWD",
     "AWD",
+    "tuned",
     "added_power_on_stock_brakes",
 ]
 
@@ -73,7 +77,7 @@ class Variant(ConditionalText):
 class TopicText(DataModel):
     title: str
     answer: str
-    phrasings: tuple[str, ...]
+    phrasings: tuple[str, ...] = ()
 
 
 class Topic(DataModel):
@@ -83,11 +87,12 @@ class Topic(DataModel):
     fr: TopicText
     applies_to: frozenset[Trait] = frozenset()
     engine_pattern: re.Pattern[str] | None = None
+    platform_pattern: re.Pattern[str] | None = None
     trigger_patterns: tuple[re.Pattern[str], ...] = ()
     part_groups: tuple[str, ...] = ()
     preferred_names: dict[str, re.Pattern[str]] = {}
     attributes: tuple[AttributeKey, ...] = ()
-    build_context: Literal["power", "brakes", "laps", "oil"] | None = None
+    build_context: Literal["power", "brakes", "laps", "oil", "weak_points"] | None = None
     variants: tuple[Variant, ...] = ()
     notes: tuple[ConditionalText, ...] = ()
 

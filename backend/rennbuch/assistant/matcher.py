@@ -10,8 +10,8 @@ from sklearn.pipeline import FeatureUnion, make_pipeline
 from sklearn.preprocessing import Normalizer
 from sklearn.svm import LinearSVC
 
-from rennbuch.assistant.features import FeatureExtractor, list_stems
-from rennbuch.assistant.knowledge import Concepts, Topic, load_concepts, load_topics
+from rennbuch.assistant.features import FeatureExtractor, list_stems, remove_vehicle_names
+from rennbuch.assistant.knowledge import Concepts, Topic, TopicText, load_concepts, load_topics
 from rennbuch.assistant.text import normalize_text
 
 # Chosen by cross-validation on the phrasings.
@@ -38,14 +38,20 @@ class Ranking:
     is_automotive: bool
 
 
+def list_training_texts(topic: Topic, localized: TopicText) -> tuple[str, ...]:
+    """An engine's topic learns only the names of its faults; weak_points finds it otherwise."""
+    if topic.engine_pattern:
+        return localized.phrasings
+    return (localized.title, localized.answer, *localized.phrasings)
+
+
 class TopicMatcher:
     def __init__(self, topics: Sequence[Topic], concepts: Concepts) -> None:
-        self.topics = topics
         examples = [
             (normalize_text(text), index)
             for index, topic in enumerate(topics)
             for localized in (topic.en, topic.fr)
-            for text in (localized.title, localized.answer, *localized.phrasings)
+            for text in list_training_texts(topic, localized)
         ]
         texts, labels = zip(*examples, strict=True)
         self.extractor = FeatureExtractor(concepts, texts)
@@ -63,14 +69,17 @@ class TopicMatcher:
             FeatureUnion(vectorizers, transformer_weights=FEATURE_WEIGHTS), Normalizer()
         )
         classifier = LinearSVC(C=REGULARIZATION_C, random_state=0)
-        classifier.fit(self.encoder.fit_transform(texts), labels)
+        subjects = [remove_vehicle_names(self.extractor.correct_text(text)) for text in texts]
+        classifier.fit(self.encoder.fit_transform(subjects), labels)
+        self.topics = [topics[index] for index in classifier.classes_]
         # Half the classifier's memory, with one row per feature so that scoring copies nothing.
         self.weights = np.ascontiguousarray(classifier.coef_.T, dtype=np.float32)
         self.intercepts = classifier.intercept_.copy()
 
     def rank_topics(self, question: str) -> Ranking:
         text = self.extractor.correct_text(question)
-        features = self.encoder.transform([text]).astype(np.float32)
+        subject = remove_vehicle_names(text)
+        features = self.encoder.transform([subject]).astype(np.float32)
         scores = (features @ self.weights)[0] + self.intercepts
         indexes = np.argsort(-scores)[:RANKED_TOPIC_COUNT]
         concepts = frozenset(self.extractor.list_concepts(text))
@@ -78,7 +87,8 @@ class TopicMatcher:
             scores=[TopicScore(self.topics[index], float(scores[index])) for index in indexes],
             text=text,
             concepts=concepts,
-            is_automotive=not concepts.isdisjoint(self.extractor.automotive_concepts),
+            is_automotive=subject != text
+            or not concepts.isdisjoint(self.extractor.automotive_concepts),
         )
 
 

@@ -64,7 +64,13 @@ def choose_by_group(
     ]
     available_groups = [alternatives for alternatives in alternatives_by_group if alternatives]
     if budget_cents is None:
-        available_groups = available_groups[:DEFAULT_GROUP_COUNT]
+        # A secondary part is not worth a prerequisite that has nothing to do with the topic.
+        available_groups = [
+            alternatives
+            for rank, alternatives in enumerate(available_groups)
+            if rank == 0
+            or any(option.missing_groups <= set(need.groups) for option in alternatives)
+        ][:DEFAULT_GROUP_COUNT]
     values: dict[object, float] = {}
     for rank, alternatives in enumerate(available_groups):
         if budget_cents is None:

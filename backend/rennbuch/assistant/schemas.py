@@ -15,6 +15,7 @@ from rennbuch.sync.records import (
     PartState,
     RecordId,
     ServiceType,
+    TirePressureKpa,
     VehicleData,
 )
 
@@ -23,12 +24,15 @@ MAX_BUILD_PART_COUNT = 500
 MAX_PREVIOUS_QUESTION_COUNT = 5
 MAX_RECOMMENDED_PART_COUNT = 20
 MAX_TRACK_COUNT = 100
+MAX_TRACK_DAY_COUNT = 1000
 
 Question = Annotated[
     SafeString,
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_QUESTION_LENGTH),
 ]
 LapTimeMs = Annotated[float, Field(ge=0, le=900_000)]
+LapCount = Annotated[int, Field(ge=1, le=1_000_000)]
+Conditions = Literal["dry", "damp", "wet"]
 
 
 class AssistantBuildPart(BuildPartData):
@@ -48,11 +52,29 @@ class DisplayUnits(Schema):
     temperature: Literal["celsius", "fahrenheit"] = "celsius"
 
 
+class BestLap(Schema):
+    time_ms: LapTimeMs
+    date: datetime.date
+    conditions: Conditions
+    tire: Label = ""
+    pressures_kpa: Annotated[list[TirePressureKpa], Field(max_length=4)] | None = None
+
+
 class TrackSummary(Schema):
     track_name: Label
-    best_lap_ms: LapTimeMs
+    best_lap: BestLap
     average_lap_ms: LapTimeMs
-    lap_count: Annotated[int, Field(ge=1, le=1_000_000)]
+    lap_count: LapCount
+
+
+class TrackDay(Schema):
+    """The laps of one date, track and conditions."""
+
+    track_name: Label
+    date: datetime.date
+    conditions: Conditions
+    best_lap_ms: LapTimeMs
+    lap_count: LapCount
 
 
 class ServiceReminder(Schema):
@@ -80,6 +102,7 @@ class AssistantRequest(Schema):
     track_summaries: list[TrackSummary] = Field(
         default_factory=list, max_length=MAX_TRACK_COUNT, description="The most recent first."
     )
+    track_days: list[TrackDay] = Field(default_factory=list, max_length=MAX_TRACK_DAY_COUNT)
     service_reminders: list[ServiceReminder] = Field(default_factory=list, max_length=10)
     service_spending_cents: Annotated[int, Field(ge=0, le=10**13)] = 0
     previous_exchanges: list[PreviousExchange] = Field(

@@ -3,9 +3,10 @@
 from collections.abc import Sequence
 
 from rennbuch.assistant.context import VehicleContext
-from rennbuch.assistant.garage_answers import describe_reminder, describe_track, find_named_tracks
+from rennbuch.assistant.garage_answers import describe_reminder
 from rennbuch.assistant.intent import Intent
 from rennbuch.assistant.knowledge import Topic, Trait, Variant, load_topics
+from rennbuch.assistant.lap_answers import describe_track, find_named_tracks
 from rennbuch.assistant.remarks import describe_imbalance
 
 FUEL_TRAITS: tuple[Trait, ...] = ("electric", "diesel", "gasoline")
@@ -37,8 +38,16 @@ def matches_engine(context: VehicleContext, topic: Topic) -> bool:
     return bool(pattern and engine_codes and all(map(pattern.search, engine_codes)))
 
 
-def find_weak_points_topic(context: VehicleContext) -> Topic | None:
-    return next((topic for topic in load_topics().values() if matches_engine(context, topic)), None)
+def find_weak_points_topic(context: VehicleContext, intent: Intent) -> Topic | None:
+    """Returns the topic of the platform that the question names, or else of the owner's engine."""
+    topics = load_topics().values()
+    own_topics = [topic for topic in topics if matches_engine(context, topic)]
+    named_topics = [
+        topic
+        for topic in (*own_topics, *topics)
+        if topic.platform_pattern and topic.platform_pattern.search(intent.text)
+    ]
+    return next(iter(named_topics or own_topics), None)
 
 
 def describe_applicability(context: VehicleContext, topic: Topic) -> str:
@@ -54,6 +63,9 @@ def describe_applicability(context: VehicleContext, topic: Topic) -> str:
 def describe_build_context(context: VehicleContext, topic: Topic, intent: Intent) -> list[str]:
     if topic.build_context == "brakes":
         return [describe_imbalance(context)]
+    if topic.build_context == "weak_points":
+        engine_topic = find_weak_points_topic(context, intent)
+        return [engine_topic.get_text(context.writer.locale).answer] if engine_topic else []
     if topic.build_context == "laps":
         return [describe_track(context, track) for track in find_named_tracks(context, intent)[:1]]
     return [

@@ -91,6 +91,14 @@ class Writer:
     def format_distance(self, distance_km: float) -> str:
         return self.format_quantity(distance_km, self.units.distance)
 
+    def format_pressures(self, pressures_kpa: Iterable[float]) -> str:
+        unit = self.units.pressure
+        pattern = {"kPa": "0", "psi": "0.#", "bar": "0.0#"}[unit]
+        texts = [
+            self.format_number(convert_from_metric(kpa, unit), pattern) for kpa in pressures_kpa
+        ]
+        return self.append_unit(" / ".join(texts), unit)
+
     def convert_figure(self, match: re.Match[str]) -> str:
         unit_pairs: dict[str, tuple[Unit, Unit]] = {
             "km": ("km", self.units.distance),
