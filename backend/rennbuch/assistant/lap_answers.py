@@ -48,7 +48,8 @@ def find_named_tracks(context: VehicleContext, intent: Intent) -> Sequence[Track
     """Returns the tracks that share the most words with the question; all of them if none does."""
     words = set(intent.text.split()) - GENERIC_TRACK_WORDS
     tracks = context.request.track_summaries
-    counts = [len(words.intersection(normalize_text(track.track_name).split())) for track in tracks]
+    names = [" ".join([track.track_name, *track.track_aliases]) for track in tracks]
+    counts = [len(words.intersection(normalize_text(name).split())) for name in names]
     return [track for track, count in zip(tracks, counts, strict=True) if count == max(counts)]
 
 

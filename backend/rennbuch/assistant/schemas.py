@@ -24,6 +24,7 @@ MAX_BUILD_PART_COUNT = 500
 MAX_PREVIOUS_QUESTION_COUNT = 5
 MAX_RECOMMENDED_PART_COUNT = 20
 MAX_TRACK_COUNT = 100
+MAX_TRACK_ALIAS_COUNT = 20
 MAX_TRACK_DAY_COUNT = 1000
 
 Question = Annotated[
@@ -62,6 +63,7 @@ class BestLap(Schema):
 
 class TrackSummary(Schema):
     track_name: Label
+    track_aliases: list[Label] = Field(default_factory=list, max_length=MAX_TRACK_ALIAS_COUNT)
     best_lap: BestLap
     average_lap_ms: LapTimeMs
     lap_count: LapCount

@@ -1,5 +1,25 @@
-import VehicleTab from '@/components/VehicleTab'
+import { useState } from 'react'
 
-const AssistantScreen = () => <VehicleTab tabName="Assistant">{() => null}</VehicleTab>
+import VehicleTab from '@/components/VehicleTab'
+import Conversation from '@/screens/assistant/Conversation'
+
+const AssistantScreen = () => {
+  // Held here, so that switching vehicles keeps the text typed for each.
+  const [draftsByVehicleId, setDraftsByVehicleId] = useState<Record<string, string>>({})
+
+  return (
+    <VehicleTab tabName="Assistant">
+      {(vehicle) => (
+        <Conversation
+          vehicle={vehicle}
+          draft={draftsByVehicleId[vehicle.id] ?? ''}
+          onDraftChange={(draft) =>
+            setDraftsByVehicleId((drafts) => ({ ...drafts, [vehicle.id]: draft }))
+          }
+        />
+      )}
+    </VehicleTab>
+  )
+}
 
 export default AssistantScreen
