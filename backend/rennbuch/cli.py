@@ -7,7 +7,6 @@ from alembic.config import Config
 
 from rennbuch.accounts.commands import app as accounts_commands
 from rennbuch.api import create_api
-from rennbuch.assistant.commands import app as assistant_commands
 from rennbuch.catalog.commands import app as catalog_commands
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
@@ -18,12 +17,8 @@ app = typer.Typer(
     add_completion=False,
     pretty_exceptions_enable=False,
 )
-for feature_commands in (
-    accounts_commands,
-    catalog_commands,
-    assistant_commands,
-):
-    app.add_typer(feature_commands)
+app.add_typer(accounts_commands)
+app.add_typer(catalog_commands)
 
 
 @app.command("migrate")

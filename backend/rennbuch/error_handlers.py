@@ -1,6 +1,7 @@
 import logging
 from http import HTTPStatus
 
+import psycopg
 from fastapi import FastAPI, Request, Response
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
@@ -62,6 +63,7 @@ def register_error_handlers(app: FastAPI) -> None:
         RequestValidationError,
         HTTPException,
         OperationalError,
+        psycopg.OperationalError,
         PoolTimeoutError,
     ):
         app.add_exception_handler(error_type, handle_error)

@@ -1,7 +1,6 @@
 """Imports every feature's models, so that `metadata` describes the whole database."""
 
 import rennbuch.accounts.models
-import rennbuch.assistant.models
 import rennbuch.attachments.models
 import rennbuch.bookings.models
 import rennbuch.catalog.models

@@ -16,7 +16,6 @@ PeriodicTask = Callable[[AsyncSession], Awaitable[None]]
 MIN_TASK_EXPIRY = timedelta(seconds=30)
 TASK_PACKAGES = (
     "accounts",
-    "assistant",
     "attachments",
     "bookings",
     "catalog",

@@ -5,7 +5,6 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
 from rennbuch.accounts.service import lock_user
-from rennbuch.assistant import erasure as assistant_erasure
 from rennbuch.attachments.service import erase_attachments
 from rennbuch.attachments.storage import remove_stored_paths
 from rennbuch.bookings import erasure as bookings_erasure
@@ -22,7 +21,6 @@ async def erase_account_data(session: AsyncSession, user_id: UUID) -> User:
     await session.execute(delete(OutboxJob).where(OutboxJob.user_id == user.id))
     await orders_erasure.erase_user_data(session, user)
     await bookings_erasure.erase_user_data(session, user)
-    await assistant_erasure.erase_user_data(session, user)
     await erase_records(session, user.id)
     attachment_directory = await erase_attachments(session, user)
     user.data_epoch += 1
