@@ -125,6 +125,7 @@ class OrderResponse(Totals):
 
     id: UUID
     number: int
+    idempotency_key: str
     status: OrderStatus
     failure_reason: FailureReason | None
     is_refund_pending: bool

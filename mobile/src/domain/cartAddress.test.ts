@@ -1,4 +1,4 @@
-import { shippingAddressSchema } from '@/domain/cartAddress'
+import { validateShippingAddress } from '@/domain/cartAddress'
 
 const ADDRESS = {
   name: 'Camille Roy',
@@ -10,10 +10,10 @@ const ADDRESS = {
 }
 
 const getFirstError = (overrides: Partial<typeof ADDRESS>) =>
-  shippingAddressSchema.safeParse({ ...ADDRESS, ...overrides }).error?.issues[0]?.message
+  Object.values(validateShippingAddress({ ...ADDRESS, ...overrides }).errors)[0]
 
 test.each(['h7x1y4', 'H7X-1Y4', ' h7x\u00A01y4 '])('postal code %j is normalized', (postalCode) => {
-  expect(shippingAddressSchema.parse({ ...ADDRESS, postalCode }).postalCode).toBe('H7X 1Y4')
+  expect(validateShippingAddress({ ...ADDRESS, postalCode }).address?.postalCode).toBe('H7X 1Y4')
 })
 
 test.each(['', '90210', 'H7X 1Y', 'H7O 1Y4'])('postal code %j is invalid', (postalCode) => {

@@ -37,7 +37,7 @@ export const findProvincesByPostalCode = (text: string): Province[] => {
   return initial ? PROVINCES.filter((code) => POSTAL_CODE_INITIALS[code].includes(initial)) : []
 }
 
-// Each error is a key of `checkout.addressErrors` in the language files.
+// Each message is an AddressError.
 const optionalText = z.string().check(z.trim(), z.maxLength(MAX_ADDRESS_FIELD_LENGTH, 'tooLong'))
 const requiredText = optionalText.check(z.minLength(1, 'required'))
 
@@ -60,3 +60,15 @@ export const shippingAddressSchema = z
   )
 
 export type ShippingAddress = z.infer<typeof shippingAddressSchema>
+
+export type AddressError = 'required' | 'tooLong' | 'invalidPostalCode' | 'provinceMismatch'
+
+/** Returns the normalized address, or the first error of each invalid field. */
+export const validateShippingAddress = (input: unknown) => {
+  const { data, error } = shippingAddressSchema.safeParse(input)
+  const errors: Record<string, AddressError> = {}
+  for (const { path, message } of error?.issues ?? []) {
+    errors[String(path[0])] ??= message as AddressError
+  }
+  return { address: data, errors }
+}

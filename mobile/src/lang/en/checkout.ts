@@ -25,7 +25,6 @@ export const checkout = {
     freeShipping: 'Ships free to any province.',
     taxNotice: 'Shipping and taxes are calculated at checkout.',
     checkOut: 'Check out',
-    signIn: 'Sign in to check out',
     offline: 'You’re offline, so prices may be outdated.',
     refreshFailed: 'Prices and stock couldn’t be checked.',
     refusals: {
@@ -42,6 +41,7 @@ export const checkout = {
     },
   },
   blockers: {
+    signedOut: 'Sign in to check out',
     offline: 'Checkout needs a connection',
     previousPayment: 'Waiting for your last payment',
     checkingPrices: 'Checking prices',
@@ -56,7 +56,6 @@ export const checkout = {
     one: '%{count} item',
     other: '%{count} items',
   },
-  itemQuantity: '%{quantity} × %{price}',
   address: {
     title: 'Shipping address',
     shipTo: 'Ship to',
@@ -113,8 +112,10 @@ export const checkout = {
     checking: 'Checking your last payment…',
     unconfirmed:
       'We can’t confirm your last payment yet. You can pay again once we know its result.',
+    outcomes: {
     pending: 'Order %{number} is waiting for payment.',
     paid: 'Order %{number} is confirmed.',
+failed: 'Order %{number} was not paid.', refunded: 'Order %{number} was refunded.',},
     viewOrder: 'View',
     notices: {
       sheetCancelled: 'Payment cancelled. Your cart is unchanged.',
@@ -142,7 +143,6 @@ export const checkout = {
   order: {
     title: 'Order %{number}',
     loadingTitle: 'Order',
-    placed: '%{date} · %{method}',
     methods: {
       apple_pay: 'Apple Pay',
       instalments: 'Instalments',
@@ -166,7 +166,7 @@ export const checkout = {
     paidMessage:
       'Your parts are on the build list, ready to be marked installed. The receipt goes to %{email}.',
     approvalMessage:
-      'Approve your instalment plan to finish. We’re holding your parts until %{time}.',
+      'Your parts are held until %{time} while you approve the instalment plan.',
     pendingMessage:
       'We’re waiting for the payment service to answer. There’s no need to pay again.',
     refundMessage:

@@ -28,7 +28,6 @@ export const checkout: typeof english = {
     freeShipping: 'Livraison gratuite dans toutes les provinces.',
     taxNotice: 'La livraison et les taxes sont calculées à la caisse.',
     checkOut: 'Passer à la caisse',
-    signIn: 'Se connecter pour commander',
     offline: 'Vous êtes hors ligne; les prix pourraient avoir changé.',
     refreshFailed: 'Impossible de vérifier les prix et le stock.',
     refusals: {
@@ -45,6 +44,7 @@ export const checkout: typeof english = {
     },
   },
   blockers: {
+    signedOut: 'Se connecter pour commander',
     offline: 'Connexion requise pour commander',
     previousPayment: 'En attente du dernier paiement',
     checkingPrices: 'Vérification des prix',
@@ -59,7 +59,6 @@ export const checkout: typeof english = {
     one: '%{count} article',
     other: '%{count} articles',
   },
-  itemQuantity: '%{quantity} × %{price}',
   address: {
     title: 'Adresse de livraison',
     shipTo: 'Livrer à',
@@ -116,8 +115,10 @@ export const checkout: typeof english = {
     checking: 'Vérification de votre dernier paiement…',
     unconfirmed:
       'Impossible de confirmer votre dernier paiement pour l’instant. Vous pourrez payer de nouveau dès que son résultat sera connu.',
+    outcomes: {
     pending: 'La commande %{number} est en attente de paiement.',
     paid: 'La commande %{number} est confirmée.',
+failed: 'La commande %{number} n’a pas été payée.', refunded: 'La commande %{number} a été remboursée.',},
     viewOrder: 'Voir',
     notices: {
       sheetCancelled: 'Paiement annulé. Votre panier est intact.',
@@ -147,7 +148,6 @@ export const checkout: typeof english = {
   order: {
     title: 'Commande %{number}',
     loadingTitle: 'Commande',
-    placed: '%{date} · %{method}',
     methods: {
       apple_pay: 'Apple Pay',
       instalments: 'Versements',
