@@ -1,5 +1,15 @@
 import { type CartItem, getCartItemId } from '@/domain/cart'
+import type { ShippingAddress } from '@/domain/cartAddress'
 import { VEHICLE_ID } from '@test/recordFactories'
+
+export const SHIPPING_ADDRESS: ShippingAddress = {
+  name: 'Camille Roy',
+  line1: '120 rue Principale',
+  line2: '',
+  city: 'Laval',
+  province: 'QC',
+  postalCode: 'H7X 1Y4',
+}
 
 export const createCartItem = (overrides: Partial<CartItem> = {}): CartItem => ({
   id: getCartItemId(VEHICLE_ID, overrides.partId ?? 'intake'),

@@ -31,6 +31,7 @@ from rennbuch.orders.settlement import apply_payment, mark_failed
 from rennbuch.rate_limits.service import consume_rate_limit
 from rennbuch.sync.records import VehicleData
 from rennbuch.sync.service import find_record
+from rennbuch.vehicles.trims import build_display_name
 
 RESERVATION_DURATIONS: dict[PaymentMethod, timedelta] = {
     "apple_pay": timedelta(minutes=5),
@@ -113,7 +114,7 @@ async def _create_pending_order(session: AsyncSession, user: User, request: Orde
         payment_method=request.payment_method,
         locale=request.locale,
         vehicle_id=vehicle.id,
-        vehicle_name=f"{vehicle.data.year} {vehicle.data.make} {vehicle.data.model}",
+        vehicle_name=_format_vehicle_name(vehicle.data),
         shipping_address=request.shipping_address.model_dump(),
         province=request.shipping_address.province,
         subtotal_cents=totals.subtotal_cents,
@@ -170,3 +171,8 @@ def _create_charge(order: Order, request: OrderRequest) -> ChargeRequest:
         locale=order.locale,
         expires_at=order.expires_at,
     )
+
+
+def _format_vehicle_name(vehicle: VehicleData) -> str:
+    name = build_display_name(vehicle.model, vehicle.trim) if vehicle.trim else vehicle.model
+    return f"{vehicle.year} {name}"

@@ -113,9 +113,11 @@ export const checkout = {
     unconfirmed:
       'We can’t confirm your last payment yet. You can pay again once we know its result.',
     outcomes: {
-    pending: 'Order %{number} is waiting for payment.',
-    paid: 'Order %{number} is confirmed.',
-failed: 'Order %{number} was not paid.', refunded: 'Order %{number} was refunded.',},
+      pending: 'Order %{number} is waiting for payment.',
+      paid: 'Order %{number} is confirmed.',
+      failed: 'Order %{number} was not paid.',
+      refunded: 'Order %{number} was refunded.',
+    },
     viewOrder: 'View',
     notices: {
       sheetCancelled: 'Payment cancelled. Your cart is unchanged.',
@@ -165,8 +167,7 @@ failed: 'Order %{number} was not paid.', refunded: 'Order %{number} was refunded
     },
     paidMessage:
       'Your parts are on the build list, ready to be marked installed. The receipt goes to %{email}.',
-    approvalMessage:
-      'Your parts are held until %{time} while you approve the instalment plan.',
+    approvalMessage: 'Your parts are held until %{time} while you approve the instalment plan.',
     pendingMessage:
       'We’re waiting for the payment service to answer. There’s no need to pay again.',
     refundMessage:

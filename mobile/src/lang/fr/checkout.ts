@@ -116,9 +116,11 @@ export const checkout: typeof english = {
     unconfirmed:
       'Impossible de confirmer votre dernier paiement pour l’instant. Vous pourrez payer de nouveau dès que son résultat sera connu.',
     outcomes: {
-    pending: 'La commande %{number} est en attente de paiement.',
-    paid: 'La commande %{number} est confirmée.',
-failed: 'La commande %{number} n’a pas été payée.', refunded: 'La commande %{number} a été remboursée.',},
+      pending: 'La commande %{number} est en attente de paiement.',
+      paid: 'La commande %{number} est confirmée.',
+      failed: 'La commande %{number} n’a pas été payée.',
+      refunded: 'La commande %{number} a été remboursée.',
+    },
     viewOrder: 'Voir',
     notices: {
       sheetCancelled: 'Paiement annulé. Votre panier est intact.',

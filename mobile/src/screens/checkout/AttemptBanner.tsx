@@ -19,7 +19,9 @@ const AttemptBanner = ({ openAttempt, order }: AttemptBannerProps) => {
 
   if (openAttempt && !openAttempt.pendingOrder) {
     const key = openAttempt.hasLookupFailed ? 'unconfirmed' : 'checking'
-    return <Banner tone="warning" icon="timer-sand" message={translate(`checkout.payment.${key}`)} />
+    return (
+      <Banner tone="warning" icon="timer-sand" message={translate(`checkout.payment.${key}`)} />
+    )
   }
   const knownOrder = openAttempt?.pendingOrder ?? order
   if (knownOrder === undefined) {

@@ -29,7 +29,8 @@ const CartLineCard = ({ line }: CartLineCardProps) => {
 
   const openPart = () =>
     navigation.navigate('PartDetail', { partId: item.partId, vehicleId: item.vehicleId })
-  const saveQuantity = (qty: number) => saveRecords([{ type: 'cartItem', record: { ...item, qty } }])
+  const saveQuantity = (qty: number) =>
+    saveRecords([{ type: 'cartItem', record: { ...item, qty } }])
   const removeItem = () =>
     deleteWithUndo([{ type: 'cartItem', id: item.id }], translate('checkout.cart.removed'))
 

@@ -74,7 +74,11 @@ const Cart = ({ vehicle }: CartProps) => {
         <>
           <QuoteBanner blocker={blocker} onRetry={refetch} />
           {review.hasPriceChange && (
-            <Banner tone="warning" icon="tag-outline" message={translate('checkout.cart.priceChanged')} />
+            <Banner
+              tone="warning"
+              icon="tag-outline"
+              message={translate('checkout.cart.priceChanged')}
+            />
           )}
           <SectionHeader
             title={translate('checkout.cart.forVehicle', { vehicle: vehicleTitle })}

@@ -29,7 +29,9 @@ const OrderCard = ({ order }: OrderCardProps) => {
       <Card>
         <Stack gap="none">
           <Row gap="sm" justify="space-between" wrap>
-            <Text variant="title">{translate('checkout.order.title', { number: order.number })}</Text>
+            <Text variant="title">
+              {translate('checkout.order.title', { number: order.number })}
+            </Text>
             <Badge
               tone={ORDER_PHASE_STYLES[phase].tone}
               label={translate(`checkout.order.statuses.${phase}`)}

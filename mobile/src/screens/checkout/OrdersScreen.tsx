@@ -58,7 +58,9 @@ const OrdersScreen = () => {
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
         contentContainerStyle={[screenStyles.listContent, styles.list]}
-        ListHeaderComponent={<StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />}
+        ListHeaderComponent={
+          <StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />
+        }
         ListFooterComponent={query.isFetchingNextPage ? <Skeleton heights={[CARD_HEIGHT]} /> : null}
         ListEmptyComponent={
           <EmptyState

@@ -26,7 +26,10 @@ const QueryPlaceholder = ({ query, skeletonHeights }: QueryPlaceholderProps) => 
         icon="account-outline"
         title={translate('checkout.history.signInTitle')}
         message={translate('checkout.history.signInMessage')}
-        action={{ label: translate('account.signIn'), onPress: () => navigation.navigate('SignIn') }}
+        action={{
+          label: translate('account.signIn'),
+          onPress: () => navigation.navigate('SignIn'),
+        }}
       />
     )
   }

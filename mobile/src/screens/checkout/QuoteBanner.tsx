@@ -13,12 +13,18 @@ const QuoteBanner = ({ blocker, onRetry }: QuoteBannerProps) => {
 
   if (blocker === 'offline') {
     return (
-      <Banner tone="warning" icon="cloud-off-outline" message={translate('checkout.cart.offline')} />
+      <Banner
+        tone="warning"
+        icon="cloud-off-outline"
+        message={translate('checkout.cart.offline')}
+      />
     )
   }
   if (blocker === 'pricesUnchecked') {
     const action = { label: translate('common.retry'), onPress: onRetry }
-    return <Banner tone="error" message={translate('checkout.cart.refreshFailed')} action={action} />
+    return (
+      <Banner tone="error" message={translate('checkout.cart.refreshFailed')} action={action} />
+    )
   }
   return null
 }

@@ -25,7 +25,10 @@ export const updateCheckoutState = (store: RecordStore, changes: Partial<Checkou
  * repeats the removal instead of skipping it.
  */
 export const settlePaymentAttempt = async (store: RecordStore, order: Order): Promise<void> => {
-  if (order.status === 'pending' || order.idempotencyKey !== getCheckoutState(store).idempotencyKey) {
+  if (
+    order.status === 'pending' ||
+    order.idempotencyKey !== getCheckoutState(store).idempotencyKey
+  ) {
     return
   }
   if (order.status === 'paid') {
