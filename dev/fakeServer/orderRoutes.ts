@@ -76,7 +76,7 @@ const createOrder = (state: FakeServerState, request: OrderRequest): Order => {
     vehicleId: request.vehicleId,
     vehicleName: '2019 Golf R',
     items,
-    shippingAddress: request.shippingAddress,
+    shippingAddress: { line2: '', ...request.shippingAddress },
     ...calculateTotals(items),
     createdAt: state.getTimestamp(),
     expiresAt: state.getTimestamp(),

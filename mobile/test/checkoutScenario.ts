@@ -30,7 +30,12 @@ export const renderAppWithCart = (options: CartOptions = {}): Promise<RenderedAp
     { type: 'cartItem', record: createCartItem(options.cartItem) },
     {
       type: 'checkoutState',
-      record: { id: CHECKOUT_STATE_ID, shippingAddress, idempotencyKey: null, isAwaitingOutcome: false },
+      record: {
+        id: CHECKOUT_STATE_ID,
+        shippingAddress,
+        idempotencyKey: null,
+        isAwaitingOutcome: false,
+      },
     },
   ]
   return renderApp({ server, records, isSignedIn, platform })

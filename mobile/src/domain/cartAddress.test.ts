@@ -5,7 +5,9 @@ const getFirstError = (overrides: Record<string, string>) =>
   Object.values(validateShippingAddress({ ...SHIPPING_ADDRESS, ...overrides }).errors)[0]
 
 test.each(['h7x1y4', 'H7X-1Y4', ' h7x\u00A01y4 '])('postal code %j is normalized', (postalCode) => {
-  expect(validateShippingAddress({ ...SHIPPING_ADDRESS, postalCode }).address?.postalCode).toBe('H7X 1Y4')
+  expect(validateShippingAddress({ ...SHIPPING_ADDRESS, postalCode }).address?.postalCode).toBe(
+    'H7X 1Y4',
+  )
 })
 
 test.each(['', '90210', 'H7X 1Y', 'H7O 1Y4'])('postal code %j is invalid', (postalCode) => {

@@ -18,8 +18,8 @@ const getSentKeys = (server: FakeServer) =>
   server.getRequests('POST', '/orders').map(({ body }) => (body as OrderRequest).idempotencyKey)
 
 const dropOrderResponses = (server: FakeServer) =>
-  server.overrideRoute('POST', '/orders', async (request, handleByDefault) => {
-    await handleByDefault(request)
+  server.overrideRoute('POST', '/orders', async (_request, handleByDefault) => {
+    await handleByDefault()
     throw createTimeoutError()
   })
 
@@ -59,9 +59,9 @@ test('a double tap sends one order', async () => {
 test('the idempotency key is stored before the request, and the token is not', async () => {
   const { server } = await renderCheckout({ platform: { applePay: createApplePayMock('secret') } })
   let storedText = ''
-  server.overrideRoute('POST', '/orders', async (request, handleByDefault) => {
+  server.overrideRoute('POST', '/orders', async (_request, handleByDefault) => {
     storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))
-    return handleByDefault(request)
+    return handleByDefault()
   })
 
   await press(APPLE_PAY)
@@ -135,16 +135,18 @@ test('an unknown outcome blocks payment, also after a restart', async () => {
   await restart()
   await openCart()
 
-  expect(await screen.findByRole('button', { name: 'Waiting for your last payment' })).toBeDisabled()
+  expect(
+    await screen.findByRole('button', { name: 'Waiting for your last payment' }),
+  ).toBeDisabled()
 })
 
 test('an order that never arrived is sent again with the same key', async () => {
   const { server } = await renderCheckout()
-  server.overrideRoute('POST', '/orders', (request, handleByDefault) => {
+  server.overrideRoute('POST', '/orders', (_request, handleByDefault) => {
     if (getSentKeys(server).length === 1) {
       throw createTimeoutError()
     }
-    return handleByDefault(request)
+    return handleByDefault()
   })
   await press(APPLE_PAY)
   await screen.findByText(/^Your order didn’t reach us/)

@@ -64,7 +64,7 @@ const PendingOrderActions = ({ order: { id, approvalUrl } }: OrderActionsProps) 
         variant="secondary"
         label={translate('checkout.order.cancel')}
         isLoading={cancellation.isPending}
-        onPress={confirmCancellation}
+        onPress={() => void confirmCancellation()}
       />
     </>
   )

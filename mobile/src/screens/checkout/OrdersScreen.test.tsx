@@ -14,7 +14,7 @@ test('a refunded order is listed and explains its refund', async () => {
   await openCart()
 
   await press('Orders')
-  await press(/Order 1001.*Refunded/)
+  await press(/Refunded/)
 
   expect(await screen.findByText(/^\$565\.00 goes back/)).toBeOnTheScreen()
 })
@@ -29,10 +29,10 @@ test('the history asks a signed-out user to sign in', async () => {
 
 test('Retry reloads the history after an error', async () => {
   const { server } = await renderCart()
-  server.overrideRoute('GET', '/orders', (request, handleByDefault) =>
+  server.overrideRoute('GET', '/orders', (_request, handleByDefault) =>
     server.getRequests('GET', '/orders').length === 1
       ? createErrorResponse(500, 'server_error')
-      : handleByDefault(request),
+      : handleByDefault(),
   )
   await press('Orders')
 

@@ -6,7 +6,7 @@ import type { Province } from '@/domain/cartAddress'
 import { reviewCart } from '@/domain/cartReview'
 import type { Vehicle } from '@/domain/records'
 import { useCheckoutState } from '@/screens/checkout/checkoutState'
-import { PAYMENT_MUTATION_KEY } from '@/screens/checkout/queryKeys'
+import { PAYMENT_MUTATION_KEY, QUOTE_KEY } from '@/screens/checkout/queryKeys'
 import { useCart } from '@/screens/checkout/useCart'
 import { useApiClient } from '@/services/apiClient'
 import { getQuote, type QuoteRequest } from '@/services/orderService'
@@ -42,7 +42,7 @@ export const useCartQuote = (vehicle: Vehicle, province?: Province) => {
     province,
   }
   const query = useQuery({
-    queryKey: ['orders', 'quote', request],
+    queryKey: [...QUOTE_KEY, request],
     queryFn: () => getQuote(client, request),
     // During a payment, the order's own reservation would be reported as missing stock.
     enabled: items.length > 0 && isFocused && !isPaying && !hasOpenAttempt,

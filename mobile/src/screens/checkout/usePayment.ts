@@ -4,7 +4,7 @@ import { usePlatform } from '@/context/PlatformContext'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { translateErrorCode } from '@/lang/i18n'
 import { listTotalLines, type Notice } from '@/screens/checkout/orderText'
-import { PAYMENT_MUTATION_KEY } from '@/screens/checkout/queryKeys'
+import { PAYMENT_MUTATION_KEY, QUOTE_KEY } from '@/screens/checkout/queryKeys'
 import { type Purchase, submitPayment } from '@/screens/checkout/submitPayment'
 import { useReceiveOrder } from '@/screens/checkout/useReceiveOrder'
 import { useApiClient } from '@/services/apiClient'
@@ -44,6 +44,7 @@ export const usePayment = ({ onOrder, onNotice }: PaymentHandlers) => {
       const result = await submitPayment(client, store, { ...purchase, paymentToken })
       if (result.outcome === 'refused') {
         showError(translateErrorCode(translate, result.errorCode))
+        void queryClient.invalidateQueries({ queryKey: QUOTE_KEY })
       }
       if (result.outcome !== 'order') {
         return false
