@@ -19,7 +19,10 @@ export const SAVED_ADDRESS: TypedDraft = {
 }
 
 /** Returns the seeded part for the Golf R that has this English name. */
-export const findSeededPart = async (api: APIRequestContext, name: string): Promise<CatalogItem> => {
+export const findSeededPart = async (
+  api: APIRequestContext,
+  name: string,
+): Promise<CatalogItem> => {
   const response = await api.get('/catalog', {
     params: { fitmentKey: GOLF_R.fitmentKey ?? '', q: name },
   })
@@ -31,7 +34,11 @@ export const findSeededPart = async (api: APIRequestContext, name: string): Prom
   return part
 }
 
-export const createCartRecord = (part: CatalogItem, qty = 1, vehicleId = GOLF_R.id): TypedDraft => ({
+export const createCartRecord = (
+  part: CatalogItem,
+  qty = 1,
+  vehicleId = GOLF_R.id,
+): TypedDraft => ({
   type: 'cartItem',
   record: { ...incrementCartItem([], vehicleId, part), qty },
 })
@@ -42,7 +49,10 @@ export const openCart = async (phone: Phone): Promise<void> => {
 }
 
 /** `choice` is a button of the stand-in sheet. */
-export const payWithApplePay = async (phone: Phone, choice = 'Authorize payment'): Promise<void> => {
+export const payWithApplePay = async (
+  phone: Phone,
+  choice = 'Authorize payment',
+): Promise<void> => {
   await phone.press(phone.translate('checkout.payment.applePay'))
   await phone.press(choice)
 }

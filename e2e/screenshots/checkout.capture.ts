@@ -1,0 +1,85 @@
+import { SHIPPING_ADDRESS } from '@test/cartFactories'
+
+import { registerAccount, signIn } from '../support/account'
+import { signInToBackOffice } from '../support/backOffice'
+import {
+  createCartRecord,
+  findSeededPart,
+  openCart,
+  payInInstalments,
+  payWithApplePay,
+} from '../support/checkout'
+import { CARRERA_S, GOLF_R } from '../support/sampleGarage'
+import { captureScreens } from '../support/screenshots'
+
+captureScreens('checkout', async ({ launchPhone, capture, api }) => {
+  const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
+  const battery = await findSeededPart(api, 'Lithium starter battery')
+  const soldOutPart = await findSeededPart(api, 'Polyurethane bushing kit')
+  const phone = await launchPhone({
+    records: [
+      { type: 'vehicle', record: GOLF_R },
+      { type: 'vehicle', record: CARRERA_S },
+      createCartRecord({ ...battery, priceCents: battery.priceCents - 5000 }),
+      createCartRecord(soldOutPart),
+      createCartRecord(fluid, 2),
+      createCartRecord(fluid, 1, CARRERA_S.id),
+    ],
+  })
+  const { translate } = phone
+  const isFrench = translate('checkout.title') !== 'Checkout'
+  const captureAfter = async (text: string, name: string) => {
+    await phone.getByText(text).first().waitFor()
+    await capture(phone, name)
+  }
+  await signIn(phone, await registerAccount(api))
+
+  await openCart(phone)
+  await captureAfter(translate('checkout.blockers.cartProblem'), 'cart-changed')
+  const name = isFrench ? soldOutPart.nameFr : soldOutPart.nameEn
+  await phone.press(translate('checkout.cart.remove', { name }))
+  await phone.press(translate('checkout.cart.acceptPrices'))
+  await phone.getButton(translate('common.undo')).waitFor({ state: 'hidden' })
+  await phone.press(translate('checkout.history.title'))
+  await captureAfter(translate('checkout.history.emptyTitle'), 'orders-empty')
+  await phone.goBack()
+  await captureAfter(translate('checkout.cart.checkOut'), 'cart')
+  await phone.setOffline(true)
+  await captureAfter(translate('checkout.blockers.offline'), 'cart-offline')
+  await phone.setOffline(false)
+
+  await phone.press(translate('checkout.cart.checkOut'))
+  await phone.press(translate('checkout.address.submit'))
+  await capture(phone, 'checkout-address-errors')
+  for (const field of ['name', 'line1', 'city', 'postalCode'] as const) {
+    await phone.fill(translate(`checkout.address.${field}`), SHIPPING_ADDRESS[field])
+  }
+  await capture(phone, 'checkout-address')
+  await phone.press(translate('checkout.address.submit'))
+  await captureAfter(translate('checkout.payment.applePay'), 'checkout')
+  await payWithApplePay(phone, 'Use a declined card')
+  await captureAfter(translate('checkout.failures.declined'), 'checkout-declined')
+
+  const approvalPage = await payInInstalments(phone)
+  await captureAfter(translate('checkout.order.headlines.pending'), 'order-pending')
+  await capture(approvalPage, 'order-approval-page')
+  await phone.goBack()
+  await openCart(phone)
+  await captureAfter(translate('checkout.payment.viewOrder'), 'cart-pending')
+  await phone.press(translate('checkout.payment.viewOrder'))
+  await approvalPage.getByRole('button').first().click()
+  await captureAfter(translate('checkout.order.headlines.paid'), 'order-paid')
+  await phone.goBack()
+  await captureAfter(translate('checkout.cart.emptyTitle'), 'cart-empty')
+  await phone.press(translate('checkout.history.title'))
+  await captureAfter(translate('checkout.order.statuses.failed'), 'orders')
+  await phone.getByText(translate('checkout.order.statuses.failed')).click()
+  await captureAfter(translate('checkout.order.headlines.failed'), 'order-failed')
+
+  const backOffice = await phone.page.context().newPage()
+  await backOffice.setViewportSize({ width: 1200, height: 860 })
+  await signInToBackOffice(backOffice, { locale: isFrench ? 'fr' : 'en' })
+  await capture(backOffice, 'back-office-orders')
+  await backOffice.locator('tr:has(.badge.success) a').first().click()
+  await capture(backOffice, 'back-office-order')
+})
