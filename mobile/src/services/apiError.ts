@@ -5,6 +5,9 @@ const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT']
 export const getErrorStatus = (error: unknown): number | undefined =>
   isAxiosError(error) ? error.response?.status : undefined
 
+/** True when the same request may succeed later: no response, or a 5xx. */
+export const isTransientError = (error: unknown): boolean => (getErrorStatus(error) ?? 500) >= 500
+
 /**
  * Returns the API's error code, or `network_error`, `timeout`, `payload_too_large` or
  * `server_error`. An error that did not come from a request is a `server_error` too.

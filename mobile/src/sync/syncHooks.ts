@@ -7,6 +7,7 @@ import type { SyncActivity } from '@/sync/syncEngine'
 import { useIsOnline } from '@/utils/connectivity'
 
 const DOWNLOAD_RETRY_COUNT = 2
+const FILE_CHECK_INTERVAL_MS = 60_000
 
 export type SyncPhase =
   'needsAttention' | 'signedOut' | 'offline' | 'syncing' | 'failed' | 'pending' | 'synced'
@@ -66,7 +67,7 @@ export const useAttachment = (fileName: string | null | undefined): Attachment =
     enabled: Boolean(fileName),
     networkMode: 'always',
     refetchOnReconnect: true,
-    staleTime: Infinity,
+    staleTime: FILE_CHECK_INTERVAL_MS,
     // A download does not refresh an expired token; the sync that runs meanwhile does.
     retry: userId === undefined ? 0 : DOWNLOAD_RETRY_COUNT,
     // A record reaches other phones before its file has been uploaded.

@@ -12,6 +12,7 @@ import { useConfirmation } from '@/context/ConfirmationContext'
 import { useTranslate } from '@/context/SettingsContext'
 import { useErrorMessage } from '@/lang/useErrorMessage'
 import { SYNC_PHASE_ICONS } from '@/screens/account/syncPhaseIcons'
+import { isTransientError } from '@/services/apiError'
 import { useSyncStatus } from '@/sync/syncHooks'
 import { useIsOnline } from '@/utils/connectivity'
 
@@ -32,7 +33,11 @@ const AccountSection = () => {
       void queryClient.resetQueries()
       showToast({ message: translate('account.deleteData.done'), tone: 'success' })
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), tone: 'error' }),
+    onError: (error): void => {
+      const retry = { label: translate('common.retry'), onPress: confirmDeletion }
+      const action = isTransientError(error) ? retry : undefined
+      showToast({ message: getErrorMessage(error), tone: 'error', action })
+    },
   })
 
   const confirmSignOut = async () => {

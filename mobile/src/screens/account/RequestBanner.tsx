@@ -1,7 +1,7 @@
 import Banner from '@/components/Banner'
 import { useTranslate } from '@/context/SettingsContext'
 import { useErrorMessage } from '@/lang/useErrorMessage'
-import { getErrorStatus } from '@/services/apiError'
+import { isTransientError } from '@/services/apiError'
 import { useIsOnline } from '@/utils/connectivity'
 
 interface RequestBannerProps {
@@ -28,13 +28,11 @@ const RequestBanner = ({ error, onRetry }: RequestBannerProps) => {
   if (!error) {
     return null
   }
-  const status = getErrorStatus(error)
-  const isTransient = status === undefined || status >= 500
   return (
     <Banner
       tone="error"
       message={getErrorMessage(error)}
-      action={isTransient ? { label: translate('common.retry'), onPress: onRetry } : undefined}
+      action={isTransientError(error) ? { label: translate('common.retry'), onPress: onRetry } : undefined}
     />
   )
 }
