@@ -86,7 +86,7 @@ test.each(['multiGet', 'getAllKeys'] as const)(
   'a failure of %s shows Retry instead of the garage, and Retry loads it',
   async (method) => {
     const { renderGarage } = await prepareGarage()
-    const read = jest.mocked<(keys: string[]) => Promise<unknown>>(AsyncStorage[method])
+    const read = AsyncStorage[method] as jest.Mock
     const readNormally = read.getMockImplementation()
     read.mockImplementation(() => Promise.reject(new Error('disk I/O error')))
     renderGarage()

@@ -32,7 +32,9 @@ const RequestBanner = ({ error, onRetry }: RequestBannerProps) => {
     <Banner
       tone="error"
       message={getErrorMessage(error)}
-      action={isTransientError(error) ? { label: translate('common.retry'), onPress: onRetry } : undefined}
+      action={
+        isTransientError(error) ? { label: translate('common.retry'), onPress: onRetry } : undefined
+      }
     />
   )
 }
