@@ -1,21 +1,16 @@
-import { randomUUID } from 'node:crypto'
-
 import type { APIRequestContext, Page } from '@playwright/test'
 
+import { registerAccount } from './support/account'
 import { expect, getApiUrl, test } from './support/fixtures'
-
-const PASSWORD = 'correct horse battery'
 
 /** Registers an account, signs the page in to it, and returns its API headers. */
 const signIn = async (page: Page, api: APIRequestContext) => {
-  const email = `${randomUUID()}@example.com`
-  const response = await api.post('/auth/register', { data: { email, password: PASSWORD } })
-  const { accessToken } = (await response.json()) as { accessToken: string }
+  const { email, password, headers } = await registerAccount(api)
   await page.goto(`${getApiUrl()}/garage`)
   await page.getByLabel('Email').fill(email)
-  await page.getByLabel('Password').fill(PASSWORD)
+  await page.getByLabel('Password').fill(password)
   await page.getByRole('button', { name: 'Sign in' }).click()
-  return { Authorization: `Bearer ${accessToken}` }
+  return headers
 }
 
 const addListedCar = async (page: Page) => {

@@ -10,6 +10,7 @@ from uuid import uuid4
 import httpx2
 import pytest
 import uvicorn
+from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine, make_url, select, text
 
@@ -38,7 +39,13 @@ def pytest_configure():
     os.environ["SECRET_KEY"] = secrets.token_hex(32)
     os.environ["PUBLIC_URL"] = BASE_URL
     password_context.update(bcrypt_sha256__rounds=4)
-    hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+    hypothesis_settings.register_profile(
+        "seeded",
+        derandomize=True,
+        deadline=None,
+        database=None,
+        suppress_health_check=[HealthCheck.too_slow],
+    )
     hypothesis_settings.load_profile("seeded")
 
 
