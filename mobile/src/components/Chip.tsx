@@ -6,7 +6,7 @@ import Touchable, { type TouchableProps } from '@/components/Touchable'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
-interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label'> {
+interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onLayout'> {
   label: string
   onPress: () => void
   isSelected?: boolean
@@ -21,7 +21,7 @@ const Chip = ({
   icon,
   trailingIcon,
   role = 'button',
-  ...accessibilityProps
+  ...touchableProps
 }: ChipProps) => {
   const { colors } = useTheme()
   const contentColor = isSelected ? 'background' : 'text'
@@ -33,7 +33,7 @@ const Chip = ({
       aria-selected={role === 'button' ? isSelected : undefined}
       onPress={() => onPress()}
       style={styles.touchTarget}
-      {...accessibilityProps}
+      {...touchableProps}
     >
       <View
         style={[

@@ -1,8 +1,12 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect, useRef, useState } from 'react'
+import { type LayoutChangeEvent, ScrollView, StyleSheet, View } from 'react-native'
 
 import Chip from '@/components/Chip'
 import type { SelectionProps } from '@/components/option'
 import { PAGE_MARGIN, spacing } from '@/theme/metrics'
+
+/** How far from the left edge a scrolling group shows its selected chip. */
+const SELECTED_CHIP_POSITION = 120
 
 interface ChipGroupProps<Value> extends SelectionProps<Value> {
   /** `scroll` is one line that extends over the page margins. */
@@ -16,6 +20,21 @@ const ChipGroup = <Value,>({
   onChange,
   layout = 'wrap',
 }: ChipGroupProps<Value>) => {
+  const scrollView = useRef<ScrollView>(null)
+  const [offsets, setOffsets] = useState<Record<string, number>>({})
+  const selectedOffset = offsets[String(value)]
+
+  useEffect(() => {
+    if (selectedOffset !== undefined) {
+      scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - SELECTED_CHIP_POSITION) })
+    }
+  }, [selectedOffset])
+
+  const recordOffset = (key: string) => (event: LayoutChangeEvent) => {
+    const { x } = event.nativeEvent.layout
+    setOffsets((current) => ({ ...current, [key]: x }))
+  }
+
   const chips = (
     <View role="radiogroup" aria-label={label} style={[styles.chips, styles[layout]]}>
       {options.map((option) => (
@@ -26,6 +45,7 @@ const ChipGroup = <Value,>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={layout === 'scroll' ? recordOffset(String(option.value)) : undefined}
         />
       ))}
     </View>
@@ -35,6 +55,7 @@ const ChipGroup = <Value,>({
     chips
   ) : (
     <ScrollView
+      ref={scrollView}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

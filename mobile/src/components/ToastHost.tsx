@@ -20,7 +20,7 @@ const renderMessage = ({ props, isVisible, hide }: ToastConfigParams<ToastConten
     <ThemeContext value={darkTheme}>
       <View aria-hidden={!isVisible} style={styles.toast}>
         <Icon name={tone === 'error' ? 'alert-circle' : 'check-circle'} size={20} color={tone} />
-        <Text variant="secondaryMedium" style={styles.message}>
+        <Text variant="secondaryMedium" onPress={() => hide()} style={styles.message}>
           {message}
         </Text>
         {action && (

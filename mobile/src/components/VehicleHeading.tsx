@@ -4,6 +4,7 @@ import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import type { Vehicle } from '@/domain/records'
 import { getVehicleName } from '@/domain/vehicle'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface VehicleHeadingProps {
   vehicle: Pick<Vehicle, 'year' | 'make' | 'model' | 'trim' | 'generation'>
@@ -12,7 +13,7 @@ interface VehicleHeadingProps {
 const VehicleHeading = ({ vehicle }: VehicleHeadingProps) => (
   <Stack gap="none" style={styles.heading}>
     <Text variant="label">
-      {[`${vehicle.year} ${vehicle.make}`, vehicle.generation].filter(Boolean).join(' · ')}
+      {joinLabels([`${vehicle.year} ${vehicle.make}`, vehicle.generation])}
     </Text>
     <Text variant="headline" numberOfLines={2}>
       {getVehicleName(vehicle)}

@@ -45,7 +45,7 @@ export const build = {
   replaces: 'Replaces %{names}.',
   requires: 'Works best with parts that are not installed yet: %{groups}.',
   name: 'Name',
-  namePlaceholder: 'Stage 1 ECU tune',
+  namePlaceholder: 'For example, Stage 1 tune',
   system: 'System',
   partType: 'Part type',
   otherPartType: 'Other',

@@ -48,7 +48,7 @@ export const build: typeof english = {
   replaces: 'Remplace : %{names}.',
   requires: 'Demande des pièces qui ne sont pas encore installées : %{groups}.',
   name: 'Nom',
-  namePlaceholder: 'Reprogrammation stage 1',
+  namePlaceholder: 'Par exemple, admission d’air',
   system: 'Système',
   partType: 'Type de pièce',
   otherPartType: 'Autre',

@@ -10,6 +10,7 @@ import type { BuildPart } from '@/domain/records'
 import { listAttributeDeltas } from '@/domain/systems'
 import { getPartGroupLabel } from '@/lang/partLabels'
 import { SYSTEM_ICONS } from '@/theme/icons'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface PartOverviewCardProps {
   part: BuildPart
@@ -32,7 +33,7 @@ const PartOverviewCard = ({ part }: PartOverviewCardProps) => {
       <Row>
         <IconTile icon={SYSTEM_ICONS[part.system]} />
         <Stack gap="none" fill>
-          <Text variant="label">{labels.filter(Boolean).join(' · ')}</Text>
+          <Text variant="label">{joinLabels(labels)}</Text>
           <Text variant="title">{getPartName(part, locale)}</Text>
         </Stack>
       </Row>

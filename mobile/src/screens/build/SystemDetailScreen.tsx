@@ -34,6 +34,7 @@ import { describePartEvent } from '@/screens/build/partTexts'
 import { useRecord, useVehicleRecords } from '@/store/recordHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
+import { joinLabels } from '@/utils/joinLabels'
 
 const describeScore = (translate: Translate, score: number): string => {
   if (score === BASE_SCORE) {
@@ -105,7 +106,7 @@ const SystemDetailScreen = ({ route }: RouteProps<'SystemDetail'>) => {
     count > 0 && translate('garage.partCount', { count }),
     powerDeltaKw !== 0 && formatQuantityDelta('power', powerDeltaKw),
     torqueDeltaNm !== 0 && formatQuantityDelta('torque', torqueDeltaNm),
-  ].filter(Boolean)
+  ]
 
   return (
     <Screen
@@ -131,7 +132,7 @@ const SystemDetailScreen = ({ route }: RouteProps<'SystemDetail'>) => {
           <Gauge score={animatedScore} size={100} />
           <Stack gap="none" fill>
             <Text variant="title">{describeScore(translate, score)}</Text>
-            <Text variant="secondary">{summary.join(' · ')}</Text>
+            <Text variant="secondary">{joinLabels(summary)}</Text>
           </Stack>
         </Row>
         {calculateAttributeScores(system, parts).map((attributeScore) => (

@@ -3,6 +3,7 @@ import type { Formatter } from '@/domain/formatter'
 import type { BuildPart } from '@/domain/records'
 import type { Translate } from '@/lang/i18n'
 import { getAttributeDeltaLabels } from '@/lang/partLabels'
+import { joinLabels } from '@/utils/joinLabels'
 
 /** Returns a text such as `May 14, 2026 · 31,200 mi`. */
 export const describePartEvent = (
@@ -11,12 +12,10 @@ export const describePartEvent = (
   date: CalendarDate | null,
   odometerKm: number | null,
 ): string =>
-  [
+  joinLabels([
     date === null ? translate('build.unknownDate') : formatter.formatDate(date),
-    odometerKm === null ? '' : formatter.formatQuantity('distance', odometerKm),
-  ]
-    .filter(Boolean)
-    .join(' · ')
+    odometerKm !== null && formatter.formatQuantity('distance', odometerKm),
+  ])
 
 /** Returns the system with the order number or the main effect, such as `Engine · +62 hp`. */
 export const describePart = (
@@ -33,7 +32,5 @@ export const describePart = (
       : formatter.formatQuantityDelta('power', part.powerDeltaKw)
   }
   const quantity = part.quantity > 1 ? `×${part.quantity}` : ''
-  return [translate(`parts.systems.${part.system}`), getDetail(), quantity]
-    .filter(Boolean)
-    .join(' · ')
+  return joinLabels([translate(`parts.systems.${part.system}`), getDetail(), quantity])
 }

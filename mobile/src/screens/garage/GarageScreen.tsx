@@ -1,34 +1,32 @@
 import { useNavigation } from '@react-navigation/native'
-import { FlatList, StyleSheet } from 'react-native'
+import { FlatList, StyleSheet, View } from 'react-native'
 
 import EmptyState from '@/components/EmptyState'
 import HeroPanel from '@/components/HeroPanel'
 import IconButton from '@/components/IconButton'
 import Screen, { screenStyles } from '@/components/Screen'
-import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import VehicleIllustration from '@/components/VehicleIllustration'
 import { useTranslate } from '@/context/SettingsContext'
 import { useSelectedVehicle } from '@/context/useSelectedVehicle'
 import { useOpenDashboard } from '@/navigation/useOpenDashboard'
-import OfflineBanner from '@/screens/account/OfflineBanner'
-import RestoreProgressCard from '@/screens/account/RestoreProgressCard'
+import GarageNotices from '@/screens/account/GarageNotices'
 import SyncStatusButton from '@/screens/account/SyncStatusButton'
 import VehicleCard from '@/screens/garage/VehicleCard'
-import { useSyncNow, useSyncStatus } from '@/sync/syncHooks'
+import { useIsRestoring, useSyncNow } from '@/sync/syncHooks'
 import { PAINT_COLORS } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
-import { useIsOnline } from '@/utils/connectivity'
 
 /** Cards that fill the tallest phone. */
 const INITIAL_CARD_COUNT = 3
+
+const CardSeparator = () => <View style={styles.separator} />
 
 const GarageScreen = () => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const { vehicles } = useSelectedVehicle()
-  const isOnline = useIsOnline()
-  const isRestoring = useSyncStatus().restoreProgress !== null
+  const isRestoring = useIsRestoring()
   const refreshControl = useRefreshControl(useSyncNow())
   const openDashboard = useOpenDashboard()
 
@@ -62,16 +60,10 @@ const GarageScreen = () => {
         data={vehicles}
         initialNumToRender={INITIAL_CARD_COUNT}
         refreshControl={refreshControl}
-        contentContainerStyle={[screenStyles.listContent, styles.list]}
+        contentContainerStyle={screenStyles.listContent}
         renderItem={({ item }) => <VehicleCard vehicle={item} onPress={openDashboard} />}
-        ListHeaderComponent={
-          isRestoring || !isOnline ? (
-            <Stack>
-              <OfflineBanner />
-              <RestoreProgressCard />
-            </Stack>
-          ) : null
-        }
+        ListHeaderComponent={GarageNotices}
+        ItemSeparatorComponent={CardSeparator}
         ListEmptyComponent={
           isRestoring ? null : (
             <EmptyState
@@ -92,7 +84,7 @@ const GarageScreen = () => {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.md },
+  separator: { height: spacing.md },
   emptyIllustration: { paddingVertical: 40 },
 })
 

@@ -7,10 +7,13 @@ import { useTranslate } from '@/context/SettingsContext'
 import type { TrimVariant } from '@/domain/trims'
 import ModelPickers from '@/screens/vehicle/ModelPickers'
 import ModelTextFields from '@/screens/vehicle/ModelTextFields'
-import type { IdentitySource, VehicleFormValues } from '@/screens/vehicle/vehicleFormValues'
+import {
+  type IdentitySource,
+  preselectMake,
+  type VehicleFormValues,
+} from '@/screens/vehicle/vehicleFormValues'
 import VinField from '@/screens/vehicle/VinField'
 import VinStatus from '@/screens/vehicle/VinStatus'
-import { MAKE_BY_WMI } from '@/services/generated/vehicleSnapshot'
 import type { DecodedVin } from '@/services/vehicleService'
 
 interface IdentityFieldsProps {
@@ -34,11 +37,8 @@ const IdentityFields = ({
   vinQuery,
 }: IdentityFieldsProps) => {
   const translate = useTranslate()
-  const { control, getValues, setValue } = form
+  const { control, setValue } = form
   const vin = useWatch({ control, name: 'vin' })
-
-  const preselectMake = (enteredVin: string) =>
-    setValue('make', getValues('make') ?? MAKE_BY_WMI[enteredVin.slice(0, 3)] ?? null)
 
   /** Carries over what the VIN has told so far. */
   const leaveVinTab = () => {
@@ -48,7 +48,7 @@ const IdentityFields = ({
       setValue('make', decoded.make)
       setValue('model', decoded.model)
     }
-    preselectMake(vin)
+    preselectMake(form, vin)
     onSourceChange('pickers')
   }
 
@@ -65,11 +65,7 @@ const IdentityFields = ({
           onChange={(isVinTab) => (isVinTab ? onSourceChange('vin') : leaveVinTab())}
         />
       )}
-      {source === 'vin' ? (
-        <VinField control={control} isConfirmed={isIdentified} />
-      ) : (
-        <VinField key="optional" control={control} isOptional onVinChange={preselectMake} />
-      )}
+      {source === 'vin' && <VinField control={control} isConfirmed={isIdentified} />}
       {source === 'vin' && !isIdentified && (
         <VinStatus vin={vin} vinQuery={vinQuery} onOpenPickers={leaveVinTab} />
       )}

@@ -24,8 +24,10 @@ import {
   createFormValues,
   createVehicleDraft,
   type IdentitySource,
+  preselectMake,
   type VehicleFormValues,
 } from '@/screens/vehicle/vehicleFormValues'
+import VinField from '@/screens/vehicle/VinField'
 import { useRecords } from '@/store/recordHooks'
 
 const AS_EDIT = { shouldDirty: true }
@@ -92,6 +94,13 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
     }
   })
 
+  const trimFields = resolution && (
+    <TrimChoiceFields
+      resolution={resolution}
+      onChoose={(choice) => setValue('choices', { ...values.choices, ...choice }, AS_EDIT)}
+    />
+  )
+
   return (
     <Screen
       title={translate(vehicle ? 'garage.editCar' : 'garage.addCar')}
@@ -123,6 +132,7 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
       {hasDuplicateVin && !formState.isSubmitting && !formState.isSubmitSuccessful && (
         <Banner tone="warning" message={translate('vehicle.duplicateVin')} />
       )}
+      {source === 'pickers' && trimFields}
       {identity && (
         <>
           <VehicleHero
@@ -136,12 +146,7 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
               onPress={startChangingModel}
             />
           )}
-          {resolution && (
-            <TrimChoiceFields
-              resolution={resolution}
-              onChoose={(choice) => setValue('choices', { ...values.choices, ...choice }, AS_EDIT)}
-            />
-          )}
+          {source === 'vin' && trimFields}
           <FigureFields control={control} />
           <AppearanceField
             paintColor={values.paintColor}
@@ -149,6 +154,9 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
             photoActions={values.photoUri ? [...pickActions, removePhotoAction] : pickActions}
           />
         </>
+      )}
+      {source !== 'vin' && (
+        <VinField control={control} isOptional onVinChange={(vin) => preselectMake(form, vin)} />
       )}
     </Screen>
   )

@@ -1,5 +1,8 @@
+import type { UseFormReturn } from 'react-hook-form'
+
 import type { BodyStyle, Draft, Make, Vehicle } from '@/domain/records'
 import type { TrimChoices } from '@/domain/trims'
+import { MAKE_BY_WMI } from '@/services/generated/vehicleSnapshot'
 import { PAINT_COLORS } from '@/theme/colors'
 import { createVehicleId } from '@/utils/ids'
 
@@ -59,3 +62,7 @@ export const createVehicleDraft = (
   paintColor: values.paintColor,
   photoUri: values.photoUri,
 })
+
+/** Selects the make that the VIN's first three characters name, unless one is already selected. */
+export const preselectMake = (form: UseFormReturn<VehicleFormValues>, vin: string): void =>
+  form.setValue('make', form.getValues('make') ?? MAKE_BY_WMI[vin.slice(0, 3)] ?? null)
