@@ -53,3 +53,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 68 }),
   }
 })
+
+// These two library components set state from timers of their own, which no test can wrap in act.
+const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList']
+const logError = console.error
+console.error = (message, ...values) => {
+  if (!(String(message).includes('act(...)') && TIMER_DRIVEN_COMPONENTS.includes(values[0]))) {
+    logError(message, ...values)
+  }
+}

@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE, PAGE_MARGIN, radius, spacing } from '@/theme/metrics'
 import { darkTheme, ThemeContext } from '@/theme/theme'
 
 /** Clears the tab bar and a screen's footer button. */
-const BOTTOM_OFFSET = 76
+const BOTTOM_OFFSET = 130
 
 const renderMessage = ({ props, isVisible, hide }: ToastConfigParams<ToastContent>) => {
   const { message, tone = 'success', action } = props
