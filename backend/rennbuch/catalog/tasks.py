@@ -5,7 +5,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rennbuch.catalog.importing import jobs
+from rennbuch.catalog.importing import feed, jobs
 from rennbuch.config import get_settings
 from rennbuch.outbox.service import register_job_handler
 from rennbuch.worker import register_periodic_task
@@ -19,10 +19,11 @@ async def process_catalog_import(session: AsyncSession, payload: dict[str, Any])
     await jobs.process_import(session, UUID(payload["import_id"]))
 
 
-@register_periodic_task(timedelta(minutes=15))
+# Checking more often than FEED_INTERVAL starts the first download soon after the worker starts.
+@register_periodic_task(timedelta(minutes=1))
 async def refresh_catalog_feed(session: AsyncSession) -> None:
     if feed_url := get_settings().catalog_feed_url:
-        await jobs.refresh_from_feed(session, feed_url)
+        await feed.refresh_feed_if_due(session, feed_url)
 
 
 @register_periodic_task(timedelta(hours=6))

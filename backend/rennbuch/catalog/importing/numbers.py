@@ -10,7 +10,9 @@ MAX_PRICE_CENTS = 100_000_000
 MAX_STOCK_QUANTITY = 1_000_000
 
 CURRENCY_PATTERN = re.compile(r"^(?:CAD|CA?\$|\$)|(?:CAD|\$\s?CAD?|\$)$", re.IGNORECASE)
-DECIMAL_PATTERN = re.compile(r"[+-]?(?:\d{1,12}(?:[.,]\d{1,20})?|[.,]\d{1,20})", re.ASCII)
+DECIMAL_PATTERN = re.compile(
+    r"[+-]?(?:\d{1,12}(?:[.,]\d{1,20})?|[.,]\d{1,20})(?:[eE][+-]?\d{1,2})?", re.ASCII
+)
 # One separator before exactly three digits: "1,250" may be 1250 or 1.25.
 AMBIGUOUS_PATTERN = re.compile(r"[1-9]\d{0,2}[.,]\d{3}", re.ASCII)
 COMMA_GROUPED_PATTERN = re.compile(r"[1-9]\d{0,2}(?:,\d{3})+(?:\.\d+)?", re.ASCII)
@@ -40,10 +42,14 @@ def parse_price_cents(text: str) -> int:
 
 
 def parse_stock_quantity(text: str) -> int:
-    if AMBIGUOUS_PATTERN.fullmatch(text.strip()):
-        raise ImportProblemError("ambiguous_quantity")
+    digits = text.strip()
+    if AMBIGUOUS_PATTERN.fullmatch(digits):
+        # A quantity is whole, so "1,200" is 1200. Only "1,000" has two whole readings.
+        if digits.endswith("000"):
+            raise ImportProblemError("ambiguous_quantity")
+        return int(re.sub("[.,]", "", digits))
     with suppress(ImportProblemError):
-        quantity = _parse_grouped_decimal(text.strip())
+        quantity = _parse_grouped_decimal(digits)
         if quantity == quantity.to_integral_value() and 0 <= quantity <= MAX_STOCK_QUANTITY:
             return int(quantity)
     raise ImportProblemError("invalid_quantity", maximum=MAX_STOCK_QUANTITY)

@@ -47,6 +47,7 @@ class CatalogReader:
         self._row_number = title_line_count
         self._header = next(self._read_records())
         self.column_indexes = self._index_columns()
+        self._column_count = max(number for number, name in enumerate(self._header, 1) if name)
 
     @property
     def fraction_read(self) -> float:
@@ -114,8 +115,7 @@ class CatalogReader:
 
     def _parse_record(self, record: list[str]) -> dict[str, object]:
         # Text beyond the last header means that a separator inside a value shifted the cells.
-        named_cell_count = max(index for index, name in enumerate(self._header, 1) if name)
-        if any(record[named_cell_count:]):
+        if any(record[self._column_count :]):
             error = ImportProblemError("too_many_cells", row_number=self._row_number)
             self._report.add_problem(error.problem)
             return {}

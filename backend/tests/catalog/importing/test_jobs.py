@@ -5,7 +5,7 @@ import httpx2
 import pytest
 from sqlalchemy import select, update
 
-from rennbuch.catalog.importing import jobs
+from rennbuch.catalog.importing import feed, jobs
 from rennbuch.catalog.models import CatalogImport
 from rennbuch.clock import get_current_time
 from rennbuch.outbox.models import OutboxJob
@@ -109,12 +109,20 @@ async def test_feed_is_imported_without_confirmation(refresh_feed, load_parts):
     assert list(await load_parts()) == ["RK-1"]
 
 
-async def test_only_the_latest_feed_file_is_kept(refresh_feed):
+async def test_feed_is_not_downloaded_again_within_the_interval(refresh_feed):
     await refresh_feed(httpx2.Response(200, text=format_csv(build_row())))
+
+    assert (await refresh_feed(httpx2.Response(503))).status == "imported"
+
+
+async def test_only_the_latest_feed_file_is_kept(refresh_feed, monkeypatch):
+    monkeypatch.setattr(feed, "FEED_INTERVAL", timedelta(0))
+    first_import = await refresh_feed(httpx2.Response(200, text=format_csv(build_row())))
 
     latest_import = await refresh_feed(httpx2.Response(200, text=format_csv(build_row())))
 
     path = jobs.get_import_path(latest_import.id)
+    assert latest_import.id != first_import.id
     assert list(path.parent.iterdir()) == [path]
 
 

@@ -23,6 +23,7 @@ from rennbuch.catalog.importing.report import ImportProblemError
         ("$1,249", 124_900),
         ("CA$19", 1900),
         ("19.9900 CAD", 1999),
+        ("1.24999E+03", 124_999),
     ],
 )
 def test_price_spelling(text, expected_cents):
@@ -42,6 +43,7 @@ def test_price_spelling(text, expected_cents):
         ("NaN", "not_a_number"),
         ("0.001", "fractional_cents"),
         ("0", "price_out_of_range"),
+        ("9E+99", "price_out_of_range"),
         ("-5", "price_out_of_range"),
     ],
 )
@@ -64,7 +66,9 @@ def test_price_round_trips_through_spreadsheet_formats(cents, locale):
     assert {parse_price_cents(spelling) for spelling in spellings} == {cents}
 
 
-@pytest.mark.parametrize(("text", "expected_quantity"), [("0", 0), ("12,0", 12), ("1 200", 1200)])
+@pytest.mark.parametrize(
+    ("text", "expected_quantity"), [("0", 0), ("12,0", 12), ("1 200", 1200), ("1,200", 1200)]
+)
 def test_stock_spelling(text, expected_quantity):
     assert parse_stock_quantity(text) == expected_quantity
 
