@@ -53,5 +53,9 @@ test('booked garages come first and the others keep their order', () => {
     createBooking({ garageId: 'd', requestedAt: '2026-01-02T00:00:00.000Z' }),
   ]
 
-  expect(sortGaragesByLastRequest(garages, bookings).map(({ id }) => id).join('')).toBe('dcab')
+  expect(
+    sortGaragesByLastRequest(garages, bookings)
+      .map(({ id }) => id)
+      .join(''),
+  ).toBe('dcab')
 })

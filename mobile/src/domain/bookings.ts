@@ -45,6 +45,8 @@ export const sortGaragesByLastRequest = <Garage extends { id: string }>(
 
   return garages
     .map((garage, index) => ({ garage, index, lastRequestMs: getLastRequestMs(garage) }))
-    .sort((first, second) => second.lastRequestMs - first.lastRequestMs || first.index - second.index)
+    .sort(
+      (first, second) => second.lastRequestMs - first.lastRequestMs || first.index - second.index,
+    )
     .map(({ garage }) => garage)
 }

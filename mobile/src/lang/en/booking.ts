@@ -25,7 +25,8 @@ export const booking = {
   phases: {
     requested: {
       label: 'Requested',
-      message: 'Request sent. This time is held for you, and %{garage} will reply here and by email.',
+      message:
+        'Request sent. This time is held for you, and %{garage} will reply here and by email.',
     },
     confirmed: { label: 'Confirmed', message: '%{garage} is expecting you.' },
     declined: { label: 'Declined', message: '%{garage} can’t take your car at this time.' },

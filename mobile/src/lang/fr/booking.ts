@@ -10,11 +10,13 @@ export const booking: typeof english = {
   dueService: '%{name} · à faire',
   partnerGarages: 'Garages partenaires',
   emptyTitle: 'Aucun garage partenaire',
-  emptyMessage: 'Vous pouvez quand même inscrire les travaux de tout atelier dans l’onglet Entretien.',
+  emptyMessage:
+    'Vous pouvez quand même inscrire les travaux de tout atelier dans l’onglet Entretien.',
   checkAgain: 'Vérifier de nouveau',
   firstSlot: 'Dès %{slot}',
   noSlots: 'Complet',
-  noSlotsHint: 'Aucune plage n’est libre dans les prochaines semaines. Vous pouvez appeler au %{phone}.',
+  noSlotsHint:
+    'Aucune plage n’est libre dans les prochaines semaines. Vous pouvez appeler au %{phone}.',
   slotHint:
     'Touchez une heure (heure locale, %{city}) pour envoyer votre demande. Le garage verra votre courriel, votre voiture et ses pièces installées.',
   laterDates: 'Voir les dates suivantes',

@@ -86,7 +86,9 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
         />
       )
     }
-    return account ? null : <Banner icon="account-outline" message={translate('booking.signInHint')} />
+    return account ? null : (
+      <Banner icon="account-outline" message={translate('booking.signInHint')} />
+    )
   }
 
   return (

@@ -51,7 +51,11 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
     )
 
   return (
-    <Screen title={translate('booking.detailTitle')} refreshControl={refreshControl} footer={footer}>
+    <Screen
+      title={translate('booking.detailTitle')}
+      refreshControl={refreshControl}
+      footer={footer}
+    >
       <BookingSummary booking={booking} phase={phase} />
       {garageNote !== '' && (
         <Card>
