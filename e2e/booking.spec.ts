@@ -24,7 +24,7 @@ test('a request from Vancouver for 9:00 in Laval is confirmed by the partner', a
   await openBookService(phone)
 
   await phone.press(new RegExp(`^${LAVAL_GARAGE.name}`))
-  await phone.press(/· 9:00\sa\.m\.$/)
+  await getSlotButtons(phone).filter({ hasText: '9:00' }).last().click()
   await submitCredentials(phone, account)
   await phone.press('Back up and sign in')
 

@@ -12,6 +12,7 @@ import { captureScreens } from '../support/screenshots'
 
 const OVERDUE_OIL_CHANGE = createServiceEntry({ date: '2025-05-02', odometerKm: 41_000 })
 const GARAGE_BUTTON = new RegExp(`^${LAVAL_GARAGE.name}`)
+const LOWER_GARAGE_BUTTON = /^Late Apex/
 
 /** The French variants show a phone's width and the dark theme; the English ones a desktop. */
 const openBackOffice = async (phone: Phone, email?: string): Promise<Page> => {
@@ -33,6 +34,9 @@ captureScreens('booking', async ({ launchPhone, capture, api }) => {
   await openBookService(phone)
   await phone.getButton(GARAGE_BUTTON).waitFor()
   await capture(phone, 'booking-garages')
+  await phone.press(LOWER_GARAGE_BUTTON)
+  await capture(phone, 'booking-slots-scrolled')
+  await phone.press(LOWER_GARAGE_BUTTON)
   await phone.press(GARAGE_BUTTON)
   await capture(phone, 'booking-slots')
   await phone.setOffline(true)

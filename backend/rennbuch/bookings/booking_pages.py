@@ -125,9 +125,10 @@ async def submit_reply(
     form: SubmittedForm,
     booking_id: UUID,
 ) -> Response:
+    booking = await get_booking(session, select_managed_bookings(user), booking_id)
     # The vehicle can have been deleted since the periodic task last ran.
-    await cancel_orphaned_bookings(session, booking_id=booking_id)
-    booking = await lock_booking(session, select_managed_bookings(user), booking_id)
+    await cancel_orphaned_bookings(session, booking_id=booking.id)
+    booking = await lock_booking(session, select_managed_bookings(user), booking.id)
     reply = form.validate(ReplyForm)
     if reply is None:
         return await render_booking(session, page, booking, form, 422)

@@ -36,6 +36,10 @@ class IdempotencyKeyReusedError(ConflictError):
     code = "idempotency_key_reused"
 
 
+class GarageLimitError(ConflictError):
+    code = "garage_limit_reached"
+
+
 class ScheduleLimitError(ConflictError):
     code = "schedule_limit_reached"
 

@@ -9,7 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rennbuch.accounts.service import EmailTakenError
 from rennbuch.bookings import garages, logins
 from rennbuch.bookings.dependencies import RequestedGarage
-from rennbuch.bookings.errors import TimeZoneInUseError
+from rennbuch.bookings.errors import GarageLimitError, TimeZoneInUseError
 from rennbuch.bookings.forms import GarageForm, LoginForm, TimeZoneName
 from rennbuch.bookings.models import PartnerGarage
 from rennbuch.database import DatabaseSession
@@ -69,7 +69,12 @@ async def submit_new_garage(
     fields = form.validate(GarageForm)
     if fields is None:
         return await render_garage(session, page, None, form)
-    garage = await garages.create_garage(session, fields)
+    try:
+        garage = await garages.create_garage(session, fields)
+    except GarageLimitError:
+        limit = garages.MAX_GARAGE_COUNT
+        form.errors["form"] = page.translate("bookings.errors.garage_limit", limit=limit)
+        return await render_garage(session, page, None, form)
     return page.redirect(f"{GARAGES_PATH}/{garage.id}", notice="bookings.notices.garage_created")
 
 

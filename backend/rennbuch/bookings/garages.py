@@ -1,8 +1,8 @@
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.service import lock_user
-from rennbuch.bookings.errors import TimeZoneInUseError
+from rennbuch.bookings.errors import GarageLimitError, TimeZoneInUseError
 from rennbuch.bookings.forms import GarageForm
 from rennbuch.bookings.models import Booking, PartnerGarage
 from rennbuch.bookings.notifications import save_booking_record
@@ -10,6 +10,9 @@ from rennbuch.bookings.queries import match_upcoming, select_bookings
 from rennbuch.bookings.schemas import GarageResponse
 from rennbuch.bookings.slots import load_schedules
 from rennbuch.clock import get_current_time
+
+# GET /garages is not paginated.
+MAX_GARAGE_COUNT = 200
 
 ALL_GARAGES = select(PartnerGarage).order_by(PartnerGarage.city, PartnerGarage.name)
 
@@ -41,6 +44,9 @@ async def list_available_garages(session: AsyncSession) -> list[GarageResponse]:
 
 
 async def create_garage(session: AsyncSession, fields: GarageForm) -> PartnerGarage:
+    garage_count = (await session.execute(select(func.count(PartnerGarage.id)))).scalar_one()
+    if garage_count >= MAX_GARAGE_COUNT:
+        raise GarageLimitError(f"there are already MAX_GARAGE_COUNT={MAX_GARAGE_COUNT} garages")
     garage = PartnerGarage(**dict(fields))
     session.add(garage)
     await session.flush()

@@ -128,8 +128,8 @@ async def request_booking(
 async def change_status(
     session: AsyncSession, locked_booking: Booking, status: Reply | Literal["cancelled"], note: str
 ) -> None:
-    """Repeating the current status changes nothing, so a request can be retried."""
-    if locked_booking.status == status:
+    """Repeating the current status without a new `note` changes nothing, so it can be retried."""
+    if locked_booking.status == status and note in ("", locked_booking.garage_note):
         return
     if not is_upcoming(locked_booking):
         raise BookingClosedError(

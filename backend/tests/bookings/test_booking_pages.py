@@ -164,6 +164,20 @@ async def test_confirmed_booking_can_still_be_declined(client, partner_browser, 
     assert (await pull_booking(client, booking))["status"] == "declined"
 
 
+@pytest.mark.parametrize(
+    ("second_note", "expected_note", "mail_count"), [("", "Door 1", 4), ("Door 2", "Door 2", 6)]
+)
+async def test_second_confirmation_is_sent_only_with_a_new_note(
+    client, partner_browser, booking, get_queued_mail, second_note, expected_note, mail_count
+):
+    await submit_reply(partner_browser, booking, "confirmed", note="Door 1")
+
+    await submit_reply(partner_browser, booking, "confirmed", note=second_note)
+
+    assert (await pull_booking(client, booking))["garageNote"] == expected_note
+    assert len(await get_queued_mail()) == mail_count
+
+
 async def test_cancelled_booking_cannot_be_confirmed(client, partner_browser, booking):
     await cancel_booking(client, booking)
 

@@ -3,6 +3,7 @@ import re
 import pytest
 
 from rennbuch.accounts.service import find_user_by_email
+from rennbuch.bookings import garages
 from tests.bookings.helpers import GARAGE_FIELDS, get_booking_path, pull_booking
 from tests.helpers import PASSWORD, submit_form
 
@@ -34,6 +35,14 @@ async def test_new_garage_appears_in_the_app(staff_browser, anonymous_client):
 
     [garage] = (await anonymous_client.get("/garages")).json()
     assert (garage["name"], garage["slots"]) == ("Atelier Nord", [])
+
+
+async def test_garage_count_is_limited(staff_browser, garage, monkeypatch):
+    monkeypatch.setattr(garages, "MAX_GARAGE_COUNT", 1)
+
+    response = await submit_form(staff_browser, "/back-office/garages/new", GARAGE_FIELDS)
+
+    assert "There can be at most 1 garages." in response.text
 
 
 async def test_list_shows_the_next_slot_or_that_a_garage_is_unlisted(staff_browser, create_garage):

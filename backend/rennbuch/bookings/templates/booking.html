@@ -3,11 +3,10 @@
 {% import "bookings/templates/components.html" as components with context %}
 {% block title %}{{ booking.vehicle_name }}{% endblock %}
 {% block content %}
-{% set time_zone = booking.garage.time_zone %}
 <header>
   <a class="text-link" href="/back-office/bookings">‹ {{ t("back_office.sections.bookings") }}</a>
   <div class="actions">
-    <h1>{{ booking.slot_start | date_time(time_zone) }}</h1>
+    <h1>{{ components.slot_start(booking) }}</h1>
     {{ components.status_badge(booking, is_upcoming) }}
   </div>
 </header>
@@ -21,7 +20,7 @@
         <dd><a href="mailto:{{ booking.user.email | urlencode | replace('%40', '@') }}">{{ booking.user.email }}</a></dd>
         <dt>{{ t("bookings.fields.language") }}</dt><dd>{{ t("bookings.languages." ~ booking.user.locale) }}</dd>
         <dt>{{ t("bookings.fields.garage") }}</dt><dd>{{ booking.garage.name }}, {{ booking.garage.city }}</dd>
-        <dt>{{ t("bookings.fields.requested_at") }}</dt><dd>{{ booking.requested_at | date_time(time_zone) }}</dd>
+        <dt>{{ t("bookings.fields.requested_at") }}</dt><dd>{{ booking.requested_at | date_time(booking.garage.time_zone) }}</dd>
         {% if booking.garage_note %}<dt>{{ t("bookings.fields.note") }}</dt><dd>{{ booking.garage_note }}</dd>{% endif %}
       </dl>
     </section>

@@ -2,6 +2,7 @@
 {% import "pages/templates/components.html" as ui with context %}
 {% import "bookings/templates/components.html" as components with context %}
 {% block title %}{{ t("back_office.sections.bookings") }}{% endblock %}
+{% block main_class %}medium{% endblock %}
 {% block content %}
 {% set other_view = "history" if view == "upcoming" else "upcoming" %}
 <header class="page-header">
@@ -23,28 +24,18 @@
 {% if bookings %}
 <div class="table-card">
   <table>
-    <thead>
-      <tr>
-        <th>{{ t("bookings.fields.time") }}</th>
-        <th>{{ t("bookings.fields.status") }}</th>
-        <th>{{ t("bookings.fields.service") }}</th>
-        <th>{{ t("bookings.fields.vehicle") }}</th>
-        {% if viewer.role == "staff" %}<th>{{ t("bookings.fields.garage") }}</th>{% endif %}
-        <th>{{ t("bookings.fields.customer") }}</th>
-      </tr>
-    </thead>
-    <tbody>
-      {% for booking in bookings %}
-      <tr>
-        <td><a href="{{ path }}/{{ booking.id }}">{{ booking.slot_start | date_time(booking.garage.time_zone) }}</a></td>
-        <td>{{ components.status_badge(booking, view == "upcoming") }}</td>
-        <td>{{ t("bookings.service_types." ~ booking.service_type) }}</td>
-        <td>{{ booking.vehicle_name }}</td>
-        {% if viewer.role == "staff" %}<td>{{ booking.garage.name }}</td>{% endif %}
-        <td class="secondary">{{ booking.user.email }}</td>
-      </tr>
-      {% endfor %}
-    </tbody>
+    {% for booking in bookings %}
+    <tr>
+      <td class="page-header">
+        <div>
+          <h3><a href="{{ path }}/{{ booking.id }}">{{ components.slot_start(booking) }}</a></h3>
+          <p>{{ t("bookings.service_types." ~ booking.service_type) }} · {{ booking.vehicle_name }}</p>
+          <p class="hint">{% if viewer.role == "staff" %}{{ booking.garage.name }} · {% endif %}{{ booking.user.email }}</p>
+        </div>
+        {{ components.status_badge(booking, view == "upcoming") }}
+      </td>
+    </tr>
+    {% endfor %}
   </table>
 </div>
 {% else %}

@@ -7,6 +7,11 @@
 {% endif %}
 {% endmacro %}
 
+{% macro slot_start(booking) %}
+{% set weekday = booking.garage.convert_to_local_time(booking.slot_start).weekday() %}
+{{ t("bookings.weekdays." ~ weekday) }} {{ booking.slot_start | date_time(booking.garage.time_zone) }}
+{%- endmacro %}
+
 {# `section` is "details" or "slots". #}
 {% macro garage_header(garage, section) %}
 {% set garage_path = "/back-office/garages/" ~ garage.id %}

@@ -17,6 +17,7 @@
 {% for name in time_zones %}{% set _ = time_zone_options.append((name, t("bookings.time_zones." ~ name))) %}{% endfor %}
 <form class="card stack" method="post" action="{{ garage_path }}">
   {{ ui.csrf_field() }}
+  {{ ui.form_error(form) }}
   {{ ui.input_field(form, "name", t("bookings.fields.name"), required="", maxlength=120) }}
   {{ ui.input_field(form, "address", t("bookings.fields.address"), required="", maxlength=200) }}
   <div class="form-grid">

@@ -49,21 +49,21 @@
   </table>
 </section>
 
-<section class="card stack">
+<section class="card stack" id="weekly">
   <h2>{{ t("bookings.slots.weekly_title") }}</h2>
   {% if schedule.weekly_times | select | list %}
   <table>
     <tbody>
       {% for times in schedule.weekly_times %}
       {% set weekday = loop.index0 %}
-      {% set day_name = t("bookings.weekdays." ~ weekday_names[weekday]) %}
+      {% set day_name = t("bookings.weekdays." ~ weekday) %}
       {% if times %}
       <tr>
         <th scope="row">{{ day_name }}</th>
         <td>
           <div class="actions">
             {% for time in times | sort %}
-            <button class="button small" form="item" formaction="{{ action_url('weekly/remove', weekday=weekday, time=time) }}" aria-label="{{ t('bookings.slots.remove_weekly', day=day_name, time=format_time(time)) }}">{{ format_time(time) }} &nbsp;×</button>
+            <button class="button small" form="item" formaction="{{ action_url('weekly/remove', weekday=weekday, time=time) }}#weekly" aria-label="{{ t('bookings.slots.remove_weekly', day=day_name, time=format_time(time)) }}">{{ format_time(time) }} &nbsp;×</button>
             {% endfor %}
           </div>
         </td>
@@ -73,11 +73,11 @@
     </tbody>
   </table>
   {% endif %}
-  <form class="stack" method="post" action="{{ action_url('weekly') }}">
+  <form class="stack" method="post" action="{{ action_url('weekly') }}#weekly">
     {{ ui.csrf_field() }}
     {{ ui.form_error(weekly_form) }}
     <div class="actions" role="group" aria-label="{{ t('bookings.slots.weekdays') }}">
-      {% for name in weekday_names %}{{ ui.checkbox_field(weekly_form, name, t("bookings.weekdays." ~ name)) }}&ensp;{% endfor %}
+      {% for name in weekday_names %}{{ ui.checkbox_field(weekly_form, name, t("bookings.weekdays." ~ loop.index0)) }}&ensp;{% endfor %}
     </div>
     {% set interval_options = [] %}
     {% for minutes in intervals %}{% set _ = interval_options.append((minutes, minutes ~ " min")) %}{% endfor %}
@@ -101,14 +101,14 @@
     </div>
     <div class="actions"><button class="button">{{ t("bookings.slots.add_single") }}</button></div>
   </form>
-  <form class="card stack" method="post" action="{{ action_url('closures') }}">
+  <form class="card stack" id="closures" method="post" action="{{ action_url('closures') }}#closures">
     <h2>{{ t("bookings.slots.closures_title") }}</h2>
     {{ ui.csrf_field() }}
     {{ ui.form_error(closure_form) }}
     {% for first_date, last_date in schedule.closures if last_date >= today %}
     <div class="page-header">
       <h3>{{ first_date | date if first_date == last_date else t("bookings.slots.date_range", first=first_date | date, last=last_date | date) }}</h3>
-      <button class="button small" form="item" formaction="{{ action_url('closures/remove', first_date=first_date, last_date=last_date) }}">{{ t("bookings.slots.remove_closure") }}</button>
+      <button class="button small" form="item" formaction="{{ action_url('closures/remove', first_date=first_date, last_date=last_date) }}#closures">{{ t("bookings.slots.remove_closure") }}</button>
     </div>
     {% endfor %}
     <div class="form-grid">

@@ -38,7 +38,7 @@ export const booking = {
     needsConnection: 'Cancelling needs a connection',
     needsSignIn: 'Sign in to cancel',
     title: 'Cancel this booking?',
-    message: '%{garage} will be told, and your time (%{slot}) will be offered to others.',
+    message: '%{slot}\n%{garage} will be told, and this time will be offered to others.',
     confirm: 'Yes, cancel it',
     keep: 'Keep it',
   },

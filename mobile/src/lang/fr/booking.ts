@@ -45,7 +45,7 @@ export const booking: typeof english = {
     needsConnection: 'Connexion requise pour annuler',
     needsSignIn: 'Se connecter pour annuler',
     title: 'Annuler ce rendez-vous?',
-    message: '%{garage} en sera avisé, et votre plage (%{slot}) sera offerte à d’autres.',
+    message: '%{slot}\n%{garage} en sera avisé, et cette plage sera offerte à d’autres.',
     confirm: 'Oui, l’annuler',
     keep: 'Le garder',
   },

@@ -19,9 +19,11 @@ import GarageCard from '@/screens/booking/GarageCard'
 import GarageListPlaceholder from '@/screens/booking/GarageListPlaceholder'
 import ServiceTypePicker from '@/screens/booking/ServiceTypePicker'
 import { useBookingRequest } from '@/screens/booking/useBookingRequest'
+import { useExpandableList } from '@/screens/booking/useExpandableList'
 import { useGarages } from '@/screens/booking/useGarages'
 import { useReminders } from '@/screens/service/useReminders'
 import { getErrorStatus } from '@/services/apiError'
+import type { PartnerGarage } from '@/services/bookingService'
 import { useRecords } from '@/store/recordHooks'
 import { spacing } from '@/theme/metrics'
 import { useIsOnline } from '@/utils/connectivity'
@@ -53,7 +55,7 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
 
   const garagesQuery = useGarages()
   const garages = sortGaragesByLastRequest(garagesQuery.data ?? [], useRecords('booking'))
-  const [expandedGarageId, setExpandedGarageId] = useState<string | null>(null)
+  const { isExpanded, toggleItem, listProps } = useExpandableList<PartnerGarage>()
   const refreshControl = useRefreshControl(async () => isOnline && garagesQuery.refetch())
 
   const { requestSlot, pendingSelection, failure, booking } = useBookingRequest(vehicle.id)
@@ -94,6 +96,7 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
   return (
     <Screen title={translate('booking.title')} isScrollable={false} footer={renderNotice()}>
       <FlatList
+        {...listProps}
         data={garages}
         keyExtractor={({ id }) => id}
         refreshControl={refreshControl}
@@ -113,8 +116,8 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
         renderItem={({ item: garage }) => (
           <GarageCard
             garage={garage}
-            isExpanded={garage.id === expandedGarageId}
-            onToggle={() => setExpandedGarageId(garage.id === expandedGarageId ? null : garage.id)}
+            isExpanded={isExpanded(garage)}
+            onToggle={() => toggleItem(garage)}
             pendingSlot={
               pendingSelection?.garageId === garage.id ? pendingSelection.slotStart : undefined
             }

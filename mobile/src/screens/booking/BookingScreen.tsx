@@ -45,7 +45,10 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
 
   const footer =
     phase === 'requested' || phase === 'confirmed' ? (
-      <Button label={translate('common.done')} onPress={navigation.goBack} />
+      <>
+        {isBookingCancellable(booking, nowMs) && <CancelBookingButton booking={booking} />}
+        <Button label={translate('common.done')} onPress={navigation.goBack} />
+      </>
     ) : (
       <Button label={translate('booking.bookAgain')} onPress={bookAgain} />
     )
@@ -82,7 +85,6 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
           onPress={callGarage}
         />
       </ListGroup>
-      {isBookingCancellable(booking, nowMs) && <CancelBookingButton booking={booking} />}
     </Screen>
   )
 }
