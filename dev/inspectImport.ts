@@ -32,6 +32,7 @@ const inspectFile = async (path: string, dateOrder: DateOrder | undefined) => {
       selected: entry.exclusionReason === null,
     })),
     errors: plan.errors,
+    ignoredColumnNames: parsedImport.ignoredColumnNames ?? [],
     ambiguousFields: plan.ambiguousFields,
   }
 }

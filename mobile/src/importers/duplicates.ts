@@ -1,6 +1,8 @@
 import type { Lap, ServiceEntry } from '@/domain/records'
 import type { PlannedLap, PlannedServiceEntry } from '@/importers/importPlan'
+import { listPastImports } from '@/importers/pastImports'
 
+type LapIdentity = Pick<PlannedLap, 'date' | 'timeMs'>
 type EntryIdentity = Pick<
   PlannedServiceEntry,
   'date' | 'type' | 'costCents' | 'odometerKm' | 'notes'
@@ -24,17 +26,32 @@ const pairByKey = <Item, Incoming extends Item>(
   })
 }
 
-/** Two equal laps in a file are both kept; each stored lap cancels only one of them. */
+/** Returns the laps of the earlier imports whose times are all in `incoming`. */
+const listReimportedLaps = (incoming: readonly PlannedLap[], existing: readonly Lap[]): Lap[] => {
+  const incomingTimes = new Set(incoming.map((lap) => lap.timeMs))
+  const lapsById = new Map(existing.map((lap) => [lap.id, lap]))
+  return listPastImports(existing, [])
+    .map(({ recordIds }) => recordIds.flatMap((id) => lapsById.get(id) ?? []))
+    .filter((laps) => laps.length > 1 && laps.every((lap) => incomingTimes.has(lap.timeMs)))
+    .flat()
+}
+
+/**
+ * A lap is a duplicate when the car has a lap with its date and time, whatever the track, or when
+ * its session was imported before under another date. Each stored lap cancels one incoming lap.
+ */
 export const findDuplicateLaps = (
   incoming: readonly PlannedLap[],
   existing: readonly Lap[],
 ): Set<PlannedLap> => {
-  const getTrackId = (lap: Lap | PlannedLap) => {
-    const target = 'trackTarget' in lap ? lap.trackTarget : lap
-    return target && 'trackId' in target ? target.trackId : ''
-  }
-  const getKey = (lap: Lap | PlannedLap) => [getTrackId(lap), lap.date, lap.timeMs].join('|')
-  return new Set(pairByKey(incoming, new Set<Lap | PlannedLap>(existing), getKey))
+  const unpaired = new Set<LapIdentity>(existing)
+  const sameDay = new Set(pairByKey(incoming, unpaired, (lap) => `${lap.date}|${lap.timeMs}`))
+  const redated = pairByKey(
+    incoming.filter((lap) => !sameDay.has(lap)),
+    new Set<LapIdentity>(listReimportedLaps(incoming, existing).filter((lap) => unpaired.has(lap))),
+    (lap) => String(lap.timeMs),
+  )
+  return new Set([...sameDay, ...redated])
 }
 
 /** The preview can assign `other` or `repair` to an entry that has no type. */

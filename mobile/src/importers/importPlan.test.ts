@@ -85,6 +85,25 @@ describe('duplicates', () => {
     expect(importIntoGarage(LAP_CSV, {}, importIntoGarage(LAP_CSV)).laps).toHaveLength(2)
   })
 
+  test('a session that was filed under another track and date is not added again', () => {
+    const text = '1:45.200\n1:47.000'
+    const fileUnder = (trackId: string, date: string) => ({
+      date,
+      trackTargets: new Map([['', { trackId }]]),
+    })
+    const garage = importIntoGarage(text, fileUnder('first', '2026-06-13'))
+
+    expect(importIntoGarage(text, fileUnder('second', '2026-06-14'), garage).laps).toHaveLength(2)
+  })
+
+  test('one equal time on another day is not a duplicate', () => {
+    const garage = importIntoGarage(LAP_CSV.replace(/1:45.2$/, '1:47.0'))
+
+    const plan = planImport('Date,Track,Time\n2026-07-01,Club Nord,1:45.2', {}, garage)
+
+    expect(plan.laps[0]?.exclusionReason).toBeNull()
+  })
+
   test('other answers do not make a second import add entries', () => {
     const csv = 'Date,Odometer,Description\n2025-03-14,50000,Water pump\n2025-03-15,50010,'
     const garage = importIntoGarage(csv, { distanceUnit: 'km', fallbackType: 'repair' })

@@ -15,7 +15,7 @@ const BINARY_SIGNATURE_PATTERN = /^(PK\x03\x04|%PDF)/
 /** `delimiterPattern` captures the character after a cell that the format always has. */
 const TELEMETRY_FORMATS = [
   {
-    signature: /^\W*this file is created using racechrono/im,
+    signature: /^[^\w\n]*this file is created using racechrono/im,
     delimiterPattern: /\b(?:lap_number|lap #)"? *([,;\t|])/i,
     createReader: createRaceChronoReader,
   },
@@ -25,7 +25,7 @@ const TELEMETRY_FORMATS = [
     createReader: createTrackAddictReader,
   },
   {
-    signature: /^\W*format\W+aim csv file/im,
+    signature: /^[^\w\n]*format\W+aim csv file/im,
     delimiterPattern: /format"? *([,;\t|])/i,
     createReader: createAimReader,
   },

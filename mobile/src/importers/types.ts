@@ -96,6 +96,8 @@ export interface ParsedImport {
   format: ImportFormat
   /** Has several items only when the date order is ambiguous. */
   interpretations: [Interpretation, ...Interpretation[]]
+  /** The columns of a plain table that hold values and match no field. */
+  ignoredColumnNames?: string[]
 }
 
 /** Consumes a file as consecutive blocks of text whose line breaks are `\n`. */

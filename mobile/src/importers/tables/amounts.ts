@@ -4,7 +4,7 @@ import { parseDecimal } from '@/importers/text'
 export type DecimalSeparator = '.' | ','
 
 const MAX_FRACTION_DIGITS = 20
-const AFFIX_PATTERN = /(ca|us|c|r)?\$|[€£]|cad|usd|eur|gbp|chf|kms?|miles|mi|[\s'’]/gi
+const AFFIX_PATTERN = /(ca|us|c|r)?\$|[€£¥₹¤]|kr|cad|usd|eur|gbp|chf|kms?|miles|mi|[\s'’]/gi
 const EXPONENT_PATTERN = /^\d+([.,]\d+)?e[+-]?\d{1,2}$/i
 /** `1,250` is 1250 or 1.25, depending on the file's decimal separator. */
 const THREE_DIGIT_PATTERN = /^[1-9]\d{0,2}([.,])\d{3}$/

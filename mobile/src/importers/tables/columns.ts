@@ -14,7 +14,7 @@ export interface Column {
 
 export type Columns<Field extends string> = Partial<Record<Field, Column>>
 
-const MAX_HEADER_LENGTH = 80
+export const MAX_HEADER_LENGTH = 80
 
 const UNIT_PATTERNS: [ColumnUnit, RegExp][] = [
   ['km', /(kms?|kilomet(er|re)s?|kilometrage)$/],

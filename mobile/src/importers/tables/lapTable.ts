@@ -88,7 +88,7 @@ const readMeasurement = (
 ): number | null => {
   if (reader.isBlank(field)) return null
   const text = reader.getText(field)
-  const value = parseDecimal(text.replace(/°?\s?[a-z]*$/i, ''))
+  const value = parseDecimal(text.replace(/°?\s?[a-z]{0,10}$/i, ''))
   if (Number.isNaN(value)) return reader.reject(field, 'invalidNumber')
   const statedUnit = findUnit(text) ?? reader.table.columns[field]?.unit
   const unit = QUANTITY_UNITS[quantity].find((candidate) => candidate === statedUnit)

@@ -1,3 +1,4 @@
+import { parseImportText } from '@/importers/parseImport'
 import { inferServiceType } from '@/importers/tables/serviceTypes'
 import { parseLines } from '@test/importFixtures'
 
@@ -87,6 +88,23 @@ test('a note over the length limit is an error', () => {
   const content = parseLines('Date,Cost,Notes', `2025-03-14,5,${'a'.repeat(2001)}`)
 
   expect(content.errors).toMatchObject([{ columnName: 'Notes', code: 'tooLong' }])
+})
+
+test('an unlisted header matches by its keyword', () => {
+  const content = parseLines(
+    'Date of visit,Next due date,Odometer at visit (mi),Cost incl. tax',
+    '2025-03-14,2025-09-14,50000,89.95',
+  )
+
+  expect(content.serviceEntries).toMatchObject([
+    { date: '2025-03-14', odometerValue: 50_000, odometerUnit: 'mi', costCents: 8995 },
+  ])
+})
+
+test('columns whose values are not imported are named', () => {
+  const parsedImport = parseImportText('Date,Type,Parts cost,Labour cost,Tags\n2025-03-14,Oil,5,6,')
+
+  expect(parsedImport.ignoredColumnNames).toEqual(['Parts cost', 'Labour cost'])
 })
 
 test('a unit in a cell applies to its reading', () => {

@@ -6,8 +6,10 @@ import {
   parseAmount,
 } from '@/importers/tables/amounts'
 import {
+  createColumn,
   createColumnMatcher,
   findUnit,
+  MAX_HEADER_LENGTH,
   NOTES_COLUMN_NAMES,
   VEHICLE_COLUMN_NAMES,
 } from '@/importers/tables/columns'
@@ -18,7 +20,7 @@ import {
   isNonMaintenanceLabel,
 } from '@/importers/tables/serviceTypes'
 import { type HeaderMatcher, interpretDates, listCells, type Table } from '@/importers/tables/table'
-import { listDistinct, parseDecimal } from '@/importers/text'
+import { listDistinct, normalizeText, parseDecimal } from '@/importers/text'
 import type { DateOrder, ImportedServiceEntry, ParsedImport } from '@/importers/types'
 
 export const SERVICE_COLUMN_NAMES = {
@@ -49,10 +51,30 @@ type ServiceRowReader = RowReader<ServiceField>
 /** Fuelly's categories, which say nothing about the work. */
 const GENERIC_TYPE_PATTERN = /^(service|expense)$/i
 
+/** A header that is not listed above matches by keyword, when it is the only one that has it. */
+const HEADER_KEYWORDS: [ServiceField, RegExp][] = [
+  ['date', /\bdate\b/],
+  ['odometer', /\b(odometer|odometre|odo|mileage|kilometrage|millage)\b/],
+  ['cost', /\b(cost|price|amount|total|cout|prix|montant)\b/],
+]
+const OTHER_MEANING_PATTERN = /\b(next|due|per|interval\w*|prochaine?|echeance|par)\b|\d/
+
 export const matchServiceColumns = createColumnMatcher(SERVICE_COLUMN_NAMES)
 
 export const matchServiceHeader: HeaderMatcher<ServiceField> = (cells) => {
   const columns = matchServiceColumns(cells)
+  const usedIndexes = Object.values(columns).map(({ index }) => index)
+  const names = cells.map((cell) => (cell.length > MAX_HEADER_LENGTH ? '' : normalizeText(cell)))
+  for (const [field, keyword] of HEADER_KEYWORDS) {
+    const [index, ...otherIndexes] = [...names.keys()].filter((candidate) => {
+      const name = names[candidate] ?? ''
+      return keyword.test(name) && !OTHER_MEANING_PATTERN.test(name)
+    })
+    if (index !== undefined && otherIndexes.length === 0 && !usedIndexes.includes(index)) {
+      columns[field] ??= createColumn(cells, index)
+      usedIndexes.push(index)
+    }
+  }
   const { date, odometer, cost, type, description } = columns
   return date && (odometer ?? cost ?? type ?? description) ? columns : null
 }

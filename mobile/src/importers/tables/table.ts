@@ -2,13 +2,14 @@ import Papa from 'papaparse'
 
 import { findDateOrders } from '@/importers/dates'
 import { assertRecordCount } from '@/importers/importError'
-import type { Columns } from '@/importers/tables/columns'
+import { type Column, type Columns, MAX_HEADER_LENGTH } from '@/importers/tables/columns'
 import { normalizeText } from '@/importers/text'
 import type { DateOrder, ImportContent, ImportFormat, ParsedImport } from '@/importers/types'
 
 // Comma is last, so that it does not split the decimal commas of a one-column file.
 const DELIMITERS = ['\t', ';', '|', ',']
 const MAX_HEADER_ROW_COUNT = 40
+const MAX_IGNORED_COLUMN_COUNT = 30
 const SUMMARY_LABEL_PATTERN =
   /^((grand |sub ?|sous )?total|totals|totaux|average|avg|moyenne|best( lap)?|meilleur( tour)?)$/
 
@@ -98,6 +99,19 @@ export const getCell = <Field extends string>(
 
 export const listCells = <Field extends string>(table: Table<Field>, field: Field): string[] =>
   table.rows.map((row) => getCell(table, row, field))
+
+export const listIgnoredColumnNames = <Field extends string>(table: Table<Field>): string[] => {
+  const usedIndexes = Object.values<Column | undefined>(table.columns).map(
+    (column) => column?.index,
+  )
+  return table.header
+    .map((name, index) => ({ name: name.slice(0, MAX_HEADER_LENGTH) || `#${index + 1}`, index }))
+    .filter(
+      ({ index }) => !usedIndexes.includes(index) && table.rows.some((row) => row.cells[index]),
+    )
+    .slice(0, MAX_IGNORED_COLUMN_COUNT)
+    .map(({ name }) => name)
+}
 
 /** Reads the content once for each date order that `dateTexts` allow. */
 export const interpretDates = (

@@ -4,7 +4,7 @@ import { parseFuelio } from '@/importers/tables/fuelio'
 import { parseLapList } from '@/importers/tables/lapList'
 import { isSampleLog, matchLapHeader, parseLapTable } from '@/importers/tables/lapTable'
 import { matchServiceHeader, parseServiceTable } from '@/importers/tables/serviceTable'
-import { readTable } from '@/importers/tables/table'
+import { listIgnoredColumnNames, readTable } from '@/importers/tables/table'
 import type { FormatParser, ParsedImport } from '@/importers/types'
 
 export const MAX_TABLE_LENGTH = 5_000_000
@@ -17,8 +17,14 @@ const parsePlainTable = (text: string): ParsedImport | null => {
   if (lapTable && isSampleLog(lapTable)) {
     throw new ImportError('unrecognizedFormat', 'the time column holds samples, not lap times')
   }
-  if (lapTable && (!hasAmounts || lapTable.columns.track)) return parseLapTable(lapTable)
-  return serviceTable && parseServiceTable(serviceTable)
+  if (lapTable && (!hasAmounts || lapTable.columns.track)) {
+    return { ...parseLapTable(lapTable), ignoredColumnNames: listIgnoredColumnNames(lapTable) }
+  }
+  if (!serviceTable) return null
+  return {
+    ...parseServiceTable(serviceTable),
+    ignoredColumnNames: listIgnoredColumnNames(serviceTable),
+  }
 }
 
 /** Parses the formats that have one row per record. They are small, so they are read whole. */

@@ -81,7 +81,7 @@ export const transfer = {
     title: { laps: 'Import laps', serviceEntries: 'Import service history' },
     headline: { laps: 'Bring in your laps', serviceEntries: 'Bring in your history' },
     introduction:
-      'Choose a file exported from another app. You check everything before it is added to your %{vehicle}.',
+      'Choose a file exported from another app. Nothing is added to your %{vehicle} until you have checked it.',
     spreadsheet: 'Spreadsheet (CSV)',
     spreadsheetHint: {
       laps: 'A spreadsheet needs a “Lap time” column. Date, track, conditions and tires are optional.',
@@ -168,8 +168,12 @@ export const transfer = {
       futureDate: 'Future date',
       duplicate: 'Already in your log',
     },
+    ignoredColumns: {
+      one: 'This column is not imported: %{names}',
+      other: 'These columns are not imported: %{names}',
+    },
     badRows: 'Rows that can’t be imported',
-    badRowsHint: 'Correct them in the file and import it again: nothing is added twice.',
+    badRowsHint: 'Correct them and import again: nothing is added twice.',
     showMoreErrors: 'Show more',
     row: 'Row %{rowNumber}',
     line: 'Line %{lineNumber} of the file',

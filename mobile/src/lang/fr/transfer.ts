@@ -178,9 +178,12 @@ export const transfer: typeof english = {
       futureDate: 'Date future',
       duplicate: 'Déjà dans votre carnet',
     },
+    ignoredColumns: {
+      one: 'Colonne non importée\u00A0: %{names}',
+      other: 'Colonnes non importées\u00A0: %{names}',
+    },
     badRows: 'Rangées non importées',
-    badRowsHint:
-      'Corrigez-les dans le fichier et réimportez-le\u00A0: rien n’est ajouté deux fois.',
+    badRowsHint: 'Corrigez-les et réimportez\u00A0: rien n’est ajouté deux fois.',
     showMoreErrors: 'Afficher la suite',
     row: 'Rangée %{rowNumber}',
     line: 'Ligne %{lineNumber} du fichier',

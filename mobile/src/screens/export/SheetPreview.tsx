@@ -41,7 +41,7 @@ const SheetPreview = ({ vehicle, sheet }: SheetPreviewProps) => (
         ))}
       </Stack>
     )}
-    <Row gap="none" align="flex-start" wrap style={styles.scores}>
+    <Row gap="none" align="flex-start" wrap>
       {sheet.scores.map(({ label, score }) => (
         <Stack key={label} gap="none" accessible style={styles.score}>
           <Gauge score={score} size={52} />
@@ -60,8 +60,7 @@ const SheetPreview = ({ vehicle, sheet }: SheetPreviewProps) => (
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
   hero: { borderRadius: radius.control },
-  scores: { rowGap: spacing.md },
-  score: { width: '33.33%', alignItems: 'center' },
+  score: { width: '33.33%', alignItems: 'center', paddingVertical: spacing.xs },
 })
 
 export default SheetPreview

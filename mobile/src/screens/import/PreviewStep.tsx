@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { StyleSheet } from 'react-native'
 
+import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import IconButton from '@/components/IconButton'
 import ListGroup from '@/components/ListGroup'
@@ -41,6 +42,7 @@ const PreviewStep = ({
   const preview = useImportPreview(parsedImport, vehicle.id, defaultTrackId)
   const { plan, choices, selectedCount } = preview
   const kind = FORMAT_KINDS[parsedImport.format]
+  const { ignoredColumnNames = [] } = parsedImport
   const [openQuestion] = plan.ambiguousFields
   // The records of several cars are never listed together.
   const records: PreviewRecord[] = openQuestion === 'vehicle' ? [] : plan[kind]
@@ -63,8 +65,8 @@ const PreviewStep = ({
       <ListGroup>
         <ListRow
           icon={fileName === null ? 'clipboard-text-outline' : 'file-document-outline'}
-          title={fileName ?? translate('transfer.import.pastedTimes')}
-          subtitle={translate(`transfer.import.formats.${parsedImport.format}`)}
+          title={translate(`transfer.import.formats.${parsedImport.format}`)}
+          subtitle={fileName ?? translate('transfer.import.pastedTimes')}
           trailing={
             <IconButton
               icon="close"
@@ -81,6 +83,14 @@ const PreviewStep = ({
         choices={choices}
         onChange={preview.updateChoices}
       />
+      {ignoredColumnNames.length > 0 && (
+        <Banner
+          message={translate('transfer.import.ignoredColumns', {
+            count: ignoredColumnNames.length,
+            names: ignoredColumnNames.join(', '),
+          })}
+        />
+      )}
       <RowErrorList errors={plan.errors} />
       {records.length > 0 && (
         <SectionHeader

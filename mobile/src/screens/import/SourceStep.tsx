@@ -16,7 +16,7 @@ import PastImportList from '@/screens/import/PastImportList'
 import type { ImportFailure } from '@/screens/import/useImportFlow'
 
 const MAX_PASTED_LENGTH = 100_000
-const PASTE_PLACEHOLDER = '1:52.340\n1:53.102'
+const PASTE_PLACEHOLDER = 'm:ss.sss'
 
 const APP_NAMES: Record<ImportKind, string[]> = {
   laps: ['RaceChrono', 'TrackAddict', 'Harry’s LapTimer', 'AiM RaceStudio'],
