@@ -1,11 +1,23 @@
 """The paged catalog listing. Its cost depends on the fitting parts, not on the catalog's size."""
 
 import base64
+import math
+from functools import lru_cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic import FiniteFloat, TypeAdapter
-from sqlalchemy import ColumnElement, Double, cast, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    Executable,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import defer
 
@@ -20,6 +32,7 @@ from rennbuch.catalog.schemas import (
 from rennbuch.catalog.search import SearchTerm, correct_search_terms, parse_search_terms
 from rennbuch.catalog.service import build_fitment_filter, build_search_filter
 from rennbuch.errors import InvalidRequestError
+from rennbuch.systems import VehicleSystem
 
 # Every sort is ascending on (value, id), so one keyset comparison serves all of them.
 SORT_VALUES: dict[CatalogSort, ColumnElement[Any]] = {
@@ -77,38 +90,44 @@ async def list_catalog_page(session: AsyncSession, query: CatalogQuery) -> Catal
     return page if corrected_terms == terms else await _select_page(session, query, corrected_terms)
 
 
-def _build_filters(query: CatalogQuery, terms: list[SearchTerm]) -> list[ColumnElement[bool]]:
-    filters = [build_fitment_filter(query.fitment_key)]
-    if query.system:
-        filters.append(CatalogPart.system == query.system)
-    if query.in_stock:
+# Building the statement costs as much as running it, so it is reused for all vehicles and pages.
+@lru_cache(maxsize=256)
+def _build_page_statement(
+    sort: CatalogSort,
+    system: VehicleSystem | None,
+    is_in_stock_only: bool,
+    search_query: str,
+    terms: tuple[SearchTerm, ...],
+) -> Executable:
+    filters = [build_fitment_filter(bindparam("fitment_key"))]
+    if system:
+        filters.append(CatalogPart.system == system)
+    if is_in_stock_only:
         filters.append(CatalogPart.available_quantity > 0)
     if terms:
-        filters.append(build_search_filter(query.q, terms))
-    return filters
+        filters.append(build_search_filter(search_query, terms))
 
-
-async def _select_page(
-    session: AsyncSession, query: CatalogQuery, terms: list[SearchTerm]
-) -> CatalogPage:
     # Counting and sorting read only ids and sort values; whole rows are read for one page.
     matches = (
         select(
             CatalogPart.id,
-            cast(SORT_VALUES[query.sort], Double).label("sort_value"),
+            cast(SORT_VALUES[sort], Double).label("sort_value"),
             func.count().over().label("total_count"),
         )
-        .where(*_build_filters(query, terms))
+        .where(*filters)
         .subquery()
     )
-    page_ids = select(matches).order_by(matches.c.sort_value, matches.c.id).limit(query.limit + 1)
-    if query.cursor:
-        cursor = decode_cursor(query.cursor, query.sort)
-        position = tuple_(matches.c.sort_value, matches.c.id)
-        page_ids = page_ids.where(position > (cursor.sort_value, cursor.part_id))
-    page = page_ids.subquery()
-
-    result = await session.execute(
+    cursor_position = tuple_(
+        bindparam("sort_value", type_=Double), bindparam("part_id", type_=Uuid)
+    )
+    page = (
+        select(matches)
+        .where(tuple_(matches.c.sort_value, matches.c.id) > cursor_position)
+        .order_by(matches.c.sort_value, matches.c.id)
+        .limit(bindparam("row_count"))
+        .subquery()
+    )
+    return (
         select(
             CatalogPart,
             CatalogPart.fitment_keys[1:MAX_LISTED_FITMENT_KEY_COUNT].label("leading_keys"),
@@ -118,6 +137,24 @@ async def _select_page(
         .join(page, page.c.id == CatalogPart.id)
         .options(defer(CatalogPart.fitment_keys, raiseload=True))
         .order_by(page.c.sort_value, page.c.id)
+    )
+
+
+async def _select_page(
+    session: AsyncSession, query: CatalogQuery, terms: list[SearchTerm]
+) -> CatalogPage:
+    cursor = Cursor(query.sort, -math.inf, UUID(int=0))
+    if query.cursor:
+        cursor = decode_cursor(query.cursor, query.sort)
+    result = await session.execute(
+        _build_page_statement(query.sort, query.system, query.in_stock, query.q, tuple(terms)),
+        {
+            "fitment_key": query.fitment_key,
+            "sort_value": cursor.sort_value,
+            "part_id": cursor.part_id,
+            # The extra row tells whether another page follows.
+            "row_count": query.limit + 1,
+        },
     )
     rows = result.all()
     items = [

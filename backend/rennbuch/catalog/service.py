@@ -1,7 +1,9 @@
+from collections.abc import Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, or_, select
+from sqlalchemy import BindParameter, ColumnElement, Text, and_, cast, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.catalog.models import CatalogPart, build_image_url
@@ -39,12 +41,13 @@ class FittingPart(NamedTuple):
         return build_image_url(self.image_file_name)
 
 
-def build_fitment_filter(fitment_key: str) -> ColumnElement[bool]:
+def build_fitment_filter(fitment_key: str | BindParameter[str]) -> ColumnElement[bool]:
     """The one condition that decides whether a customer may see a part for a vehicle."""
-    return and_(CatalogPart.is_listed, CatalogPart.fitment_keys.contains([fitment_key]))
+    fitment_keys = cast(array([fitment_key]), ARRAY(Text))
+    return and_(CatalogPart.is_listed, CatalogPart.fitment_keys.contains(fitment_keys))
 
 
-def build_search_filter(query: str, terms: list[SearchTerm]) -> ColumnElement[bool]:
+def build_search_filter(query: str, terms: Sequence[SearchTerm]) -> ColumnElement[bool]:
     """Matches every term, or the query without separators, which finds a SKU however typed."""
 
     def match_word(word: str) -> ColumnElement[bool]:
