@@ -2,10 +2,10 @@ import { useMemo } from 'react'
 import { Controller } from 'react-hook-form'
 
 import Button from '@/components/Button'
-import ChipGroup from '@/components/ChipGroup'
-import Field, { fieldStyles } from '@/components/form/Field'
+import { fieldStyles } from '@/components/form/Field'
 import FormDateField from '@/components/form/FormDateField'
 import FormNumberField from '@/components/form/FormNumberField'
+import FormOptionField from '@/components/form/FormOptionField'
 import FormTextField from '@/components/form/FormTextField'
 import SuggestedTextField from '@/components/form/SuggestedTextField'
 import Row from '@/components/Row'
@@ -40,24 +40,17 @@ const ServiceEntryForm = ({ vehicle, entry }: ServiceEntryFormProps) => {
       title={translate(entry ? 'service.editEntry' : 'service.addEntry')}
       footer={<Button label={translate('common.save')} isLoading={isSaving} onPress={saveEntry} />}
     >
-      <Field label={translate('service.type')}>
-        <Controller
-          control={control}
-          name="type"
-          render={({ field }) => (
-            <ChipGroup
-              label={translate('service.type')}
-              options={SERVICE_TYPES.map((value) => ({
-                value,
-                label: translate(`common.serviceTypes.${value}`),
-                icon: SERVICE_TYPE_ICONS[value],
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Field>
+      <FormOptionField
+        control={control}
+        name="type"
+        variant="chips"
+        label={translate('service.type')}
+        options={SERVICE_TYPES.map((value) => ({
+          value,
+          label: translate(`common.serviceTypes.${value}`),
+          icon: SERVICE_TYPE_ICONS[value],
+        }))}
+      />
       <FormDateField control={control} name="date" label={translate('common.date')} />
       <Row align="flex-start">
         <FormNumberField

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useMemo, useState } from 'react'
+import { useState } from 'react'
 import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Button from '@/components/Button'
@@ -45,14 +45,10 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
   const [selectedType, setSelectedType] = useState<ServiceType | null>(null)
 
   const loggedTypes = SERVICE_TYPES.filter((type) => entries.some((entry) => entry.type === type))
-  const typeFilter = loggedTypes.find((type) => type === selectedType) ?? null
-  const sections = useMemo(
-    () =>
-      groupServiceEntriesByYear(
-        entries.filter((entry) => typeFilter === null || entry.type === typeFilter),
-      ).map((year) => ({ key: year.year, totalCents: year.totalCents, data: year.entries })),
-    [entries, typeFilter],
-  )
+  const typeFilter = entries.some((entry) => entry.type === selectedType) ? selectedType : null
+  const sections = groupServiceEntriesByYear(
+    entries.filter((entry) => typeFilter === null || entry.type === typeFilter),
+  ).map((year) => ({ key: year.year, totalCents: year.totalCents, data: year.entries }))
 
   const openEntryForm = () => {
     // A filter would hide a new entry of another type.

@@ -17,8 +17,8 @@ import {
 
 const PREVIOUS_LAP = createLap({ trackId: 'builtin-icar', timeMs: 107_000 })
 
-const openLapForm = async (laps: Lap[] = [PREVIOUS_LAP], settings?: Partial<Settings>) => {
-  const app = await renderApp({
+const openTrackTab = async (laps: Lap[], settings?: Partial<Settings>) => {
+  await renderApp({
     settings,
     records: [
       { type: 'vehicle', record: createVehicle() },
@@ -26,8 +26,11 @@ const openLapForm = async (laps: Lap[] = [PREVIOUS_LAP], settings?: Partial<Sett
     ],
   })
   await openTab('Track')
+}
+
+const openLapForm = async (laps: Lap[] = [PREVIOUS_LAP], settings?: Partial<Settings>) => {
+  await openTrackTab(laps, settings)
   await press(/^(Add a lap|Ajouter un tour)$/)
-  return app
 }
 
 const readNewLaps = async () =>
@@ -76,6 +79,16 @@ test('"Save and add another" leaves only the time to type', async () => {
   expect(await readNewLaps()).toMatchObject([setup, setup])
 })
 
+test('Done closes the form after a series of laps', async () => {
+  await openLapForm()
+  await fill('Lap time', '150000')
+  await press('Save and add another')
+
+  await press('Done')
+
+  expect(screen.getByLabelText('Laps, 2')).toBeOnTheScreen()
+})
+
 test('the setup follows the chosen date', async () => {
   const todayLap = { ...PREVIOUS_LAP, date: getToday(), tire: 'Cup 2' }
   await openLapForm([todayLap, createLap({ date: '2025-06-01', tire: 'PS4S' })])
@@ -112,8 +125,7 @@ test('commas typed in English are stored and reopen in psi', async () => {
 
 test('editing the time keeps the exact stored pressures', async () => {
   const lap = { ...PREVIOUS_LAP, pressuresKpa: [221.37, 221.37, 210.01, 210.01] }
-  await openLapForm([lap], { unitSystem: 'imperial' })
-  await press('Back')
+  await openTrackTab([lap], { unitSystem: 'imperial' })
   await press(/^ICAR/)
   await press(/^1:47\.000, /)
   await press('Edit lap')

@@ -3,13 +3,14 @@ import { Controller } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
 import Button from '@/components/Button'
-import Field, { fieldStyles } from '@/components/form/Field'
 import DateField from '@/components/form/DateField'
+import { fieldStyles } from '@/components/form/Field'
 import FormNumberField from '@/components/form/FormNumberField'
+import FormOptionField from '@/components/form/FormOptionField'
 import FormTextField from '@/components/form/FormTextField'
+import SuggestedTextField from '@/components/form/SuggestedTextField'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
-import SegmentedControl from '@/components/SegmentedControl'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { listTires } from '@/domain/lapList'
 import { MAX_LENGTHS, RANGES } from '@/domain/limits'
@@ -18,7 +19,6 @@ import { TRACK_CONDITIONS } from '@/domain/records'
 import { CONDITION_ICONS } from '@/screens/track/conditionIcons'
 import LapTimeField from '@/screens/track/LapTimeField'
 import PressureFields from '@/screens/track/PressureFields'
-import SuggestedTextField from '@/components/form/SuggestedTextField'
 import TrackField from '@/screens/track/TrackField'
 import { type LapFormOptions, useLapForm } from '@/screens/track/useLapForm'
 
@@ -95,24 +95,17 @@ const LapForm = (props: LapFormOptions) => {
           style={fieldStyles.column}
         />
       </Row>
-      <Field label={translate('track.conditions')}>
-        <Controller
-          control={control}
-          name="conditions"
-          render={({ field }) => (
-            <SegmentedControl
-              label={translate('track.conditions')}
-              options={TRACK_CONDITIONS.map((value) => ({
-                value,
-                label: translate(`common.conditions.${value}`),
-                icon: CONDITION_ICONS[value],
-              }))}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          )}
-        />
-      </Field>
+      <FormOptionField
+        control={control}
+        name="conditions"
+        variant="segments"
+        label={translate('track.conditions')}
+        options={TRACK_CONDITIONS.map((value) => ({
+          value,
+          label: translate(`common.conditions.${value}`),
+          icon: CONDITION_ICONS[value],
+        }))}
+      />
       <SuggestedTextField
         control={control}
         name="tire"
