@@ -50,5 +50,5 @@ test('a lap on a custom track reaches a second phone', async ({ launchPhone, api
   await secondPhone.press(/^0:58\.300, /)
 
   await expect(secondPhone.getByText(/^Dry · 71.°F$/)).toBeVisible()
-  await expect(secondPhone.getByText(/^Front.36.\/.36 · Rear.36.\/.36$/)).toBeVisible()
+  await expect(secondPhone.getByText(/^Front.36.\/.36\sRear.36.\/.36$/)).toBeVisible()
 })

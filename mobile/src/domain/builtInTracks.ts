@@ -138,13 +138,13 @@ export const BUILT_IN_TRACKS: readonly BuiltInTrack[] = [
     ['pacific-raceways', 'Pacific Raceways', 'Kent, WA', 3.621],
   ]),
   ...createTracks('DE', [
-    ['nordschleife', 'Nürburgring Nordschleife', 'Nürburg', 20.832, 'Nordschleife'],
+    ['nordschleife', 'Nordschleife', 'Nürburg', 20.832, 'Nürburgring Nordschleife'],
     [
       'nordschleife-btg',
-      'Nürburgring Nordschleife BTG',
+      'Nordschleife BTG',
       'Nürburg',
       19.1,
-      'Nordschleife BTG',
+      'Nürburgring Nordschleife BTG',
       'Bridge to Gantry',
     ],
     ['nurburgring-gp', 'Nürburgring Grand Prix', 'Nürburg', 5.148],

@@ -70,10 +70,12 @@ export const calculateTrackStatistics = (laps: readonly Lap[]): TrackStatistics[
 
 /** Groups the laps of one track by date, oldest first. */
 export const groupLapsByDay = (laps: readonly Lap[]): LapDay[] =>
-  groupLaps([...laps].sort(compareLapsByDate), 'date').flatMap(([date, dayLaps]) => {
-    const statistics = calculateLapStatistics(dayLaps)
-    return statistics ? [{ ...statistics, date, laps: dayLaps }] : []
-  })
+  groupLaps(laps, 'date')
+    .sort(([firstDate], [secondDate]) => compareStrings(firstDate, secondDate))
+    .flatMap(([date, dayLaps]) => {
+      const statistics = calculateLapStatistics(dayLaps)
+      return statistics ? [{ ...statistics, date, laps: dayLaps.sort(compareLapsByDate) }] : []
+    })
 
 export const findLatestLap = (laps: readonly Lap[]): Lap | undefined =>
   laps.reduce<Lap | undefined>(

@@ -59,7 +59,7 @@ test.each(['', 'Circuit', 'Brands Hatch', 'Mont-Tremblant Karting'])(
 )
 
 test('search ignores accents and word order', () => {
-  expect(searchNames('btg nurburgring')).toEqual(['Nürburgring Nordschleife BTG'])
+  expect(searchNames('btg nurburgring')).toEqual(['Nordschleife BTG'])
 })
 
 test('search matches aliases', () => {

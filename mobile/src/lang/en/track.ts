@@ -69,7 +69,7 @@ export const track = {
     rearRight: 'Rear right',
   },
   copyPressure: 'Use %{value} for the others',
-  pressureSummary: 'Front\u00A0%{front} · Rear\u00A0%{rear}',
+  pressureSummary: 'Front\u00A0%{front}\nRear\u00A0%{rear}',
   pressureLegend: 'Pressures in %{unit}, left / right',
   saveAndAddAnother: 'Save and add another',
   lapSaved: 'Lap saved: %{time}',

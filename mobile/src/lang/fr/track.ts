@@ -71,7 +71,7 @@ export const track: typeof english = {
     rearRight: 'Arrière droit',
   },
   copyPressure: 'Utiliser %{value} pour les autres',
-  pressureSummary: 'Avant\u00A0%{front} · Arrière\u00A0%{rear}',
+  pressureSummary: 'Avant\u00A0%{front}\nArrière\u00A0%{rear}',
   pressureLegend: 'Pressions en %{unit}, gauche / droite',
   saveAndAddAnother: 'Enregistrer et continuer',
   lapSaved: 'Tour enregistré\u00A0: %{time}',

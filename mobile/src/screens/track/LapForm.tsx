@@ -11,6 +11,7 @@ import FormTextField from '@/components/form/FormTextField'
 import SuggestedTextField from '@/components/form/SuggestedTextField'
 import Row from '@/components/Row'
 import Screen from '@/components/Screen'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { listTires } from '@/domain/lapList'
 import { MAX_LENGTHS, RANGES } from '@/domain/limits'
@@ -37,25 +38,26 @@ const LapForm = (props: LapFormOptions) => {
   } = useLapForm(props)
   const { control } = form
   const tires = useMemo(() => listTires(vehicleLaps), [vehicleLaps])
+  const isTextLarge = useIsTextLarge()
   const isNewLap = !props.lap
 
   return (
     <Screen
       title={translate(isNewLap ? 'track.addLap' : 'track.editLap')}
       footer={
-        <Row gap="sm" align="stretch">
+        <Row gap="sm" align="stretch" style={isTextLarge && styles.stackedButtons}>
           {isNewLap && (
             <Button
               variant="secondary"
               label={translate('track.saveAndAddAnother')}
               onPress={saveAndAddAnother}
-              style={styles.secondaryButton}
+              style={!isTextLarge && styles.secondaryButton}
             />
           )}
           <Button
             label={translate(isComplete ? 'common.done' : 'common.save')}
             onPress={isComplete ? close : saveAndClose}
-            style={styles.saveButton}
+            style={!isTextLarge && styles.saveButton}
           />
         </Row>
       }
@@ -129,6 +131,7 @@ const LapForm = (props: LapFormOptions) => {
 const styles = StyleSheet.create({
   date: { flex: 1.5 },
   secondaryButton: { flex: 3 },
+  stackedButtons: { flexDirection: 'column' },
   saveButton: { flex: 2 },
 })
 

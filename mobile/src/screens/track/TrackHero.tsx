@@ -1,6 +1,7 @@
+import { StyleSheet, View } from 'react-native'
+
 import HeroPanel from '@/components/HeroPanel'
 import Row from '@/components/Row'
-import Stack from '@/components/Stack'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { LapStatistics } from '@/domain/lapStatistics'
 import { formatLapTime } from '@/domain/lapTime'
@@ -25,24 +26,28 @@ const TrackHero = ({ track, statistics }: TrackHeroProps) => {
         value={formatLapTime(statistics.bestLap.timeMs)}
         variant="figureHero"
       />
-      <Row>
-        <Stack fill>
+      <Row wrap>
+        <View style={styles.column}>
           <Statistic
             label={translate('track.average')}
             value={formatLapTime(statistics.averageMs)}
             variant="figureMedium"
           />
-        </Stack>
-        <Stack fill>
+        </View>
+        <View style={styles.column}>
           <Statistic
             label={translate('track.laps')}
             value={formatter.formatNumber(statistics.lapCount)}
             variant="figureMedium"
           />
-        </Stack>
+        </View>
       </Row>
     </HeroPanel>
   )
 }
+
+const styles = StyleSheet.create({
+  column: { flexGrow: 1 },
+})
 
 export default TrackHero
