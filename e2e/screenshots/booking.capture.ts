@@ -74,10 +74,32 @@ captureScreens('booking', async ({ launchPhone, capture, api }) => {
   await phone.press(new RegExp(translate('booking.phases.declined.label')))
   await capture(phone, 'booking-declined')
 
-  await phone.page.route('**/garages', (route) => route.fulfill({ status: 500 }))
   await phone.press(translate('booking.bookAgain'))
+  await phone.page.route('**/bookings', (route) => route.abort())
+  await phone.press(GARAGE_BUTTON)
+  await getSlotButtons(phone).first().click()
+  await phone.getButton(translate('common.retry')).waitFor()
+  await capture(phone, 'booking-request-failed')
+})
+
+captureScreens('booking without garages', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const { page, translate } = phone
+  await page.route('**/garages', async (route) => {
+    await capture(phone, 'booking-loading')
+    await route.fulfill({ status: 500 })
+  })
+  await openBookService(phone)
   await phone.getButton(translate('common.retry')).waitFor()
   await capture(phone, 'booking-error')
+
+  await page.route('**/garages', (route) => route.fulfill({ json: [] }))
+  await phone.setOffline(true)
+  await phone.press(translate('common.retry'))
+  await capture(phone, 'booking-offline')
+  await phone.setOffline(false)
+  await phone.getButton(translate('booking.checkAgain')).waitFor()
+  await capture(phone, 'booking-empty')
 })
 
 captureScreens('back-office garages', async ({ launchPhone, capture }) => {

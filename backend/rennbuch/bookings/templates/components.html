@@ -9,7 +9,7 @@
 
 {% macro slot_start(booking) %}
 {% set weekday = booking.garage.convert_to_local_time(booking.slot_start).weekday() %}
-{{ t("bookings.weekdays." ~ weekday) }} {{ booking.slot_start | date_time(booking.garage.time_zone) }}
+{{ t("bookings.slot_start", weekday=t("bookings.weekdays." ~ weekday), time=booking.slot_start | date_time(booking.garage.time_zone)) }}
 {%- endmacro %}
 
 {# `section` is "details" or "slots". #}

@@ -6,15 +6,17 @@ import { useIsOnline } from '@/utils/connectivity'
 
 interface BookServiceButtonProps {
   vehicleId: string
+  isSecondary?: boolean
 }
 
-const BookServiceButton = ({ vehicleId }: BookServiceButtonProps) => {
+const BookServiceButton = ({ vehicleId, isSecondary }: BookServiceButtonProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const isOnline = useIsOnline()
 
   return (
     <Button
+      variant={isSecondary ? 'secondary' : 'primary'}
       label={translate(isOnline ? 'booking.title' : 'booking.needsConnection')}
       isDisabled={!isOnline}
       onPress={() => navigation.navigate('BookService', { vehicleId })}

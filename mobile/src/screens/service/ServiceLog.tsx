@@ -109,7 +109,7 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
           <IconButton icon="plus" label={translate('service.addEntry')} onPress={openEntryForm} />
         </>
       }
-      footer={<BookServiceButton vehicleId={vehicleId} />}
+      footer={<BookServiceButton vehicleId={vehicleId} isSecondary={entries.length === 0} />}
     >
       <SectionList
         sections={sections}
