@@ -10,7 +10,7 @@ import {
   payWithApplePay,
   SAVED_ADDRESS,
 } from './support/checkout'
-import { test as baseTest, expect } from './support/fixtures'
+import { test as baseTest, expect, getApiUrl } from './support/fixtures'
 import type { Phone } from './support/Phone'
 import { GOLF_R } from './support/sampleGarage'
 
@@ -52,7 +52,7 @@ test('acceptance check 8: both parts of a paid order are on the build list once,
 test('an order whose response is lost is recovered and mailed', async ({ buyer }) => {
   let orderNumber = 0
   await buyer.page.route('**/orders', async (route) => {
-    const response = await route.fetch({ url: `${process.env.E2E_API_URL}/orders` })
+    const response = await route.fetch({ url: `${getApiUrl()}/orders` })
     orderNumber = (await response.json()).number
     await route.abort()
   })
@@ -80,7 +80,9 @@ test('a refund in the back office reaches the order history', async ({ buyer }) 
   const backOffice = await buyer.page.context().newPage()
   await signInToBackOffice(backOffice)
 
-  await backOffice.getByRole('link', { name: orderTitle.replace('Order ', '') }).click()
+  await backOffice
+    .getByRole('link', { name: orderTitle.replace('Order ', ''), exact: true })
+    .click()
   await backOffice.getByRole('button', { name: 'Refund order' }).click()
   await backOffice.getByRole('alertdialog').getByRole('button', { name: 'Refund order' }).click()
   await expect(backOffice.getByText('The order was refunded.')).toBeVisible()

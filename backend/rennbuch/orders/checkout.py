@@ -3,10 +3,10 @@
 import logging
 from datetime import timedelta
 
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
-from rennbuch.accounts.service import lock_user
 from rennbuch.clock import get_current_time
 from rennbuch.orders.errors import (
     IdempotencyKeyReusedError,
@@ -26,18 +26,20 @@ from rennbuch.orders.models import Order, OrderItem
 from rennbuch.orders.pricing import CURRENCY, calculate_totals
 from rennbuch.orders.reconciliation import PENDING_RECONCILE_INTERVAL
 from rennbuch.orders.schemas import OrderRequest
-from rennbuch.orders.service import lock_order, require_no_pending_order, select_user_orders
+from rennbuch.orders.service import find_order_by_key, lock_order, require_no_pending_order
 from rennbuch.orders.settlement import apply_payment, mark_failed
 from rennbuch.rate_limits.service import consume_rate_limit
 from rennbuch.sync.records import VehicleData
 from rennbuch.sync.service import find_record
-from rennbuch.vehicles.trims import build_display_name
+from rennbuch.web_garage.build import format_vehicle_name
 
 RESERVATION_DURATIONS: dict[PaymentMethod, timedelta] = {
     "apple_pay": timedelta(minutes=5),
     "instalments": timedelta(minutes=30),
 }
 MAX_ORDERS_PER_HOUR = 30
+# A catalog import can hold part locks for longer than the app waits for a response.
+PART_LOCK_TIMEOUT = "5s"
 
 logger = logging.getLogger(__name__)
 
@@ -45,11 +47,7 @@ logger = logging.getLogger(__name__)
 async def place_order(
     session: AsyncSession, gateway: PaymentGateway, user: User, request: OrderRequest
 ) -> Order:
-    # The lock serializes concurrent requests that carry the same idempotency key.
-    await lock_user(session, user.id)
-    existing_order = await session.scalar(
-        select_user_orders(user).filter_by(idempotency_key=request.idempotency_key)
-    )
+    existing_order = await find_order_by_key(session, user, request.idempotency_key)
     if existing_order:
         _require_same_purchase(existing_order, request)
     order = existing_order or await _create_pending_order(session, user, request)
@@ -107,6 +105,7 @@ async def _create_pending_order(session: AsyncSession, user: User, request: Orde
             f"totalCents={request.total_cents} differs from the current {totals.total_cents}"
         )
 
+    model_name = format_vehicle_name(vehicle.data.model, vehicle.data.trim)
     order = Order(
         user_id=user.id,
         idempotency_key=request.idempotency_key,
@@ -114,7 +113,7 @@ async def _create_pending_order(session: AsyncSession, user: User, request: Orde
         payment_method=request.payment_method,
         locale=request.locale,
         vehicle_id=vehicle.id,
-        vehicle_name=_format_vehicle_name(vehicle.data),
+        vehicle_name=f"{vehicle.data.year} {model_name}",
         shipping_address=request.shipping_address.model_dump(),
         province=request.shipping_address.province,
         subtotal_cents=totals.subtotal_cents,
@@ -133,6 +132,7 @@ async def _create_pending_order(session: AsyncSession, user: User, request: Orde
 async def _reserve_items(
     session: AsyncSession, request: OrderRequest, fitment_key: str | None
 ) -> list[OrderItem]:
+    await session.execute(select(func.set_config("lock_timeout", PART_LOCK_TIMEOUT, True)))
     parts = await lock_parts(session, [item.part_id for item in request.items])
     items = []
     for line_index, requested_item in enumerate(request.items):
@@ -171,8 +171,3 @@ def _create_charge(order: Order, request: OrderRequest) -> ChargeRequest:
         locale=order.locale,
         expires_at=order.expires_at,
     )
-
-
-def _format_vehicle_name(vehicle: VehicleData) -> str:
-    name = build_display_name(vehicle.model, vehicle.trim) if vehicle.trim else vehicle.model
-    return f"{vehicle.year} {name}"

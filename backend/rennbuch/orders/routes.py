@@ -8,6 +8,7 @@ from rennbuch.config import get_settings
 from rennbuch.database import DatabaseSession
 from rennbuch.orders import checkout, quotes, reconciliation, service
 from rennbuch.orders.dependencies import Gateway, OptionalGateway
+from rennbuch.orders.errors import OrderNotFoundError
 from rennbuch.orders.schemas import (
     MAX_ORDER_NUMBER,
     IdempotencyKey,
@@ -57,8 +58,9 @@ async def get_order_by_key(
     idempotency_key: IdempotencyKey,
 ) -> OrderResponse:
     """Finds the order of a request whose response was lost."""
-    statement = service.select_user_orders(user).filter_by(idempotency_key=idempotency_key)
-    order = await service.get_one_order(session, statement)
+    order = await service.find_order_by_key(session, user, idempotency_key)
+    if order is None:
+        raise OrderNotFoundError("no order has this idempotency_key")
     await reconciliation.reconcile_order(session, gateway, order)
     return OrderResponse.model_validate(order)
 

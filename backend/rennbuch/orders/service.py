@@ -27,12 +27,20 @@ def select_user_orders(user: User) -> OrderSelect:
 async def get_one_order(session: AsyncSession, statement: OrderSelect) -> Order:
     order = await session.scalar(statement)
     if order is None:
-        raise OrderNotFoundError("no order matches the id or idempotency key")
+        raise OrderNotFoundError("no order has this order_id")
     return order
 
 
 async def get_user_order(session: AsyncSession, user: User, order_id: UUID) -> Order:
     return await get_one_order(session, select_user_orders(user).where(Order.id == order_id))
+
+
+async def find_order_by_key(
+    session: AsyncSession, user: User, idempotency_key: str
+) -> Order | None:
+    """Takes the user's row lock, and so waits for a request that is still creating the order."""
+    await lock_user(session, user.id)
+    return await session.scalar(select_user_orders(user).filter_by(idempotency_key=idempotency_key))
 
 
 async def list_order_page(

@@ -1,8 +1,9 @@
+import asyncio
 from datetime import timedelta
 from uuid import UUID, uuid4
 
 import httpx2
-from sqlalchemy import update
+from sqlalchemy import text, update
 
 from rennbuch.catalog.models import CatalogPart
 from rennbuch.clock import get_current_time
@@ -127,3 +128,16 @@ async def refund_order(gateway, order):
     async with open_session() as session:
         stored_order = await session.scalar(select_orders().filter_by(id=UUID(order["id"])))
         await reconciliation.refund_order(session, gateway, stored_order)
+
+
+async def wait_for_blocked_sessions(session_count):
+    query = text(
+        "SELECT count(*) FROM pg_stat_activity "
+        "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+    )
+    async with asyncio.timeout(5):
+        while True:
+            async with open_session() as session:
+                if await session.scalar(query) >= session_count:
+                    return
+            await asyncio.sleep(0.01)

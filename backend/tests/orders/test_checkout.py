@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from rennbuch.models import metadata
 from rennbuch.orders import checkout
+from rennbuch.orders.inventory import lock_parts
 from tests.orders.helpers import (
     ADDRESS,
     INSTALMENTS,
@@ -18,6 +19,7 @@ from tests.orders.helpers import (
     place_order,
     save_vehicle,
     update_part,
+    wait_for_blocked_sessions,
 )
 
 
@@ -99,6 +101,28 @@ async def test_two_buyers_of_the_last_unit_produce_one_order(
     assert outcomes == {"paid", "insufficient_stock"}
     assert get_payment_statuses(ledger) == ["paid"]
     assert await get_stock(last_unit) == {"on_hand": 0, "reserved": 0}
+
+
+async def test_checkout_times_out_on_a_locked_part(buyer, part, session, ledger, monkeypatch):
+    monkeypatch.setattr(checkout, "PART_LOCK_TIMEOUT", "10ms")
+    await lock_parts(session, [part.id])
+
+    error = await place_order(buyer, part)
+
+    assert error["code"] == "service_unavailable"
+    assert ledger.entries == {}
+
+
+async def test_lookup_by_key_waits_for_an_order_that_is_being_created(buyer, part, session):
+    await lock_parts(session, [part.id])
+    placement = asyncio.create_task(place_order(buyer, part, idempotencyKey="k" * 21))
+    await wait_for_blocked_sessions(1)
+    lookup = asyncio.create_task(buyer.get(f"/orders/by-key/{'k' * 21}"))
+    await wait_for_blocked_sessions(2)
+
+    await session.rollback()
+
+    assert (await lookup).json()["id"] == (await placement)["id"]
 
 
 async def test_tampered_unit_price_is_refused(buyer, part, ledger):

@@ -21,8 +21,11 @@ export const placeOrder = async (client: AxiosInstance, request: OrderRequest): 
 export const listOrders = async (client: AxiosInstance, cursor?: number): Promise<OrderPage> =>
   (await client.get<OrderPage>('/orders', { params: { cursor } })).data
 
-export const getOrder = async (client: AxiosInstance, orderId: string): Promise<Order> =>
-  (await client.get<Order>(`/orders/${orderId}`)).data
+export const getOrder = async (
+  client: AxiosInstance,
+  orderId: string,
+  signal: AbortSignal,
+): Promise<Order> => (await client.get<Order>(`/orders/${orderId}`, { signal })).data
 
 /** Resolves with null when the server has no order with that key. */
 export const findOrderByKey = async (

@@ -41,7 +41,12 @@
       {{ amount_row(t("orders.tax_label", name=t("orders.taxes." ~ tax.code), rate=tax.ratePercent | number("0.###")), tax.amountCents) }}
       {% endfor %}
     </tbody>
-    <tfoot>{{ amount_row(t("orders.total"), order.total_cents) }}</tfoot>
+    <tfoot>
+      <tr>
+        <td colspan="4" class="numeric"><strong>{{ t("orders.total") }}</strong></td>
+        <td class="numeric"><strong>{{ order.total_cents | money }}</strong></td>
+      </tr>
+    </tfoot>
   </table>
 </div>
 <div class="columns">

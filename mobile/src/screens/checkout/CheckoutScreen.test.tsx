@@ -71,6 +71,21 @@ test('the idempotency key is stored before the request, and the token is not', a
   expect(storedText).not.toContain('secret')
 })
 
+test('no order is sent when the idempotency key cannot be stored', async () => {
+  const applePay = createApplePayMock()
+  const { server } = await renderCheckout({ platform: { applePay } })
+  applePay.requestPayment.mockImplementation(async () => {
+    jest.mocked(AsyncStorage.multiSet).mockRejectedValueOnce(new Error('disk is full'))
+    return { ...applePay, token: 'approved-token' }
+  })
+
+  await press(APPLE_PAY)
+
+  expect(await screen.findByText(/^Not saved/)).toBeOnTheScreen()
+  expect(getSentKeys(server)).toEqual([])
+  expect(applePay.completePayment.mock.calls).toEqual([[false]])
+})
+
 test('a cancelled sheet sends no order', async () => {
   const applePay = createApplePayMock()
   applePay.requestPayment.mockResolvedValue(null)

@@ -8,6 +8,7 @@ import Screen from '@/components/Screen'
 import Skeleton from '@/components/Skeleton'
 import Text from '@/components/Text'
 import { showToast } from '@/components/toast'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { usePlatform } from '@/context/PlatformContext'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { ShippingAddress } from '@/domain/cartAddress'
@@ -40,6 +41,7 @@ const Checkout = ({ vehicle, shippingAddress }: CheckoutProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const { locale } = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const { haptics } = usePlatform()
   const { replaceCheckoutWithOrder, openApprovalPage } = useOrderNavigation()
   const { quote, review, blocker, refetch } = useCartQuote(vehicle, shippingAddress.province)
@@ -101,8 +103,9 @@ const Checkout = ({ vehicle, shippingAddress }: CheckoutProps) => {
     return blocker && <BlockerButton blocker={blocker} />
   }
 
-  // Messages are in the footer, so they are visible at any scroll position.
-  const footer = (
+  // As the footer, this keeps messages visible at any scroll position. With large text it would
+  // fill the screen, so it scrolls instead.
+  const paymentPanel = (
     <>
       <AttemptBanner openAttempt={openAttempt} />
       <QuoteBanner blocker={blocker} onRetry={refetch} />
@@ -116,7 +119,7 @@ const Checkout = ({ vehicle, shippingAddress }: CheckoutProps) => {
   const editAddress = () => navigation.navigate('ShippingAddress', { vehicleId })
 
   return (
-    <Screen title={translate('checkout.title')} footer={footer}>
+    <Screen title={translate('checkout.title')} footer={!isTextLarge && paymentPanel}>
       <AddressCard
         address={shippingAddress}
         onEdit={activeMethod || openAttempt ? undefined : editAddress}
@@ -127,6 +130,7 @@ const Checkout = ({ vehicle, shippingAddress }: CheckoutProps) => {
       <Text variant="caption" align="center">
         {translate('checkout.payment.instalmentsNotice')}
       </Text>
+      {isTextLarge && paymentPanel}
     </Screen>
   )
 }

@@ -11,6 +11,7 @@ import { getCatalogPartName } from '@/domain/catalog'
 import PartImage from '@/screens/catalog/PartImage'
 import { formatOrderDate, getOrderPhase, ORDER_PHASE_STYLES } from '@/screens/checkout/orderText'
 import type { Order } from '@/services/orderService'
+import { joinLabels } from '@/utils/joinLabels'
 
 const MAX_IMAGE_COUNT = 3
 
@@ -37,10 +38,12 @@ const OrderCard = ({ order }: OrderCardProps) => {
               label={translate(`checkout.order.statuses.${phase}`)}
             />
           </Row>
-          <Text variant="secondary">{`${formatOrderDate(order, formatter)} · ${order.vehicleName}`}</Text>
+          <Text variant="secondary">
+            {joinLabels([formatOrderDate(order, formatter), order.vehicleName])}
+          </Text>
         </Stack>
         <Text numberOfLines={2}>
-          {order.items.map((item) => getCatalogPartName(item, formatter.locale)).join(' · ')}
+          {joinLabels(order.items.map((item) => getCatalogPartName(item, formatter.locale)))}
         </Text>
         <Row gap="sm" justify="space-between" wrap>
           <Row gap="sm">

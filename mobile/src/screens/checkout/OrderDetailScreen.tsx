@@ -26,7 +26,7 @@ const OrderDetailScreen = ({ route }: RouteProps<'OrderDetail'>) => {
   const { account } = useAccount()
   const query = useQuery({
     queryKey: getOrderKey(orderId),
-    queryFn: async () => receiveOrder(await getOrder(client, orderId)),
+    queryFn: async ({ signal }) => receiveOrder(await getOrder(client, orderId, signal)),
     enabled: account !== null,
     refetchInterval: ({ state }) => state.data?.status === 'pending' && PENDING_ORDER_POLL_MS,
   })

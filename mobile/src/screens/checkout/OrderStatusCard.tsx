@@ -11,6 +11,7 @@ import type { Order } from '@/services/orderService'
 import { TONES } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
+import { joinLabels } from '@/utils/joinLabels'
 
 interface OrderStatusCardProps {
   order: Order
@@ -58,7 +59,7 @@ const OrderStatusCard = ({ order }: OrderStatusCardProps) => {
         </Text>
       </Stack>
       <Text variant="label" align="center">
-        {`${formatOrderDate(order, formatter)} · ${methodName}`}
+        {joinLabels([formatOrderDate(order, formatter), methodName])}
       </Text>
     </Card>
   )

@@ -16,6 +16,8 @@ export const useAddToCart = (vehicleId: string) => {
   const { saveRecords } = useRecordActions()
 
   return async (part: CartPart): Promise<boolean> => {
+    // Cart items load after launch. When that fails, so does the write below, which reports it.
+    await store.database.loadHistory().catch(() => undefined)
     const items = store.getVehicleRecords('cartItem', vehicleId)
     const refusal = getAddRefusal(items, part)
     if (refusal) {
