@@ -69,7 +69,7 @@ const AccountSection = () => {
   }
 
   return (
-    <Stack gap="none">
+    <Stack gap="sm">
       <SectionHeader title={translate('account.section.title')} />
       <ListGroup>
         {account ? (

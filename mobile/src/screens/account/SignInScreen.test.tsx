@@ -42,6 +42,17 @@ test('signing in shows the restore, then returns to the caller', async () => {
   expect(await screen.findByText('Your garage is backed up.')).toBeOnTheScreen()
 })
 
+test('a first restore that fails says so on the Garage', async () => {
+  const { server } = await openSignIn()
+  server.overrideRoute('GET', '/sync', () => ({ status: 500 }))
+  await submitCredentials()
+  await screen.findByText('Sync failed')
+
+  await press('Back')
+
+  expect(await screen.findByText(/^Your garage has not finished syncing/)).toBeOnTheScreen()
+})
+
 test('a wrong password is named and keeps the form', async () => {
   await openSignIn()
 

@@ -5,7 +5,7 @@ import type { TypedDraft } from '@/store/recordTypes'
 import { createFakeServer } from '@dev/fakeServer/fakeServer'
 import { createErrorResponse } from '@dev/fakeServer/routeTypes'
 import { createLap, createVehicle, VEHICLE_ID } from '@test/recordFactories'
-import { press, readStoredRecords, renderApp } from '@test/renderApp'
+import { fill, press, readStoredRecords, renderApp } from '@test/renderApp'
 import { TEST_CREDENTIALS, TEST_USER_ID } from '@test/seedGarage'
 
 const GARAGE: TypedDraft[] = [{ type: 'vehicle', record: createVehicle() }]
@@ -34,6 +34,24 @@ test('a car that was deleted elsewhere can be saved as a copy', async () => {
   await press('Save as a copy')
 
   await waitFor(() => expect(server.state.getRecords(TEST_USER_ID)).toHaveLength(2))
+})
+
+test('a rejected lap syncs once its time is corrected', async () => {
+  const lap = createLap({ timeMs: 5000, trackId: 'track' })
+  const track = { id: 'track', name: 'Airfield', lengthKm: null, builtIn: false }
+  const { server } = await renderApp({
+    isSignedIn: true,
+    records: [...GARAGE, { type: 'track', record: track }, { type: 'lap', record: lap }],
+  })
+  await press('Review')
+
+  await press('Edit')
+  await fill('Lap time', '1:45.200')
+  await press(/^Save/)
+
+  await waitFor(() =>
+    expect(server.state.getRecord(TEST_USER_ID, 'lap', lap.id)?.data?.timeMs).toBe(105_200),
+  )
 })
 
 test('an unreadable record is listed', async () => {
