@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
 import { type ReactNode, useEffect } from 'react'
-import { Button, Text } from 'react-native'
+import { Text } from 'react-native'
 
 import { useGarageClient } from '@/context/GarageContext'
 import GarageProvider from '@/context/GarageProvider'
@@ -54,7 +54,7 @@ const prepareGarage = async ({ isSignedIn = false } = {}) => {
       <PlatformContext value={platform}>
         <SettingsProvider>
           <QueryClientProvider client={queryClient}>
-            <GarageProvider renderLoadError={(retry) => <Button title="Retry" onPress={retry} />}>
+            <GarageProvider renderLoadError={(retry) => <Text onPress={retry}>Retry</Text>}>
               <VehicleCount />
               <LapCount />
               {children}
