@@ -1,10 +1,21 @@
 from dataclasses import dataclass
+from functools import reduce
+from operator import or_
 from typing import Annotated, Any, Literal
 
-from pydantic import Field, SkipValidation, with_config
+from pydantic import (
+    Field,
+    GetJsonSchemaHandler,
+    GetPydanticSchema,
+    SkipValidation,
+    TypeAdapter,
+    with_config,
+)
+from pydantic.json_schema import JsonSchemaValue
+from pydantic_core import CoreSchema
 
 from rennbuch.schemas import Schema, Timestamp
-from rennbuch.sync.record_types import RecordTypeName
+from rennbuch.sync.record_types import RECORD_TYPES, RecordTypeName
 from rennbuch.sync.records import RecordId
 
 MAX_PUSH_RECORD_COUNT = 1000
@@ -16,14 +27,28 @@ RejectionCode = Literal[
 ]
 
 
+def describe_record_data(schema: CoreSchema, handler: GetJsonSchemaHandler) -> JsonSchemaValue:
+    """Adds each type's schema to OpenAPI. `data` stays an open object, as the batch accepts any."""
+    if handler.mode == "serialization":
+        return handler(schema)
+    record_data_union = reduce(or_, (record_type.schema for record_type in RECORD_TYPES))
+    references = handler(TypeAdapter(record_data_union).core_schema)["anyOf"]
+    return handler(schema) | {"x-record-schemas": references}
+
+
+UnparsedRecordData = Annotated[
+    dict[str, Any], GetPydanticSchema(get_pydantic_json_schema=describe_record_data)
+]
+
+
 class SyncRecord(Schema):
-    """A record, or its tombstone when `deletedAt` is set. docs/sync.md lists the `data` fields."""
+    """A record, or its tombstone when `deletedAt` is set. `type` selects the schema of `data`."""
 
     type: RecordTypeName
     id: RecordId
     updated_at: Timestamp
     deleted_at: Timestamp | None = None
-    data: dict[str, Any] | None = None
+    data: UnparsedRecordData | None = None
 
 
 class PushRequest(Schema):
