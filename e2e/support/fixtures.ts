@@ -7,11 +7,13 @@ import {
 
 import { PREVIEW_API_HOST } from '@dev/scripts/testStack'
 
+import { emulateFontScale } from './largeText'
 import { type LaunchOptions, Phone } from './Phone'
 
 interface PhoneOptions extends LaunchOptions {
   viewport?: { width: number; height: number }
   timezoneId?: string
+  fontScale?: number
 }
 
 interface Fixtures {
@@ -59,6 +61,9 @@ export const test = baseTest.extend<Fixtures>({
       })
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()))
       contexts.push(context)
+      if (options.fontScale) {
+        await emulateFontScale(context, options.fontScale)
+      }
       return Phone.launch(context, options)
     })
 

@@ -11,6 +11,7 @@ import type { LaunchOptions, Phone } from './Phone'
 interface Variant {
   settings: Partial<Settings>
   viewport: { width: number; height: number }
+  fontScale?: number
 }
 
 const VARIANTS: Record<string, Variant> = {
@@ -25,6 +26,11 @@ const VARIANTS: Record<string, Variant> = {
   'fr-light-320': {
     settings: { locale: 'fr', appearance: 'light', unitSystem: 'metric' },
     viewport: { width: 320, height: 693 },
+  },
+  'fr-light-large-text': {
+    settings: { locale: 'fr', appearance: 'light', unitSystem: 'imperial' },
+    viewport: { width: 390, height: 844 },
+    fontScale: 2,
   },
   'en-dark-430': {
     settings: { locale: 'en', appearance: 'dark', unitSystem: 'metric' },
@@ -41,17 +47,17 @@ interface CaptureTools {
   api: APIRequestContext
 }
 
-/** Runs `visitScreens` once for each language, appearance and width. */
+/** Runs `visitScreens` once for each language, appearance, width and text size. */
 export const captureScreens = (
   title: string,
   visitScreens: (tools: CaptureTools) => Promise<void>,
 ): void => {
-  for (const [variantName, { settings, viewport }] of Object.entries(VARIANTS)) {
+  for (const [variantName, { settings, ...device }] of Object.entries(VARIANTS)) {
     test(`${title} @${variantName}`, ({ launchPhone, api }) =>
       visitScreens({
         api,
         launchPhone: (options) =>
-          launchPhone({ ...options, viewport, settings: { ...settings, ...options?.settings } }),
+          launchPhone({ ...options, ...device, settings: { ...settings, ...options?.settings } }),
         capture: async (target, name) => {
           const page = 'page' in target ? target.page : target
           await page.waitForTimeout(SETTLE_MS)
