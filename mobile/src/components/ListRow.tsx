@@ -5,6 +5,7 @@ import Icon, { type IconName } from '@/components/Icon'
 import IconTile from '@/components/IconTile'
 import Text from '@/components/Text'
 import Touchable, { type TouchableProps } from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { ColorName } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
 
@@ -30,10 +31,13 @@ const ListRow = ({
   children,
   ...touchableProps
 }: ListRowProps) => {
+  const isTextLarge = useIsTextLarge()
+  const hasIcon = icon !== undefined && !isTextLarge
+
   const content = (
     <>
-      {icon && <IconTile icon={icon} color={color} />}
-      <View style={[styles.texts, !icon && styles.textsWithoutIcon]}>
+      {hasIcon && <IconTile icon={icon} color={color} />}
+      <View style={[styles.texts, !hasIcon && styles.textsWithoutIcon]}>
         <Text variant="bodyStrong" color={color}>
           {title}
         </Text>

@@ -29,7 +29,7 @@ export const garage: typeof english = {
     other: '%{count} à installer',
   },
   addFirstPart: 'Ajouter une pièce',
-  askAnything: 'Posez une question',
+  askAnything: 'Vos questions',
   exportPdf: 'Exporter en PDF',
   buildSheet: 'Fiche du projet',
   editCar: 'Modifier la voiture',

@@ -29,7 +29,7 @@ const AttributeBar = ({ attribute, delta, total }: AttributeScore) => {
         total,
       })}
     >
-      <Row gap="xs" align="baseline">
+      <Row gap="xs" align="baseline" justify="flex-end" wrap>
         <Text variant="bodyStrong" style={styles.name}>
           {name}
         </Text>
@@ -64,7 +64,7 @@ const AttributeBar = ({ attribute, delta, total }: AttributeScore) => {
 }
 
 const styles = StyleSheet.create({
-  name: { flex: 1 },
+  name: { flexGrow: 1 },
   track: { height: 8, overflow: 'hidden', borderRadius: radius.pill },
   segment: { position: 'absolute', height: '100%' },
 })

@@ -3,10 +3,11 @@ import { type Control, useWatch } from 'react-hook-form'
 import { StyleSheet } from 'react-native'
 
 import Button from '@/components/Button'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
 import Row from '@/components/Row'
 import SectionHeader from '@/components/SectionHeader'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { RANGES } from '@/domain/limits'
 import { createIntegerCodec, createQuantityCodec } from '@/domain/numberCodec'
@@ -21,6 +22,7 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
   const translate = useTranslate()
   const formatter = useFormatter()
   const [system, attributeDeltas] = useWatch({ control, name: ['system', 'attributeDeltas'] })
+  const isTextLarge = useIsTextLarge()
   const [isExpanded, setIsExpanded] = useState(false)
 
   // An attribute of another system is never hidden while it has a value.
@@ -35,7 +37,7 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow>
         <FormNumberField
           control={control}
           name="powerDeltaKw"
@@ -43,7 +45,6 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
           placeholder="0"
           codec={createQuantityCodec(formatter, 'power', 1)}
           range={RANGES.powerDeltaKw}
-          style={fieldStyles.column}
         />
         <FormNumberField
           control={control}
@@ -52,9 +53,8 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
           placeholder="0"
           codec={createQuantityCodec(formatter, 'torque', 1)}
           range={RANGES.torqueDeltaNm}
-          style={fieldStyles.column}
         />
-      </Row>
+      </FieldRow>
       <SectionHeader title={translate('build.points')} />
       <Row wrap align="flex-end">
         {visibleAttributes.map((attribute) => (
@@ -67,7 +67,7 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
             codec={createIntegerCodec(formatter)}
             range={RANGES.attributeDelta}
             onFocus={() => setIsExpanded(isExpanded || otherAttributes.includes(attribute))}
-            style={styles.attribute}
+            style={isTextLarge ? styles.wideAttribute : styles.attribute}
           />
         ))}
       </Row>
@@ -84,6 +84,7 @@ const PartEffectFields = ({ control }: PartEffectFieldsProps) => {
 
 const styles = StyleSheet.create({
   attribute: { flexBasis: 108, flexGrow: 1 },
+  wideAttribute: { width: '100%' },
 })
 
 export default PartEffectFields

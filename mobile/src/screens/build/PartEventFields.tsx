@@ -1,9 +1,8 @@
 import type { Control, FieldPathByValue, FieldValues } from 'react-hook-form'
 
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormDateField from '@/components/form/FormDateField'
 import FormNumberField from '@/components/form/FormNumberField'
-import Row from '@/components/Row'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { CalendarDate } from '@/domain/calendarDate'
 import { RANGES } from '@/domain/limits'
@@ -31,14 +30,13 @@ const PartEventFields = <Values extends FieldValues>({
   const formatter = useFormatter()
 
   return (
-    <Row align="flex-start">
+    <FieldRow weights={[6, 5]}>
       <FormDateField
         control={control}
         name={dateName}
         label={translate(action === 'install' ? 'build.installDate' : 'build.removalDate')}
         minimumDate={minimumDate ?? undefined}
         maximumDate={maximumDate ?? undefined}
-        style={[fieldStyles.column, { flexGrow: 1.2 }]}
       />
       <FormNumberField
         control={control}
@@ -47,9 +45,8 @@ const PartEventFields = <Values extends FieldValues>({
         placeholder={translate('common.optional')}
         codec={createOdometerCodec(formatter)}
         range={RANGES.odometerKm}
-        style={fieldStyles.column}
       />
-    </Row>
+    </FieldRow>
   )
 }
 

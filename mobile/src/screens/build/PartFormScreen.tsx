@@ -2,12 +2,11 @@ import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 
 import Button from '@/components/Button'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
 import FormTextField from '@/components/form/FormTextField'
 import { useDiscardGuard } from '@/components/form/useDiscardGuard'
 import MissingRecordScreen from '@/components/MissingRecordScreen'
-import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import { useRecordActions } from '@/components/useRecordActions'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
@@ -106,7 +105,7 @@ const PartForm = ({ title, vehicle, part }: PartFormProps) => {
       <PartTypeFields control={control} />
       <PartStateFields control={control} part={part} />
       <PartEffectFields control={control} />
-      <Row align="flex-start">
+      <FieldRow>
         <FormNumberField
           control={control}
           name="priceCents"
@@ -114,7 +113,6 @@ const PartForm = ({ title, vehicle, part }: PartFormProps) => {
           placeholder={translate('common.optional')}
           codec={createMoneyCodec(formatter)}
           range={RANGES.moneyCents}
-          style={fieldStyles.column}
         />
         <FormNumberField
           control={control}
@@ -123,9 +121,8 @@ const PartForm = ({ title, vehicle, part }: PartFormProps) => {
           codec={createIntegerCodec(formatter)}
           range={RANGES.partQuantity}
           isRequired
-          style={fieldStyles.column}
         />
-      </Row>
+      </FieldRow>
       <FormTextField
         control={control}
         name="notes"

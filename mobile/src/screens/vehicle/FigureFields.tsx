@@ -1,8 +1,7 @@
 import type { Control } from 'react-hook-form'
 
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
-import Row from '@/components/Row'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { RANGES } from '@/domain/limits'
 import { createOdometerCodec, createQuantityCodec } from '@/domain/numberCodec'
@@ -18,7 +17,7 @@ const FigureFields = ({ control }: FigureFieldsProps) => {
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow>
         <FormNumberField
           control={control}
           name="stockPowerKw"
@@ -26,7 +25,6 @@ const FigureFields = ({ control }: FigureFieldsProps) => {
           codec={createQuantityCodec(formatter, 'power', 0)}
           range={RANGES.stockPowerKw}
           isRequired
-          style={fieldStyles.column}
         />
         <FormNumberField
           control={control}
@@ -35,9 +33,8 @@ const FigureFields = ({ control }: FigureFieldsProps) => {
           codec={createQuantityCodec(formatter, 'torque', 0)}
           range={RANGES.stockTorqueNm}
           isRequired
-          style={fieldStyles.column}
         />
-      </Row>
+      </FieldRow>
       <FormNumberField
         control={control}
         name="odometerKm"

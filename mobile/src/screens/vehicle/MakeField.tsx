@@ -1,6 +1,5 @@
 import { type Control, useController } from 'react-hook-form'
 
-import { fieldStyles } from '@/components/form/Field'
 import SelectField from '@/components/form/SelectField'
 import { useTranslate } from '@/context/SettingsContext'
 import { MAKES } from '@/domain/records'
@@ -22,7 +21,6 @@ const MakeField = ({ control }: MakeFieldProps) => {
       options={MAKE_OPTIONS}
       value={field.value}
       onChange={field.onChange}
-      style={[fieldStyles.column, { flexGrow: 1.5 }]}
     />
   )
 }

@@ -1,8 +1,7 @@
 import { type Control, useController, useWatch } from 'react-hook-form'
 
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import SelectField from '@/components/form/SelectField'
-import Row from '@/components/Row'
 import { useTranslate } from '@/context/SettingsContext'
 import { filterByYearAndMake, listModels, listYears, type TrimVariant } from '@/domain/trims'
 import MakeField from '@/screens/vehicle/MakeField'
@@ -23,16 +22,15 @@ const ModelPickers = ({ control, variants }: ModelPickersProps) => {
 
   return (
     <>
-      <Row align="flex-start">
+      <FieldRow weights={[2, 3]}>
         <SelectField
           label={translate('vehicle.year')}
           options={listYears(variants).map(toOption)}
           value={year.value}
           onChange={year.onChange}
-          style={fieldStyles.column}
         />
         <MakeField control={control} />
-      </Row>
+      </FieldRow>
       <SelectField
         label={translate('vehicle.model')}
         options={listModels(filterByYearAndMake(variants, year.value, make)).map(toOption)}

@@ -2,10 +2,10 @@ import { type Control, useController } from 'react-hook-form'
 
 import Banner from '@/components/Banner'
 import ChipGroup from '@/components/ChipGroup'
-import Field, { fieldStyles } from '@/components/form/Field'
+import Field from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
 import FormTextField from '@/components/form/FormTextField'
-import Row from '@/components/Row'
 import { useTranslate } from '@/context/SettingsContext'
 import { MAX_LENGTHS, RANGES } from '@/domain/limits'
 import type { NumberCodec } from '@/domain/numberCodec'
@@ -33,7 +33,7 @@ const ModelTextFields = ({ control }: ModelTextFieldsProps) => {
   return (
     <>
       <Banner message={translate('vehicle.noFitmentNotice')} />
-      <Row align="flex-start">
+      <FieldRow weights={[2, 3]}>
         <FormNumberField
           control={control}
           name="year"
@@ -41,10 +41,9 @@ const ModelTextFields = ({ control }: ModelTextFieldsProps) => {
           codec={YEAR_CODEC}
           range={RANGES.year}
           isRequired
-          style={fieldStyles.column}
         />
         <MakeField control={control} />
-      </Row>
+      </FieldRow>
       <FormTextField
         control={control}
         name="model"
