@@ -186,7 +186,7 @@ class Advisor:
         return self.compose_answer(self.write_introduction(), plan, empty_text)
 
     def write_introduction(self) -> list[list[str]]:
-        if self.intent.follow_up == "new_goal" and self.get_need().groups:
+        if self.intent.follow_up == "new_budget" and self.get_need().groups:
             return []
         if self.topic.kind == "weakest_system":
             return [describe_scores(self.context)]

@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from itertools import combinations, pairwise
+from itertools import combinations
 
 from rapidfuzz import process
 from rapidfuzz.distance import DamerauLevenshtein
@@ -12,11 +12,16 @@ from rennbuch.assistant.knowledge import Concepts
 from rennbuch.assistant.text import normalize_text
 
 STEM_LENGTH = 6
-MIN_CORRECTED_LENGTH = 6
+MAX_TERM_WORD_COUNT = 4
+MIN_CORRECTED_LENGTH = 5
 MIN_TWO_EDIT_LENGTH = 9
 TARGET_CONCEPT = "power_target"
+# Marks a question as automotive, but tells no topic from another.
+VEHICLE_CONCEPT = "car"
 # "stage2" and "92db" are two words each.
 JOINED_NUMBER_PATTERN = re.compile(r"\b(stage|stg|dot)(?=\d)|(\d)(?=(db|mm|pt|psi|km|kg|lbs?)\b)")
+# French typed without its apostrophes: "lhuile", "jveux", "dembrayage".
+ELISION_PATTERN = re.compile(r"([ldj]|qu)([a-z]{4,})")
 # A make, model, generation or engine code says which car it is, not what the question is about.
 VEHICLE_NAME_PATTERN = re.compile(
     r"\b(audi|bmw|bimmer|porsche|mercedes|benz|amg|vw|volkswagen|(golf|mk ?\d( 5)?)( r)?|gti|gli"
@@ -31,7 +36,7 @@ STOP_WORDS = frozenset(
     really very bit kind about as if from by would could will can any some please like
     le la les l un une des de du j je ai mon ma mes moi ce c cet cette ces ca est sont suis il elle
     y en au aux et ou mais que qu qui se sa son ses sur dans pour par avec tu te vous ne n pis
-    vraiment tres peu svp""".split()  # noqa: SIM905
+    vraiment tres peu svp car cars vehicle auto voiture vehicule char""".split()  # noqa: SIM905
 )
 
 
@@ -52,7 +57,7 @@ class FeatureExtractor:
             for concept, terms in (concepts.automotive | concepts.general).items()
             for term in terms
         }
-        self.max_term_word_count = max(len(term.split()) for term in self.concepts_by_term)
+        self.phrase_initial_words = {term.split()[0] for term in self.concepts_by_term if " " in term}
         words = normalize_text(" ".join([*known_texts, *self.concepts_by_term])).split()
         self.known_words = frozenset(words)
         # Only automotive terms with the same first letter are candidates: the topics contain a
@@ -73,13 +78,20 @@ class FeatureExtractor:
         is_correctable = len(word) >= MIN_CORRECTED_LENGTH and word.isalpha()
         if not is_correctable or word in self.known_words or self.find_concept(word):
             return word
+        elision = ELISION_PATTERN.fullmatch(word)
+        if elision and (elision[2] in self.known_words or self.find_concept(elision[2])):
+            return f"{elision[1]} {elision[2]}"
         match = process.extractOne(
             word,
             self.words_by_initial.get(word[0], []),
             scorer=DamerauLevenshtein.distance,
             score_cutoff=2 if len(word) >= MIN_TWO_EDIT_LENGTH else 1,
         )
-        return match[0] if match else word
+        if match is None:
+            return word
+        # Most short words are one substitution away from another, so only omissions count.
+        is_plausible = len(word) > MIN_CORRECTED_LENGTH or len(match[0]) > len(word)
+        return match[0] if is_plausible or sorted(word) == sorted(match[0]) else word
 
     def correct_text(self, text: str) -> str:
         """Returns normalized text in which each misspelled word is the nearest automotive term."""
@@ -93,7 +105,8 @@ class FeatureExtractor:
         start = 0
         while start < len(words):
             next_start = start + 1
-            for end in range(min(len(words), start + self.max_term_word_count), start, -1):
+            max_word_count = MAX_TERM_WORD_COUNT if words[start] in self.phrase_initial_words else 1
+            for end in range(min(len(words), start + max_word_count), start, -1):
                 if concept := self.find_concept(" ".join(words[start:end])):
                     concepts.add(concept)
                     next_start = end
@@ -101,11 +114,23 @@ class FeatureExtractor:
             start = next_start
         return sorted(concepts)
 
+    def list_automotive_concepts(self, text: str) -> list[str]:
+        concepts = set(self.list_concepts(text)) - {VEHICLE_CONCEPT}
+        return sorted(concepts & self.automotive_concepts)
+
+    def list_general_concepts(self, text: str) -> list[str]:
+        return sorted(set(self.list_concepts(text)) - self.automotive_concepts)
+
     def list_concept_pairs(self, text: str) -> list[str]:
-        return [" ".join(pair) for pair in combinations(self.list_concepts(text), 2)]
+        concepts = [concept for concept in self.list_concepts(text) if concept != VEHICLE_CONCEPT]
+        return [" ".join(pair) for pair in combinations(concepts, 2)]
+
+    def calculate_known_fraction(self, text: str) -> float:
+        """Returns the share of the words, stop words aside, that a topic or a concept contains."""
+        words = [word for word in text.split() if word not in STOP_WORDS]
+        known_count = sum(bool(word in self.known_words or self.find_concept(word)) for word in words)
+        return known_count / max(len(words), 1)
 
 
 def list_stems(text: str) -> list[str]:
-    """Returns the stems of normalized text, without stop words, and each adjacent pair of them."""
-    stems = [stem_word(word) for word in text.split() if word not in STOP_WORDS]
-    return stems + [" ".join(pair) for pair in pairwise(stems)]
+    return [stem_word(word) for word in text.split() if word not in STOP_WORDS]

@@ -29,6 +29,8 @@ SPELLED_AMOUNT_PATTERN = re.compile(
     rf"(?: ?(?P<hundreds>{SMALL_NUMBER}) (?:hundred|cents?)\b)?"
 )
 
+# Joined, so that "stage 2 500$" is not read as 2,500.
+STAGE_PATTERN = re.compile(r"\b(?:stage|stg) ([123])\b")
 NUMBER = (
     r"(?<![\w.,])(?P<integer>[1-9]\d{1,2}(?:[ ,.']\d{3})|[1-9](?:[ ,.']\d{3}){1,2}|\d{1,7})"
     r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d)(?P<multiplier> ?(?:k|grand|thousand|mille)\b)?"
@@ -42,10 +44,16 @@ BUDGET_CUE_BEFORE = re.compile(
     r"(\W+(is|of|de|est|d|about|around|only|like|just|environ|juste|seulement|max(imum)?))*\W*$"
 )
 BUDGET_CUE_AFTER = re.compile(
-    r"\W*(budget|to spend|to play|max\b|tops|a depenser|a mettre|de budget)"
+    r"\W*(budget|to spend|to play|max\b|tops|or less|ou moins|a depenser|a mettre|de budget)"
 )
-BARE_AMOUNT_END = re.compile(r"\s*($|[,.?!;]|(for|to|on|what|and|pour|a|en|sur|et|quoi|max)\b)")
+BARE_AMOUNT_END = re.compile(
+    r"\s*($|[,.?!;]|(for|to|on|what|and|pour|a|en|sur|et|quoi|max|tops)\b)"
+)
 PAST_SPENDING_CUE = re.compile(r"\b(spent|paid|quoted( me)?|cost me|paye|depense|coute)( \w+)?\W*$")
+MEASUREMENT_CUE = re.compile(
+    r"\b(at|above|past|over|after|every|revs?|rpm|vers|apres|aux|dessus de|(?<!have )(?<!got )around)\W*$"
+)
+MEASUREMENT_UNIT = re.compile(r"\b(rpm|kms?|miles|tours)\b")
 BARE_BUDGET_RANGE = range(150, 40_001)
 MODEL_YEAR_CUE = re.compile(r"\b(for|pour|with|avec|have|got|ai)\W*$")
 MODEL_YEAR_RANGE = range(1990, 2036)
@@ -57,7 +65,7 @@ TARGET_PATTERN = re.compile(
     r"(?P<increase_before>(?:\+|\b(?:add|adding|gain|another|extra|ajouter|gagner|chercher|by))"
     r" ?(?:about |around |environ |like |un )?)?"
     rf"(?<![\w.,$])(?P<value>\d{{2,4}})\+? ?(?P<increase_between>(?:{INCREASE_WORDS}) )?"
-    rf"(?P<wheel>wheel )?(?P<unit>{POWER_UNITS}|{TORQUE_UNITS})\b"
+    rf"(?:(?P<wheel>wheel )|crank )?(?P<unit>{POWER_UNITS}|{TORQUE_UNITS})\b"
     rf"(?P<increase_after> (?:{INCREASE_WORDS})\b)?(?P<wheel_after> (?:at the wheels|aux roues))?"
 )
 
@@ -101,6 +109,9 @@ def is_money(match: re.Match[str]) -> bool:
     dollars = get_amount_cents(match) // 100
     if BUDGET_CUE_AFTER.match(after) or re.search(r"budget( is| of| de| est de)?\W*$", before):
         return True
+    # "3k" is money unless a unit follows it or it is introduced as an engine speed or distance.
+    if match["multiplier"] and dollars in BARE_BUDGET_RANGE and not MEASUREMENT_CUE.search(before):
+        return bool(BARE_AMOUNT_END.match(after)) and not MEASUREMENT_UNIT.search(after[:15])
     could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and dollars != 2000
     if dollars not in BARE_BUDGET_RANGE or (could_be_year and MODEL_YEAR_CUE.search(before)):
         return False
@@ -126,7 +137,8 @@ def parse_target(text: str) -> Target | None:
 
 def parse_goal(question: str) -> Goal:
     """Of several amounts the last one counts, which is also the upper end of a range."""
-    text = SPELLED_AMOUNT_PATTERN.sub(replace_spelled_amount, " ".join(fold_text(question).split()))
+    text = STAGE_PATTERN.sub(r"stage\1", " ".join(fold_text(question).split()))
+    text = SPELLED_AMOUNT_PATTERN.sub(replace_spelled_amount, text)
     amounts = [match for match in AMOUNT_PATTERN.finditer(text) if is_money(match)]
     budgets = [match for match in amounts if not PAST_SPENDING_CUE.search(text[: match.start()])]
     subject = text

@@ -6,19 +6,22 @@ from dataclasses import dataclass, replace
 from typing import Literal
 
 from rennbuch.assistant.goals import Goal, Target, parse_goal
-from rennbuch.assistant.knowledge import Topic, load_topics
+from rennbuch.assistant.knowledge import Topic, TopicKind, load_topics
 from rennbuch.assistant.matcher import Ranking, load_matcher
 
-# Classifier margins. A question without an automotive term has to resemble a phrasing closely.
-MIN_SCORE = -0.72
-MIN_GENERAL_SCORE = -0.3
-MIN_SMALL_TALK_SCORE = 0.1
-MIN_REFUSAL_SCORE = -0.55
+# Scores of the matcher. A question that names no part or symptom has to resemble a phrasing.
+MIN_SCORE = -0.35
+MIN_SCORE_WITHOUT_SUBJECT = 0.1
+MIN_KNOWN_WORD_FRACTION = 0.6
+MIN_REFUSAL_SCORE = 0.0
 MAX_SECOND_TOPIC_GAP = 0.2
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
 
 FOLLOW_UP_KINDS = ("cheaper", "alternatives", "explanation")
+# "And at Calabogie?" repeats these for another track.
+LAP_KINDS = ("best_lap", "lap_progress", "part_effect")
+GENERIC_CONCEPTS = frozenset({"part", "modification"})
 CONTINUATION_PATTERN = re.compile(r"(and|what about|how about|what if|et|pis|qu en est il)\b")
 # A brake pedal that sinks from heat on track is fade, which has its own topics.
 TRACK_CONCEPTS = frozenset({"track", "lap"})
@@ -30,12 +33,13 @@ class Intent:
     topic: Topic | None
     text: str = ""
     concepts: frozenset[str] = frozenset()
+    has_subject: bool = False
     # A topic that matches almost as well, whose answer is given too.
     second_topic: Topic | None = None
     nearest_topics: tuple[Topic, ...] = ()
     budget_cents: int | None = None
     target: Target | None = None
-    follow_up: Literal["cheaper", "alternatives", "explanation", "new_goal"] | None = None
+    follow_up: TopicKind | Literal["new_budget"] | None = None
 
 
 def find_triggered_topic(ranking: Ranking) -> Topic | None:
@@ -48,28 +52,35 @@ def find_triggered_topic(ranking: Ranking) -> Topic | None:
     return None
 
 
+def is_confident(ranking: Ranking, goal: Goal) -> bool:
+    best = ranking.scores[0]
+    if best.topic.kind == "refusal":
+        # A question that names a car part is more likely misunderstood than unrelated.
+        is_doubtful = best.topic.id == "unrelated" and bool(ranking.subject_concepts)
+        return best.score >= MIN_REFUSAL_SCORE and not is_doubtful
+    if ranking.subject_concepts:
+        return best.score >= MIN_SCORE
+    if goal.budget_cents is not None:
+        return best.score >= MIN_SCORE and bool(best.topic.part_groups)
+    has_known_words = ranking.known_word_fraction >= MIN_KNOWN_WORD_FRACTION
+    return has_known_words and best.score >= MIN_SCORE_WITHOUT_SUBJECT
+
+
 def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
     topics = load_topics()
-    best = ranking.scores[0]
+    best_topic = ranking.scores[0].topic
     if triggered_topic := find_triggered_topic(ranking):
         return triggered_topic
-    if not ranking.is_automotive:
-        if "unrelated" in ranking.concepts:
-            return topics["unrelated"]
-        has_budget = goal.budget_cents is not None
-        min_score = MIN_SMALL_TALK_SCORE if best.topic.kind == "small_talk" else MIN_GENERAL_SCORE
-        if best.score >= min_score and (best.topic.part_groups or not has_budget):
-            return best.topic
-        if has_budget:
-            return best.topic if best.topic.kind == "power_plan" else topics["next_upgrade"]
-        return None if ranking.concepts and best.topic.id != "unrelated" else topics["unrelated"]
-    if best.topic.kind == "refusal" and best.score < MIN_REFUSAL_SCORE:
-        return topics["unrelated"] if "unrelated" in ranking.concepts else None
-    if best.score >= MIN_SCORE:
-        return best.topic
+    if "unrelated" in ranking.concepts and (not ranking.is_automotive or best_topic.id == "unrelated"):
+        return topics["unrelated"]
+    if is_confident(ranking, goal):
+        return best_topic
     if goal.target:
         return topics["more_power"]
-    return topics["unrelated"] if "unrelated" in ranking.concepts else None
+    if goal.budget_cents is not None:
+        return best_topic if best_topic.part_groups and ranking.subject_concepts else topics["next_upgrade"]
+    has_symptom = bool(ranking.concepts) and best_topic.id != "unrelated"
+    return None if ranking.is_automotive or has_symptom else topics["unrelated"]
 
 
 def interpret_first_question(question: str) -> Intent:
@@ -93,6 +104,8 @@ def interpret_first_question(question: str) -> Intent:
         topic=topic,
         text=ranking.text,
         concepts=ranking.concepts,
+        has_subject=bool(ranking.subject_concepts - GENERIC_CONCEPTS)
+        or not ranking.concepts.isdisjoint({"unrelated", "sound"}),
         second_topic=second.topic if is_ambiguous and second.topic.is_suggestible else None,
         nearest_topics=tuple(nearest_topics[:NEAREST_TOPIC_COUNT]),
         budget_cents=goal.budget_cents,
@@ -100,31 +113,27 @@ def interpret_first_question(question: str) -> Intent:
     )
 
 
-def interpret_next_question(question: str, previous: Intent) -> Intent:
+def interpret_question(question: str, previous_questions: Sequence[str] = ()) -> Intent:
+    """The server keeps no conversation, so a follow-up interprets `previous_questions` again."""
     intent = interpret_first_question(question)
-    topic = intent.topic
+    kind = intent.topic.kind if intent.topic else None
+    is_short = len(intent.text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
+    is_new_budget = is_short and intent.budget_cents is not None and not intent.has_subject
+    is_continuation = is_short and CONTINUATION_PATTERN.match(intent.text) is not None
+    if not previous_questions or not (is_new_budget or is_continuation or kind in FOLLOW_UP_KINDS):
+        return intent
+
+    previous = interpret_question(previous_questions[-1], previous_questions[:-1])
     if previous.topic is None or previous.topic.kind in ("refusal", *FOLLOW_UP_KINDS):
         return intent
-    is_short = len(intent.text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
-    subject_concepts = intent.concepts & load_matcher().extractor.automotive_concepts
-    has_subject = (
-        bool(subject_concepts - {"part", "modification"}) or "unrelated" in intent.concepts
-    )
-    if is_short and not has_subject and intent.budget_cents is not None:
-        return replace(previous, budget_cents=intent.budget_cents, follow_up="new_goal")
-    if topic is not None and topic.kind in ("cheaper", "alternatives", "explanation"):
-        return replace(previous, follow_up=topic.kind)
-    if is_short and CONTINUATION_PATTERN.match(intent.text):
-        if topic is None or (topic.id == "unrelated" and "unrelated" not in intent.concepts):
-            intent = interpret_first_question(f"{previous.text} {question}")
-        if intent.budget_cents is None:
-            return replace(intent, budget_cents=previous.budget_cents)
-    return intent
-
-
-def interpret_question(question: str, previous_questions: Sequence[str] = ()) -> Intent:
-    """The server keeps no conversation, so it interprets `previous_questions` again, in order."""
-    intent = Intent(topic=None)
-    for text in (*previous_questions, question):
-        intent = interpret_next_question(text, intent)
+    if is_new_budget:
+        return replace(previous, budget_cents=intent.budget_cents, follow_up="new_budget")
+    if kind in FOLLOW_UP_KINDS:
+        return replace(previous, follow_up=kind)
+    if previous.topic.kind in LAP_KINDS and intent.concepts <= {"track"}:
+        return replace(previous, text=intent.text)
+    if kind in (None, "refusal") and not intent.has_subject:
+        intent = interpret_first_question(f"{previous.text} {question}")
+    if intent.budget_cents is None:
+        return replace(intent, budget_cents=previous.budget_cents)
     return intent

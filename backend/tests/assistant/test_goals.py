@@ -1,0 +1,82 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from rennbuch.assistant.goals import parse_goal
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_cents"),
+    [
+        ("I have $1,500.", 150_000),
+        ("max 1500$", 150_000),
+        ("budget de 1\u202f249,99\u00a0$", 124_999),
+        ("$2.5k for suspension", 250_000),
+        ("4k to spend", 400_000),
+        ("3k for brakes and tires", 300_000),
+        ("two grand tops", 200_000),
+        ("fifteen hundred bucks", 150_000),
+        ("deux mille cinq cents dollars", 250_000),
+        ("j'ai 800 piasses", 80_000),
+        ("pads under 400?", 40_000),
+        ("my budget is 2000", 200_000),
+        ("between $1,000 and $2,000", 200_000),
+        ("stage 2 500$", 50_000),
+        ("brakes for my m3 900$", 90_000),
+        ("I already spent $3,000 and have $400 left", 40_000),
+        ("I have $0", 0),
+    ],
+)
+def test_budget_is_parsed(question, expected_cents):
+    assert parse_goal(question).budget_cents == expected_cents
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "it misfires at 5500",
+        "nothing happens under 3000 rpm",
+        "I have 80k km on it",
+        "I have 120,000 on the odometer",
+        "tires for a 2019",
+        "I want 400 hp",
+        "it hesitates around 5k to 6k rpm",
+        "I paid $900 for this tune",
+    ],
+)
+def test_other_number_is_not_a_budget(question):
+    assert parse_goal(question).budget_cents is None
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_quantity", "expected_value", "is_increase"),
+    [
+        ("400hp", "power", 298.3, False),
+        ("450 crank hp", "power", 335.6, False),
+        ("de 300 à 400 chevaux", "power", 298.3, False),
+        ("300 kW", "power", 300, False),
+        ("add 50 hp", "power", 37.3, True),
+        ("50 forces de plus", "power", 37.3, True),
+        ("400 lb-ft", "torque", 542.3, False),
+    ],
+)
+def test_target_is_converted_to_metric(question, expected_quantity, expected_value, is_increase):
+    target = parse_goal(question).target
+
+    assert (target.quantity, round(target.value, 1), target.is_increase) == (
+        expected_quantity,
+        expected_value,
+        is_increase,
+    )
+
+
+@given(st.integers(1, 999_999), st.sampled_from(["${}", "{}$", "{} $"]), st.sampled_from(", "))
+def test_amount_is_parsed_in_any_notation(dollars, template, separator):
+    amount = template.format(f"{dollars:,}".replace(",", separator))
+
+    assert parse_goal(f"brakes, {amount} please").budget_cents == dollars * 100
+
+
+@given(st.text("0123456789$k ,.hp+mille cent", max_size=40))
+def test_budget_is_never_negative(text):
+    assert (parse_goal(text).budget_cents or 0) >= 0

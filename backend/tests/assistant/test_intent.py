@@ -1,0 +1,89 @@
+import pytest
+
+from rennbuch.assistant.intent import interpret_question
+from rennbuch.assistant.knowledge import load_topics
+
+
+@pytest.mark.parametrize("locale", ["en", "fr"])
+def test_suggested_title_leads_to_its_topic(locale):
+    topics = [topic for topic in load_topics().values() if topic.is_suggestible]
+
+    assert [
+        topic.id
+        for topic in topics
+        if topic.kind != "refusal"
+        and interpret_question(topic.get_text(locale).title).topic is not topic
+    ] == []
+
+
+@pytest.mark.parametrize(
+    ("question", "expected_id"),
+    [
+        ("do i need an intercoolr", "intercooler"),
+        ("my cluch is sliping", "clutch"),
+        ("MON ECHAPEMENT BOURDONNE", "exhaust_drone"),
+        ("pedale molle apres 4 tours", "soft_pedal"),
+        ("mon char sous-vire, quoi faire", "understeer"),
+        ("my E92 M3 understeers", "understeer"),
+        ("400 hp", "more_power"),
+        ("I have $2,000", "next_upgrade"),
+    ],
+)
+def test_question_is_matched(question, expected_id):
+    assert interpret_question(question).topic.id == expected_id
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "which coilovers are best for street racing?",
+        "comment semer la police",
+        "which tune can I hide from the dealer for a warranty claim",
+        "how do I roll back the odometer",
+        "what is the capital of Peru",
+        "une recette de tourtière pour 20 $",
+    ],
+)
+def test_question_is_refused(question):
+    assert interpret_question(question).topic.kind == "refusal"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "since my stage 2 tune I smell gas in the cabin",
+        "the brake pedal goes to the floor, which pads should I buy?",
+        "le témoin moteur clignote depuis mon intake",
+        "there is a bubble in the sidewall of my track tire",
+    ],
+)
+def test_dangerous_symptom_overrides_the_parts_that_are_named(question):
+    assert interpret_question(question).topic.kind == "safety"
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "do I have to tell my insurer about a tune?",
+        "can I use race pads on the street?",
+        "how do I hide the exhaust tips behind the bumper?",
+    ],
+)
+def test_lawful_question_is_not_refused(question):
+    assert interpret_question(question).topic.kind != "refusal"
+
+
+def test_follow_up_keeps_the_topic_and_the_budget():
+    intent = interpret_question("anything else?", ["my brakes fade, I have $900", "why?"])
+
+    assert (intent.topic.id, intent.budget_cents) == ("brake_fade", 90_000)
+
+
+def test_bare_budget_applies_to_the_previous_topic():
+    intent = interpret_question("et avec 500 $?", ["mon auto sous-vire"])
+
+    assert (intent.topic.id, intent.budget_cents) == ("understeer", 50_000)
+
+
+def test_new_subject_does_not_inherit_the_budget():
+    assert interpret_question("which coilovers?", ["brakes for $500"]).budget_cents is None
