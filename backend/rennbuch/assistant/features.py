@@ -57,7 +57,9 @@ class FeatureExtractor:
             for concept, terms in (concepts.automotive | concepts.general).items()
             for term in terms
         }
-        self.phrase_initial_words = {term.split()[0] for term in self.concepts_by_term if " " in term}
+        self.phrase_initial_words = {
+            term.split()[0] for term in self.concepts_by_term if " " in term
+        }
         words = normalize_text(" ".join([*known_texts, *self.concepts_by_term])).split()
         self.known_words = frozenset(words)
         # Only automotive terms with the same first letter are candidates: the topics contain a
@@ -128,7 +130,9 @@ class FeatureExtractor:
     def calculate_known_fraction(self, text: str) -> float:
         """Returns the share of the words, stop words aside, that a topic or a concept contains."""
         words = [word for word in text.split() if word not in STOP_WORDS]
-        known_count = sum(bool(word in self.known_words or self.find_concept(word)) for word in words)
+        known_count = sum(
+            bool(word in self.known_words or self.find_concept(word)) for word in words
+        )
         return known_count / max(len(words), 1)
 
 

@@ -19,6 +19,7 @@ from rennbuch.assistant.remarks import (
 )
 from rennbuch.assistant.schemas import ServiceReminder
 from rennbuch.sync.records import BuildPartData, ServiceType
+from rennbuch.systems import SYSTEM_ATTRIBUTES
 
 SERVICE_TYPES_BY_CONCEPT: dict[str, ServiceType] = {
     "oil": "oil",
@@ -34,6 +35,16 @@ GarageAnswerFunction = Callable[[VehicleContext, Intent], Answer | None]
 
 def sum_prices(parts: Sequence[BuildPartData]) -> int:
     return sum((part.price_cents or 0) * part.quantity for part in parts)
+
+
+def describe_system_spending(context: VehicleContext, parts: Sequence[BuildPartData]) -> str:
+    writer = context.writer
+    totals = [
+        f"{writer.format_sentence(f'system_{system}')} {writer.format_money(cents)}"
+        for system in SYSTEM_ATTRIBUTES
+        if (cents := sum_prices([part for part in parts if part.system == system]))
+    ]
+    return writer.format_sentence("spending_by_system", totals=writer.format_list(totals))
 
 
 def answer_spending(context: VehicleContext, intent: Intent) -> Answer | None:
@@ -52,6 +63,8 @@ def answer_spending(context: VehicleContext, intent: Intent) -> Answer | None:
             service=writer.format_money(request.service_spending_cents),
         )
     ]
+    if parts_cents:
+        sentences.append(describe_system_spending(context, bought_parts))
     if planned_cents:
         planned_total = writer.format_money(planned_cents)
         sentences.append(writer.format_sentence("planned_spending", total=planned_total))

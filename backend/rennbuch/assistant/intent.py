@@ -71,14 +71,20 @@ def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
     best_topic = ranking.scores[0].topic
     if triggered_topic := find_triggered_topic(ranking):
         return triggered_topic
-    if "unrelated" in ranking.concepts and (not ranking.is_automotive or best_topic.id == "unrelated"):
+    if "unrelated" in ranking.concepts and (
+        not ranking.is_automotive or best_topic.id == "unrelated"
+    ):
         return topics["unrelated"]
     if is_confident(ranking, goal):
         return best_topic
     if goal.target:
         return topics["more_power"]
     if goal.budget_cents is not None:
-        return best_topic if best_topic.part_groups and ranking.subject_concepts else topics["next_upgrade"]
+        return (
+            best_topic
+            if best_topic.part_groups and ranking.subject_concepts
+            else topics["next_upgrade"]
+        )
     has_symptom = bool(ranking.concepts) and best_topic.id != "unrelated"
     return None if ranking.is_automotive or has_symptom else topics["unrelated"]
 

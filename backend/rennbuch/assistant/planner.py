@@ -1,19 +1,29 @@
-"""Chooses a set of parts under a budget and the group rules, as a 0/1 integer program."""
+"""Chooses a set of parts under a budget and the group rules.
+
+This is a knapsack problem with exclusions and prerequisites, solved by dynamic programming over
+Pareto frontiers. Parts that share no group, directly or through others, are solved apart.
+"""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterator, Mapping, Sequence
+from itertools import islice
+from math import inf, sqrt
 from typing import NamedTuple
 
 import numpy as np
-from scipy.optimize import Bounds, LinearConstraint, milp
 
 from rennbuch.assistant.candidates import Candidate
+from rennbuch.assistant.frontier import (
+    EMPTY_SET_FRONTIER,
+    VALUE_EPSILON,
+    Frontier,
+    add_frontiers,
+    merge_frontiers,
+)
 
-MAX_PLAN_PART_COUNT = 12
-# Bounds the search on a pathological catalog; the best set found so far is then used.
-SOLVER_TIME_LIMIT_SECONDS = 1.0
-# All prices together weigh less than this much value, so price only breaks ties.
-PRICE_TIE_BREAK_WEIGHT = 0.01
+# Beyond these two limits the plan is valid but possibly not the best.
+MAX_UNGROUPED_OPTION_COUNT = 12
+MAX_STATE_COUNT = 256
 
 
 class Option(NamedTuple):
@@ -26,115 +36,135 @@ class Option(NamedTuple):
         return self.candidate.part.price_cents
 
 
-def remove_dominated_options(options: Sequence[Option]) -> list[Option]:
-    """Drops each option that an interchangeable one beats in both price and value."""
-    kept_options = []
-    values_by_groups: defaultdict[object, list[float]] = defaultdict(list)
-    for option in sorted(options, key=lambda option: (option.price_cents, -option.value)):
-        candidate = option.candidate
-        cheaper_values = values_by_groups[candidate.occupied_groups, candidate.missing_groups]
-        # Parts without a group do not exclude each other, so a plan could hold several.
-        capacity = 1 if candidate.occupied_groups else MAX_PLAN_PART_COUNT
-        if sum(value >= option.value for value in cheaper_values) < capacity:
-            cheaper_values.append(option.value)
-            kept_options.append(option)
-    return kept_options
+class GroupUse(NamedTuple):
+    """The groups that a part, or a set of parts, fills and still requires."""
+
+    filled: frozenset[str]
+    required: frozenset[str]
+
+    @property
+    def groups(self) -> frozenset[str]:
+        return self.filled | self.required
+
+
+def list_group_uses(options: Sequence[Option]) -> list[GroupUse]:
+    """Parts that require each other's group go together: a turbo takes the tune made for it."""
+    candidates = [option.candidate for option in options]
+    requirements = {
+        (candidate.group, group) for candidate in candidates for group in candidate.missing_groups
+    }
+    uses = []
+    for candidate in candidates:
+        provided = {f"{candidate.group} for {group}" for group in candidate.missing_groups}
+        needed = {
+            f"{group} for {candidate.group}"
+            for group in candidate.part.required_groups
+            if (group, candidate.group) in requirements
+        }
+        own_groups = candidate.occupied_groups or frozenset({str(candidate.part.id)})
+        filled = own_groups | provided if candidate.group else own_groups
+        uses.append(GroupUse(filled, candidate.missing_groups | needed))
+    return uses
 
 
 def remove_unneeded_options(options: Sequence[Option]) -> list[Option]:
     """Keeps the options with a value and, transitively, their possible prerequisites."""
-    needed_groups: frozenset[str] = frozenset()
+    needed_groups: set[str] = set()
     while True:
         kept_options = [
             option
             for option in options
             if option.value > 0 or option.candidate.occupied_groups & needed_groups
         ]
-        groups = needed_groups.union(
-            *(option.candidate.part.required_groups for option in kept_options)
-        )
-        if groups == needed_groups:
+        groups = {
+            group for option in kept_options for group in option.candidate.part.required_groups
+        }
+        if groups <= needed_groups:
             return kept_options
-        needed_groups = groups
+        needed_groups |= groups
 
 
-def build_group_constraints(options: Sequence[Option]) -> list[LinearConstraint]:
-    """At most one part fills a group, and a part comes only with its missing groups filled."""
-    candidates = [option.candidate for option in options]
-    rows, upper_bounds = [], []
-    groups = {group for candidate in candidates for group in candidate.occupied_groups}
-    for group in sorted(groups.union(*(candidate.missing_groups for candidate in candidates))):
-        fills = np.array([group in candidate.occupied_groups for candidate in candidates], float)
-        requires = np.array([group in candidate.missing_groups for candidate in candidates], float)
-        rows.append(fills)
-        upper_bounds.append(1)
-        if requires.any():
-            rows.append(requires - fills * min(requires.sum(), MAX_PLAN_PART_COUNT))
-            upper_bounds.append(0)
-    return [LinearConstraint(np.array(rows), ub=upper_bounds)] if rows else []
+def limit_ungrouped_options(options: Sequence[Option]) -> list[Option]:
+    """Ungrouped parts do not exclude each other, so only the most efficient are considered."""
+    ungrouped = sorted(
+        (option for option in options if not option.candidate.occupied_groups),
+        key=lambda option: -option.value / sqrt(option.price_cents + 1),
+    )
+    grouped = [option for option in options if option.candidate.occupied_groups]
+    return grouped + ungrouped[:MAX_UNGROUPED_OPTION_COUNT]
 
 
-def build_pairing_constraints(options: Sequence[Option]) -> list[LinearConstraint]:
-    """Parts that require each other's group go together: a turbo takes the tune made for it."""
-    candidates = [option.candidate for option in options]
-    constraints = []
-    for index, candidate in enumerate(candidates):
-        if not candidate.part.required_groups:
-            continue
-        partners = np.array(
-            [
-                other.group in candidate.part.required_groups
-                and candidate.group in other.missing_groups
-                for other in candidates
-            ],
-            float,
+def create_frontiers(options: Sequence[Option]) -> dict[GroupUse, Frontier]:
+    """Returns one frontier for each class of interchangeable options."""
+    indexes_by_use = defaultdict(list)
+    for index, use in enumerate(list_group_uses(options)):
+        indexes_by_use[use].append(index)
+    prices = np.array([option.price_cents for option in options], np.int64)
+    values = np.array([option.value for option in options], np.float64)
+    return {
+        use: merge_frontiers(
+            [Frontier(prices[indexes], values[indexes], [(index,) for index in indexes])]
         )
-        if partners.any():
-            partners[index] = -1
-            constraints.append(LinearConstraint(partners, lb=0))
-    return constraints
+        for use, indexes in indexes_by_use.items()
+    }
+
+
+def split_components(uses: Sequence[GroupUse]) -> Iterator[list[GroupUse]]:
+    """Yields the connected components of the graph in which a shared group is an edge."""
+    remaining = list(uses)
+    while remaining:
+        component = [remaining.pop()]
+        for member in component:
+            component += [use for use in remaining if not use.groups.isdisjoint(member.groups)]
+            remaining = [use for use in remaining if use.groups.isdisjoint(member.groups)]
+        yield component
+
+
+def solve_component(
+    uses: Sequence[GroupUse], frontiers: Mapping[GroupUse, Frontier], max_price: float
+) -> Frontier:
+    """A state holds only the groups that a later part can still fill or require."""
+    uses = sorted(uses, key=lambda use: -len(use.required))
+    initial_state = GroupUse(frozenset(), frozenset())
+    states = {initial_state: EMPTY_SET_FRONTIER}
+    for index, use in enumerate(uses):
+        later_uses = uses[index + 1 :]
+        fillable_groups = {group for later in later_uses for group in later.filled}
+        relevant_groups = {group for later in later_uses for group in later.groups}
+        transitions = list(states.items())
+        for state, frontier in states.items():
+            filled = state.filled | use.filled
+            next_state = GroupUse(filled, (state.required | use.required) - filled)
+            if state.filled.isdisjoint(use.filled) and next_state.required <= fillable_groups:
+                transitions.append((next_state, add_frontiers(frontier, frontiers[use], max_price)))
+        frontiers_by_state = defaultdict(list)
+        for state, frontier in transitions:
+            if frontier.index_sets and state.required <= fillable_groups:
+                relevant_state = GroupUse(state.filled & relevant_groups, state.required)
+                frontiers_by_state[relevant_state].append(frontier)
+        states = {
+            state: merge_frontiers(alternatives)
+            for state, alternatives in islice(frontiers_by_state.items(), MAX_STATE_COUNT)
+        }
+    return states[initial_state]
 
 
 def solve_plan(
-    options: Sequence[Option],
-    *,
-    budget_cents: int | None = None,
-    min_value: float | None = None,
-    max_part_count: int = MAX_PLAN_PART_COUNT,
+    options: Sequence[Option], *, budget_cents: int | None = None, min_value: float | None = None
 ) -> list[Candidate]:
-    """Returns the most valuable set or, given `min_value`, the cheapest set that reaches it.
+    """Returns the cheapest set that reaches `min_value`, or else the most valuable set.
 
-    The most valuable part comes first. The list is empty when no set meets the constraints.
+    The most valuable part comes first.
     """
-    affordable_options = [
-        option for option in options if budget_cents is None or option.price_cents <= budget_cents
-    ]
-    options = remove_dominated_options(remove_unneeded_options(affordable_options))
-    if not options:
-        return []
-    dollars = np.array([option.price_cents / 100 for option in options])
-    values = np.array([option.value for option in options])
-    constraints = [
-        LinearConstraint(np.ones(len(options)), ub=max_part_count),
-        *build_group_constraints(options),
-        *build_pairing_constraints(options),
-    ]
-    if budget_cents is not None:
-        constraints.append(LinearConstraint(dollars, ub=budget_cents / 100))
-    if min_value is None:
-        costs = PRICE_TIE_BREAK_WEIGHT * (dollars + 1) / (dollars + 1).max() / max_part_count
-        costs -= values
-    else:
-        constraints.append(LinearConstraint(values, lb=min_value))
-        costs = dollars + PRICE_TIE_BREAK_WEIGHT
-    result = milp(
-        costs,
-        constraints=constraints,
-        integrality=np.ones(len(options)),
-        bounds=Bounds(0, 1),
-        options={"time_limit": SOLVER_TIME_LIMIT_SECONDS, "mip_rel_gap": 0},
-    )
-    if result.x is None:
-        return []
-    chosen = [option for option, share in zip(options, result.x, strict=True) if share > 0.5]
+    max_price = inf if budget_cents is None else budget_cents
+    affordable_options = [option for option in options if option.price_cents <= max_price]
+    options = limit_ungrouped_options(remove_unneeded_options(affordable_options))
+    frontiers = create_frontiers(options)
+    frontier = EMPTY_SET_FRONTIER
+    for component in split_components(list(frontiers)):
+        component_frontier = solve_component(component, frontiers, max_price)
+        frontier = add_frontiers(frontier, component_frontier, max_price)
+    target_value = inf if min_value is None else min_value - VALUE_EPSILON
+    position = min(int(np.searchsorted(frontier.values, target_value)), len(frontier.values) - 1)
+    chosen = [options[index] for index in frontier.index_sets[position]]
     return [option.candidate for option in sorted(chosen, key=lambda option: -option.value)]

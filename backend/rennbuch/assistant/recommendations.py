@@ -3,7 +3,7 @@
 import re
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from math import sqrt
+from math import ceil, sqrt
 
 from rennbuch.assistant.candidates import BenefitFunction, Candidate
 from rennbuch.assistant.planner import Option, solve_plan
@@ -11,12 +11,14 @@ from rennbuch.catalog.service import FittingPart
 from rennbuch.sync.records import BuildPartData
 from rennbuch.systems import SYSTEM_ATTRIBUTES, AttributeKey
 
-# Without a budget an answer stays short.
 DEFAULT_GROUP_COUNT = 3
+# A topic with this many groups is a package: a budget is spread over all of them.
+MIN_PACKAGE_GROUP_COUNT = 6
 FALLBACK_PART_COUNT = 2
 # Each group is worth this share of the one before it, so the topic's order decides first.
 GROUP_PRIORITY_DECAY = 0.6
-FIRST_GROUP_VALUE = 1000
+# Values are rounded up to integers, which bounds the size of the planner's frontiers.
+FIRST_GROUP_VALUE = 300
 UNPREFERRED_NAME_FACTOR = 0.5
 
 
@@ -44,6 +46,10 @@ class Need:
         return gain / sqrt(candidate.part.price_cents + 1) / (1 + len(candidate.missing_groups))
 
 
+def is_affordable(candidate: Candidate, budget_cents: int | None) -> bool:
+    return budget_cents is None or candidate.part.price_cents <= budget_cents
+
+
 def solve_with_values(
     candidates: Sequence[Candidate], values: Mapping[object, float], budget_cents: int | None
 ) -> list[Candidate]:
@@ -51,28 +57,33 @@ def solve_with_values(
     return solve_plan(options, budget_cents=budget_cents)
 
 
+def list_alternatives(
+    need: Need, candidates: Sequence[Candidate], budget_cents: int | None
+) -> list[list[Candidate]]:
+    """Returns the affordable candidates of each group worth considering, by priority."""
+    is_package = budget_cents is not None and len(need.groups) >= MIN_PACKAGE_GROUP_COUNT
+    alternatives_by_group: list[list[Candidate]] = []
+    for group in need.groups:
+        # A secondary part is not worth a prerequisite that has nothing to do with the topic.
+        allows_any_prerequisite = is_package or not alternatives_by_group
+        alternatives = [
+            candidate
+            for candidate in candidates
+            if candidate.group == group
+            and is_affordable(candidate, budget_cents)
+            and candidate.is_improvement(need.get_benefit)
+            and (allows_any_prerequisite or candidate.missing_groups <= set(need.groups))
+        ]
+        if alternatives:
+            alternatives_by_group.append(alternatives)
+    return alternatives_by_group if is_package else alternatives_by_group[:DEFAULT_GROUP_COUNT]
+
+
 def choose_by_group(
     need: Need, candidates: Sequence[Candidate], budget_cents: int | None
 ) -> list[Candidate]:
-    alternatives_by_group = [
-        [
-            candidate
-            for candidate in candidates
-            if candidate.group == group and candidate.is_improvement(need.get_benefit)
-        ]
-        for group in need.groups
-    ]
-    available_groups = [alternatives for alternatives in alternatives_by_group if alternatives]
-    if budget_cents is None:
-        # A secondary part is not worth a prerequisite that has nothing to do with the topic.
-        available_groups = [
-            alternatives
-            for rank, alternatives in enumerate(available_groups)
-            if rank == 0
-            or any(option.missing_groups <= set(need.groups) for option in alternatives)
-        ][:DEFAULT_GROUP_COUNT]
     values: dict[object, float] = {}
-    for rank, alternatives in enumerate(available_groups):
+    for rank, alternatives in enumerate(list_alternatives(need, candidates, budget_cents)):
         if budget_cents is None:
             preferred = [candidate for candidate in alternatives if need.is_preferred(candidate)]
             alternatives = [max(preferred or alternatives, key=need.calculate_efficiency)]
@@ -80,7 +91,7 @@ def choose_by_group(
         for candidate, gain in zip(alternatives, gains, strict=True):
             value = FIRST_GROUP_VALUE * GROUP_PRIORITY_DECAY**rank * (1 + gain / max(*gains, 1) / 2)
             factor = 1 if need.is_preferred(candidate) else UNPREFERRED_NAME_FACTOR
-            values[candidate.part.id] = value * factor
+            values[candidate.part.id] = ceil(value * factor)
     return solve_with_values(candidates, values, budget_cents)
 
 
@@ -97,7 +108,7 @@ def choose_by_attribute(
         if candidate.part.system in systems
         and candidate.is_improvement(need.get_benefit)
         and candidate.calculate_gain(need.get_benefit) > 0
-        and (budget_cents is None or candidate.part.price_cents <= budget_cents)
+        and is_affordable(candidate, budget_cents)
     ]
     if need.groups:
         # The topic's own groups had nothing, so only parts of an unknown kind can still apply.
@@ -123,8 +134,4 @@ def choose_for_gain(
         for candidate in candidates
         if candidate.is_improvement(get_benefit)
     ]
-    if required_gain is not None:
-        plan = solve_plan(options, budget_cents=budget_cents, min_value=required_gain)
-        if plan:
-            return plan
-    return solve_plan(options, budget_cents=budget_cents)
+    return solve_plan(options, budget_cents=budget_cents, min_value=required_gain)

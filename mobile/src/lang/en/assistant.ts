@@ -1,6 +1,6 @@
 export const assistant = {
-  disclaimer: 'Automated answers. Have a mechanic check anything that affects safety.',
-  answerNote: 'Not professional mechanical advice',
+  disclaimer: 'Not professional mechanical advice.',
+  answerNote: 'Automated answer, not professional mechanical advice',
   welcomeTitle: 'Ask about your %{vehicle}',
   welcomeMessage:
     'Describe a symptom, a goal or a budget. Answers use your build and only parts that fit.',

@@ -1,13 +1,13 @@
 import type { assistant as english } from '@/lang/en/assistant'
 
 export const assistant: typeof english = {
-  disclaimer: 'Réponses automatisées. Pour la sécurité, consultez un mécanicien.',
-  answerNote: 'Ne remplace pas l’avis d’un mécanicien',
+  disclaimer: 'Ne remplace pas un mécanicien.',
+  answerNote: 'Réponse automatisée, pas un avis professionnel',
   welcomeTitle: 'Une question sur votre %{vehicle}?',
   welcomeMessage:
-    'Décrivez un symptôme, un objectif ou un budget. Les réponses tiennent compte de vos pièces et de la compatibilité.',
+    'Décrivez un symptôme, un objectif ou un budget. Je ne propose que des pièces compatibles.',
   inputLabel: 'Votre question',
-  placeholder: 'Posez votre question',
+  placeholder: 'Votre question',
   send: 'Envoyer',
   answering: 'J’examine votre voiture…',
   remaining: { one: '%{count} restant', other: '%{count} restants' },

@@ -44,6 +44,7 @@ const Composer = ({
       <Row gap="sm" style={[styles.composer, { backgroundColor: colors.surface }]}>
         <TextInput
           multiline
+          numberOfLines={text === '' ? 1 : undefined}
           value={text}
           editable={isEditable}
           onChangeText={onChangeText}
