@@ -20,7 +20,7 @@ const openExport = async () => {
 }
 
 const setSwitch = (label: string, value: boolean) =>
-  act(async () => fireEvent(screen.getByRole('switch', { name: label }), 'valueChange', value))
+  act(async () => fireEvent(screen.getByLabelText(label), 'valueChange', value))
 
 const exportPdf = async ({ platform }: RenderedApp) => {
   await press(/Export PDF$/)
