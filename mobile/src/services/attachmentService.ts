@@ -16,8 +16,6 @@ export const uploadAttachment = async (
   const form = new FormData()
   form.append('file', await files.createUploadPart(upload.fileName))
   await client.put(getAttachmentPath(upload.fileName), form, {
-    // Without this header, axios on React Native labels the body as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     params: { dataEpoch: upload.dataEpoch ?? undefined },
     timeout: UPLOAD_TIMEOUT_MS,
     signal: upload.signal,
