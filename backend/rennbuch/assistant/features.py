@@ -1,8 +1,9 @@
 """Turns a question into the terms that the matcher compares."""
 
 import re
+import sys
 from collections.abc import Iterable
-from itertools import combinations
+from itertools import combinations, pairwise
 
 from rapidfuzz import process
 from rapidfuzz.distance import DamerauLevenshtein
@@ -11,9 +12,19 @@ from rennbuch.assistant.goals import parse_target
 from rennbuch.assistant.knowledge import Concepts
 from rennbuch.assistant.text import normalize_text
 
+FEATURE_WEIGHTS = {
+    "automotive": 2,
+    "general": 1.5,
+    "concept_pair": 1,
+    "stem": 1,
+    "word_pair": 0.7,
+    "characters": 0.4,
+}
+NGRAM_LENGTH = 4
 STEM_LENGTH = 6
 MAX_TERM_WORD_COUNT = 4
 MIN_CORRECTED_LENGTH = 5
+MIN_SUBSTITUTED_LENGTH = 8
 MIN_TWO_EDIT_LENGTH = 9
 TARGET_CONCEPT = "power_target"
 # Marks a question as automotive, but tells no topic from another.
@@ -91,8 +102,8 @@ class FeatureExtractor:
         )
         if match is None:
             return word
-        # Most short words are one substitution away from another, so only omissions count.
-        is_plausible = len(word) > MIN_CORRECTED_LENGTH or len(match[0]) > len(word)
+        # Short words differ from each other by one substitution, so only omissions and swaps count.
+        is_plausible = len(word) >= MIN_SUBSTITUTED_LENGTH or len(match[0]) > len(word)
         return match[0] if is_plausible or sorted(word) == sorted(match[0]) else word
 
     def correct_text(self, text: str) -> str:
@@ -116,16 +127,29 @@ class FeatureExtractor:
             start = next_start
         return sorted(concepts)
 
-    def list_automotive_concepts(self, text: str) -> list[str]:
-        concepts = set(self.list_concepts(text)) - {VEHICLE_CONCEPT}
-        return sorted(concepts & self.automotive_concepts)
-
-    def list_general_concepts(self, text: str) -> list[str]:
-        return sorted(set(self.list_concepts(text)) - self.automotive_concepts)
-
-    def list_concept_pairs(self, text: str) -> list[str]:
+    def extract_features(self, text: str) -> dict[str, float]:
+        """Returns the features of normalized text, each with the weight of its kind."""
+        words = text.split()
+        content_words = [word for word in words if word not in STOP_WORDS]
         concepts = [concept for concept in self.list_concepts(text) if concept != VEHICLE_CONCEPT]
-        return [" ".join(pair) for pair in combinations(concepts, 2)]
+        padded_words = [f"_{word}_" for word in content_words]
+        features_by_kind: dict[str, Iterable[str]] = {
+            "automotive": (name for name in concepts if name in self.automotive_concepts),
+            "general": (name for name in concepts if name not in self.automotive_concepts),
+            "concept_pair": map(" ".join, combinations(concepts, 2)),
+            "stem": map(stem_word, content_words),
+            "word_pair": map(" ".join, pairwise(words)),
+            "characters": (
+                word[start : start + NGRAM_LENGTH]
+                for word in padded_words
+                for start in range(len(word) - NGRAM_LENGTH + 1)
+            ),
+        }
+        return {
+            sys.intern(f"{kind}:{feature}"): FEATURE_WEIGHTS[kind]
+            for kind, features in features_by_kind.items()
+            for feature in features
+        }
 
     def calculate_known_fraction(self, text: str) -> float:
         """Returns the share of the words, stop words aside, that a topic or a concept contains."""
@@ -134,7 +158,3 @@ class FeatureExtractor:
             bool(word in self.known_words or self.find_concept(word)) for word in words
         )
         return known_count / max(len(words), 1)
-
-
-def list_stems(text: str) -> list[str]:
-    return [stem_word(word) for word in text.split() if word not in STOP_WORDS]

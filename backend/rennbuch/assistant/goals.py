@@ -51,7 +51,8 @@ BARE_AMOUNT_END = re.compile(
 )
 PAST_SPENDING_CUE = re.compile(r"\b(spent|paid|quoted( me)?|cost me|paye|depense|coute)( \w+)?\W*$")
 MEASUREMENT_CUE = re.compile(
-    r"\b(at|above|past|over|after|every|revs?|rpm|vers|apres|aux|dessus de|(?<!have )(?<!got )around)\W*$"
+    r"\b(at|above|past|over|after|every|revs?|rpm|vers|apres|aux|dessus de"
+    r"|(?<!have )(?<!got )around)\W*$"
 )
 MEASUREMENT_UNIT = re.compile(r"\b(rpm|kms?|miles|tours)\b")
 BARE_BUDGET_RANGE = range(150, 40_001)

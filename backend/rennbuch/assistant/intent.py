@@ -10,10 +10,10 @@ from rennbuch.assistant.knowledge import Topic, TopicKind, load_topics
 from rennbuch.assistant.matcher import Ranking, load_matcher
 
 # Scores of the matcher. A question that names no part or symptom has to resemble a phrasing.
-MIN_SCORE = -0.35
-MIN_SCORE_WITHOUT_SUBJECT = 0.1
+MIN_SCORE = -0.4
+MIN_SCORE_WITHOUT_SUBJECT = 0.0
 MIN_KNOWN_WORD_FRACTION = 0.6
-MIN_REFUSAL_SCORE = 0.0
+MIN_REFUSAL_SCORE = -0.1
 MAX_SECOND_TOPIC_GAP = 0.2
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
