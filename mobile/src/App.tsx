@@ -1,10 +1,10 @@
+import { PortalProvider } from '@gorhom/portal'
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import * as SplashScreen from 'expo-splash-screen'
 import { useState } from 'react'
 import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
-import { Portal } from 'react-native-paper'
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
 
 import ErrorBoundary from '@/components/ErrorBoundary'
@@ -42,13 +42,13 @@ const App = ({ platform }: AppProps) => {
               <ThemeProvider>
                 <ErrorBoundary crashReporter={platform.crashReporter}>
                   <GarageProvider renderLoadError={renderLoadError}>
-                    <Portal.Host>
-                      <ConfirmationProvider>
+                    <ConfirmationProvider>
+                      <PortalProvider>
                         {(areFontsLoaded || fontError) && (
                           <AppNavigation onReady={SplashScreen.hide} />
                         )}
-                      </ConfirmationProvider>
-                    </Portal.Host>
+                      </PortalProvider>
+                    </ConfirmationProvider>
                   </GarageProvider>
                 </ErrorBoundary>
                 <ToastHost />

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet } from 'react-native'
-import { Modal, Portal } from 'react-native-paper'
+import { Modal } from 'react-native-paper'
 
 import Button from '@/components/Button'
 import Stack from '@/components/Stack'
@@ -8,6 +8,8 @@ import type { ConfirmationRequest } from '@/context/ConfirmationContext'
 import { useTranslate } from '@/context/SettingsContext'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
+
+const MODAL_THEME = { colors: { backdrop: '#00000080' } }
 
 interface ConfirmationDialogProps {
   request: ConfirmationRequest
@@ -19,35 +21,34 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
   const translate = useTranslate()
 
   return (
-    <Portal>
-      <Modal
-        visible
-        onDismiss={() => onAnswer(false)}
-        overlayAccessibilityLabel={translate('common.close')}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
-      >
-        <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
-          <Stack gap="sm">
-            <Text variant="title" role="heading">
-              {request.title}
-            </Text>
-            <Text color="textSecondary">{request.message}</Text>
-          </Stack>
-          <Stack gap="sm">
-            <Button
-              variant={request.isDestructive ? 'destructive' : 'primary'}
-              label={request.confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
-            <Button
-              variant="secondary"
-              label={request.cancelLabel ?? translate('common.cancel')}
-              onPress={() => onAnswer(false)}
-            />
-          </Stack>
-        </ScrollView>
-      </Modal>
-    </Portal>
+    <Modal
+      visible
+      theme={MODAL_THEME}
+      onDismiss={() => onAnswer(false)}
+      overlayAccessibilityLabel={translate('common.close')}
+      contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+    >
+      <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
+        <Stack gap="sm">
+          <Text variant="title" role="heading">
+            {request.title}
+          </Text>
+          <Text color="textSecondary">{request.message}</Text>
+        </Stack>
+        <Stack gap="sm">
+          <Button
+            variant={request.isDestructive ? 'destructive' : 'primary'}
+            label={request.confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+          <Button
+            variant="secondary"
+            label={request.cancelLabel ?? translate('common.cancel')}
+            onPress={() => onAnswer(false)}
+          />
+        </Stack>
+      </ScrollView>
+    </Modal>
   )
 }
 

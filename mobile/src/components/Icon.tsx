@@ -1,11 +1,16 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import createIconSet from '@expo/vector-icons/createIconSet'
 
 import type { ColorName } from '@/theme/colors'
+import type { ICON_NAMES } from '@/theme/iconNames'
 import { useTheme } from '@/theme/theme'
 
-export type IconName = keyof typeof MaterialCommunityIcons.glyphMap
+import iconGlyphs from '../../assets/generated/iconGlyphs.json'
 
-export const ICON_FONT_ASSETS = MaterialCommunityIcons.font
+export type IconName = (typeof ICON_NAMES)[number]
+
+const IconSet = createIconSet(iconGlyphs, 'RennbuchIcons', require('../../assets/generated/icons.ttf'))
+
+export const ICON_FONT_ASSETS = IconSet.font
 
 interface IconProps {
   name: IconName
@@ -16,7 +21,7 @@ interface IconProps {
 /** A decorative icon. The control that holds it carries the screen-reader label. */
 const Icon = ({ name, size = 24, color = 'text' }: IconProps) => {
   const { colors } = useTheme()
-  return <MaterialCommunityIcons name={name} size={size} color={colors[color]} aria-hidden />
+  return <IconSet name={name} size={size} color={colors[color]} aria-hidden />
 }
 
 export default Icon

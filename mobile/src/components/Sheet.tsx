@@ -3,9 +3,9 @@ import BottomSheet, {
   type BottomSheetBackdropProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet'
+import { Portal } from '@gorhom/portal'
 import { type ReactNode, useEffect } from 'react'
 import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { Portal } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Text from '@/components/Text'
