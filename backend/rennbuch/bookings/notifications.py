@@ -35,7 +35,13 @@ async def save_booking_record(session: AsyncSession, booking: Booking) -> None:
 
 
 def enqueue_booking_mail(
-    session: AsyncSession, booking: Booking, template_name: str, recipient: str, locale: Locale
+    session: AsyncSession,
+    booking: Booking,
+    template_name: str,
+    recipient: str,
+    locale: Locale,
+    *,
+    is_erasable: bool = True,
 ) -> None:
     enqueue_mail(
         session,
@@ -47,7 +53,7 @@ def enqueue_booking_mail(
             "garage": booking.garage,
             "service_name": translate(locale, f"bookings.service_types.{booking.service_type}"),
         },
-        user_id=booking.user_id,
+        user_id=booking.user_id if is_erasable else None,
     )
 
 
@@ -56,7 +62,11 @@ def enqueue_customer_mail(session: AsyncSession, booking: Booking) -> None:
 
 
 def enqueue_garage_mail(session: AsyncSession, booking: Booking) -> None:
-    enqueue_booking_mail(session, booking, "garage", booking.garage.email, booking.garage.locale)
+    """A cancellation outlives the customer's erasure, or the garage would still expect the car."""
+    garage, is_erasable = booking.garage, booking.status != "cancelled"
+    enqueue_booking_mail(
+        session, booking, "garage", garage.email, garage.locale, is_erasable=is_erasable
+    )
 
 
 async def publish_status(session: AsyncSession, booking: Booking) -> None:

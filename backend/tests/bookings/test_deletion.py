@@ -6,6 +6,7 @@ from rennbuch.bookings.models import Booking
 from rennbuch.bookings.tasks import cancel_bookings_of_deleted_vehicles
 from tests.bookings.helpers import (
     MONDAY_SLOT,
+    cancel_booking,
     get_booking_path,
     list_free_slots,
     pull_booking,
@@ -79,3 +80,11 @@ async def test_erasure_tells_the_garage_without_naming_the_customer(
     assert mail["recipient"] == "atelier@example.com"
     assert mail["subject"].startswith("Rendez-vous annulé")
     assert user.email not in mail["body"]
+
+
+async def test_erasure_keeps_the_garages_unsent_cancellation(client, booking, get_queued_mail):
+    await cancel_booking(client, booking)
+
+    await client.delete("/me/data")
+
+    assert (await get_queued_mail())[-1]["subject"].startswith("Rendez-vous annulé")
