@@ -28,8 +28,7 @@ async def reconcile_due_orders(session: AsyncSession, gateway: PaymentGateway | 
             return
         payments = await asyncio.gather(*(_request_payment(gateway, order) for order in orders))
         for order, payment in zip(orders, payments, strict=True):
-            await apply_payment(session, order, payment)
-            await session.commit()
+            await _commit_payment(session, order, payment)
 
 
 async def reconcile_order(
@@ -80,6 +79,17 @@ async def _claim_due_orders(session: AsyncSession) -> list[Order]:
         order.reconcile_at = now + (PENDING_RECONCILE_INTERVAL if is_pending else RETRY_INTERVAL)
     await session.commit()
     return orders
+
+
+async def _commit_payment(session: AsyncSession, order: Order, payment: Payment | None) -> None:
+    """Logs a failure, which would otherwise block the same later orders on every run."""
+    order_id = order.id
+    try:
+        async with session.begin_nested():
+            await apply_payment(session, order, payment)
+    except Exception:
+        logger.exception("settlement of order_id=%s failed", order_id)
+    await session.commit()
 
 
 async def _request_payment(gateway: PaymentGateway | None, order: Order) -> Payment | None:

@@ -14,6 +14,7 @@ from tests.orders.helpers import (
     list_orders,
     place_order,
     pull_build_parts,
+    save_vehicle,
     schedule_reconciliation,
     update_part,
 )
@@ -58,6 +59,24 @@ async def test_crash_between_charge_and_commit_is_reconciled(
     assert await get_outcome(buyer) == ("paid", None)
     assert get_payment_statuses(ledger) == ["paid"]
     assert len(await pull_build_parts(buyer)) == 1
+
+
+async def test_order_that_cannot_be_settled_does_not_block_the_others(
+    buyer, part, create_part, create_account, create_client, transport, run_reconciliation
+):
+    other_user = await create_account()
+    await save_vehicle(other_user)
+    other_buyer = await create_client(other_user)
+    transport.response_error = httpx2.ReadTimeout("no response")
+    await place_order(buyer, part)
+    await place_order(other_buyer, await create_part())
+    transport.clear_errors()
+    # No build part can hold this value.
+    await update_part(part, power_delta_kw=5000)
+
+    await run_reconciliation()
+
+    assert await get_outcome(other_buyer) == ("paid", None)
 
 
 async def test_crash_before_charge_expires_unpaid(
