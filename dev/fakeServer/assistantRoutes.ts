@@ -27,7 +27,7 @@ export const createAssistantRoutes: RouteFactory = (state) => {
           parts,
           highlights: [],
           suggestions: parts.length > 0 ? ['Anything cheaper?'] : [],
-          topicId: 'next_upgrade',
+          topicIds: ['next_upgrade'],
           remainingMessageCount: DAILY_LIMIT - messageCount,
           resetsAt,
         })

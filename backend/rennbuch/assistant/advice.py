@@ -171,8 +171,9 @@ class Advisor:
 
     def answer_question(self) -> Answer:
         context, intent = self.context, self.intent
-        candidates = list_candidates(context)
-        previous_plan = list_previous_plan(context, candidates)
+        need = self.get_need()
+        candidates = list_candidates(context) if need.groups or need.attributes else []
+        previous_plan = list_previous_plan(context, candidates) if intent.follow_up else []
         if intent.follow_up == "cheaper" and previous_plan:
             return self.answer_cheaper(calculate_total_cents(previous_plan))
         if intent.follow_up == "cheaper":

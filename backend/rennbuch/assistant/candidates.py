@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Collection
 from dataclasses import dataclass
+from functools import cache
 
 from rennbuch.assistant.context import ListedPart, VehicleContext
 from rennbuch.assistant.part_groups import classify_part
@@ -49,23 +50,26 @@ def list_candidates(context: VehicleContext, excluded_ids: Collection[str] = ())
     owned_parts = context.get_parts("installed", "purchased")
     unavailable_ids = {part.data.catalog_part_id for part in owned_parts} | set(excluded_ids)
     owned_names = {part.normalized_name for part in owned_parts}
-    parts_by_group = {group: part for part in context.owned_parts for group in part.occupied_groups}
+
+    @cache
+    def find_replaced_parts(groups: frozenset[str]) -> tuple[ListedPart, ...] | None:
+        """Returns None if a displaced part is a new purchase, or fills more than `groups`."""
+        parts = tuple(part for part in context.owned_parts if part.occupied_groups & groups)
+        is_blocked = any(
+            part.data.state == "purchased" or not part.occupied_groups <= groups for part in parts
+        )
+        return None if is_blocked else parts
+
     candidates = []
-    for part in context.fitting_parts:
-        if part.available_quantity <= 0 or str(part.id) in unavailable_ids:
+    for part_id, part in context.fitting_parts_by_id.items():
+        if part.available_quantity <= 0 or part_id in unavailable_ids:
             continue
         group, occupied_groups, name = classify_part(part.name_en, part.exclusive_group)
-        replaced_parts = {
-            id(owned): owned for owned in map(parts_by_group.get, occupied_groups) if owned
-        }.values()
-        is_blocked = any(
-            owned.data.state == "purchased" or not owned.occupied_groups <= occupied_groups
-            for owned in replaced_parts
-        )
-        if name in owned_names or is_blocked:
+        replaced_parts = find_replaced_parts(occupied_groups)
+        if name in owned_names or replaced_parts is None:
             continue
         missing_groups = frozenset(part.required_groups) - context.owned_groups - occupied_groups
         candidates.append(
-            Candidate(part, group, occupied_groups, name, missing_groups, tuple(replaced_parts))
+            Candidate(part, group, occupied_groups, name, missing_groups, replaced_parts)
         )
     return candidates

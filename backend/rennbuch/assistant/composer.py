@@ -27,7 +27,7 @@ class Reply:
     parts: Sequence[FittingPart]
     highlights: list[str]
     suggestions: list[str]
-    topic_id: str | None
+    topic_ids: list[str]
 
 
 def answer_topic(context: VehicleContext, intent: Intent, topic: Topic) -> Answer:
@@ -72,5 +72,5 @@ def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart
         parts=answer.parts,
         highlights=[passage for passage in dict.fromkeys(writer.highlights) if passage in text],
         suggestions=suggestions,
-        topic_id=intent.topic.id if intent.topic else None,
+        topic_ids=[topic.id for topic in (intent.topic, intent.second_topic) if topic],
     )

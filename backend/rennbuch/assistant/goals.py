@@ -69,6 +69,9 @@ TARGET_PATTERN = re.compile(
     rf"(?:(?P<wheel>wheel )|crank )?(?P<unit>{POWER_UNITS}|{TORQUE_UNITS})\b"
     rf"(?P<increase_after> (?:{INCREASE_WORDS})\b)?(?P<wheel_after> (?:at the wheels|aux roues))?"
 )
+CURRENT_FIGURE_CUE = re.compile(
+    r"\b(i have|i.ve got|it has|makes|making|i.m at|j.ai|(il|elle) (fait|a)|rendue? a)( about)? $"
+)
 
 
 @dataclass(frozen=True)
@@ -121,7 +124,11 @@ def is_money(match: re.Match[str]) -> bool:
 
 def parse_target(text: str) -> Target | None:
     """Returns the last figure, since "from 300 hp to 400 hp" ends with the target."""
-    matches = list(TARGET_PATTERN.finditer(text))
+    matches = [
+        match
+        for match in TARGET_PATTERN.finditer(text)
+        if not CURRENT_FIGURE_CUE.search(text[: match.start()])
+    ]
     if not matches:
         return None
     match = matches[-1]

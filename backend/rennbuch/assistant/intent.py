@@ -7,14 +7,15 @@ from typing import Literal
 
 from rennbuch.assistant.goals import Goal, Target, parse_goal
 from rennbuch.assistant.knowledge import Topic, TopicKind, load_topics
-from rennbuch.assistant.matcher import Ranking, load_matcher
+from rennbuch.assistant.matcher import Ranking, TopicScore, load_matcher
 
 # Scores of the matcher. A question that names no part or symptom has to resemble a phrasing.
-MIN_SCORE = -0.4
-MIN_SCORE_WITHOUT_SUBJECT = 0.0
+MIN_SCORE = -0.45
+MIN_SCORE_WITHOUT_SUBJECT = -0.15
 MIN_KNOWN_WORD_FRACTION = 0.6
 MIN_REFUSAL_SCORE = -0.1
-MAX_SECOND_TOPIC_GAP = 0.2
+MIN_OVERRIDING_SCORE = 0.3
+MAX_SECOND_TOPIC_GAP = 0.25
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
 
@@ -43,13 +44,32 @@ class Intent:
 
 
 def find_triggered_topic(ranking: Ranking) -> Topic | None:
-    """Refusals and safety warnings have patterns that override the classifier."""
+    """A pattern overrides the scores, and so does a close match with an illegal request."""
     for topic in load_topics().values():
         if topic.id == "brake_failure" and ranking.concepts & TRACK_CONCEPTS:
             continue
         if any(pattern.search(ranking.text) for pattern in topic.trigger_patterns):
             return topic
+    for entry in ranking.scores:
+        is_illegal = entry.topic.kind == "refusal" and entry.topic.id != "unrelated"
+        if is_illegal and entry.score >= MIN_OVERRIDING_SCORE:
+            return entry.topic
     return None
+
+
+def remove_implausible_topics(ranking: Ranking, goal: Goal) -> Ranking:
+    """A question about a part is not small talk, and one with a budget asks for parts."""
+    has_subject = bool(ranking.subject_concepts - GENERIC_CONCEPTS)
+
+    def is_plausible(entry: TopicScore) -> bool:
+        topic = entry.topic
+        if has_subject and topic.kind in ("small_talk", *FOLLOW_UP_KINDS):
+            return False
+        is_answerable = goal.budget_cents is None or bool(topic.part_groups)
+        return is_answerable or entry.score >= MIN_OVERRIDING_SCORE
+
+    scores = list(filter(is_plausible, ranking.scores))
+    return replace(ranking, scores=scores) if len(scores) > 1 else ranking
 
 
 def is_confident(ranking: Ranking, goal: Goal) -> bool:
@@ -58,10 +78,8 @@ def is_confident(ranking: Ranking, goal: Goal) -> bool:
         # A question that names a car part is more likely misunderstood than unrelated.
         is_doubtful = best.topic.id == "unrelated" and bool(ranking.subject_concepts)
         return best.score >= MIN_REFUSAL_SCORE and not is_doubtful
-    if ranking.subject_concepts:
+    if ranking.subject_concepts or (goal.budget_cents is not None and ranking.concepts):
         return best.score >= MIN_SCORE
-    if goal.budget_cents is not None:
-        return best.score >= MIN_SCORE and bool(best.topic.part_groups)
     has_known_words = ranking.known_word_fraction >= MIN_KNOWN_WORD_FRACTION
     return has_known_words and best.score >= MIN_SCORE_WITHOUT_SUBJECT
 
@@ -71,40 +89,36 @@ def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
     best_topic = ranking.scores[0].topic
     if triggered_topic := find_triggered_topic(ranking):
         return triggered_topic
-    if "unrelated" in ranking.concepts and (
-        not ranking.is_automotive or best_topic.id == "unrelated"
-    ):
+    is_best_unrelated = best_topic.id == "unrelated"
+    if "unrelated" in ranking.concepts and (is_best_unrelated or not ranking.is_automotive):
         return topics["unrelated"]
     if is_confident(ranking, goal):
         return best_topic
     if goal.target:
         return topics["more_power"]
     if goal.budget_cents is not None:
-        return (
-            best_topic
-            if best_topic.part_groups and ranking.subject_concepts
-            else topics["next_upgrade"]
-        )
-    has_symptom = bool(ranking.concepts) and best_topic.id != "unrelated"
-    return None if ranking.is_automotive or has_symptom else topics["unrelated"]
+        is_related = best_topic.part_groups and ranking.subject_concepts
+        return best_topic if is_related else topics["next_upgrade"]
+    is_familiar = bool(ranking.concepts) or ranking.known_word_fraction == 1
+    is_about_car = ranking.is_automotive or (is_familiar and not is_best_unrelated)
+    return None if is_about_car else topics["unrelated"]
 
 
 def interpret_first_question(question: str) -> Intent:
     goal = parse_goal(question)
-    ranking = load_matcher().rank_topics(goal.subject)
+    ranking = remove_implausible_topics(load_matcher().rank_topics(goal.subject), goal)
     topic = choose_topic(ranking, goal)
     best, second = ranking.scores[:2]
     is_ambiguous = (
         topic is best.topic
+        and topic.kind in ("advice", "power_plan")
         and best.score - second.score <= MAX_SECOND_TOPIC_GAP
         and second.topic.kind in ("advice", "power_plan", "safety")
     )
     nearest_topics = [
         entry.topic
         for entry in ranking.scores
-        if entry.topic is not topic
-        and entry.topic.kind not in ("refusal", *FOLLOW_UP_KINDS)
-        and entry.topic.is_suggestible
+        if entry.topic.kind not in ("refusal", *FOLLOW_UP_KINDS) and entry.topic.is_suggestible
     ]
     return Intent(
         topic=topic,

@@ -85,6 +85,7 @@ class Topic(DataModel):
     kind: TopicKind = "advice"
     en: TopicText
     fr: TopicText
+    key_concepts: frozenset[str] = frozenset()
     applies_to: frozenset[Trait] = frozenset()
     engine_pattern: re.Pattern[str] | None = None
     platform_pattern: re.Pattern[str] | None = None
@@ -128,10 +129,9 @@ def load_topics() -> dict[str, Topic]:
 
 @cache
 def load_concepts() -> Concepts:
-    return Concepts(
-        automotive=read_data_file(DATA_DIRECTORY / "automotive_concepts.toml"),
-        general=read_data_file(DATA_DIRECTORY / "general_concepts.toml"),
-    )
+    files = {path.stem: read_data_file(path) for path in DATA_DIRECTORY.glob("concepts/*.toml")}
+    automotive = files["powertrain"] | files["chassis_and_ownership"]
+    return Concepts(automotive=automotive, general=files["general"])
 
 
 @cache

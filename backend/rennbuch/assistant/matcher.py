@@ -10,7 +10,8 @@ from rennbuch.assistant.classifier import LinearClassifier
 from rennbuch.assistant.features import VEHICLE_CONCEPT, FeatureExtractor, remove_vehicle_names
 from rennbuch.assistant.knowledge import Concepts, Topic, load_concepts, load_topics
 
-RANKED_TOPIC_COUNT = 8
+RANKED_TOPIC_COUNT = 12
+KEY_CONCEPT_BONUS = 0.3
 
 
 @dataclass(frozen=True)
@@ -62,8 +63,9 @@ class TopicMatcher:
         subject = remove_vehicle_names(text)
         vector = self.classifier.encode_features(extractor.extract_features(subject))
         scores = self.classifier.calculate_scores(vector)
-        indexes = np.argsort(-scores)[:RANKED_TOPIC_COUNT]
         concepts = frozenset(extractor.list_concepts(subject))
+        scores += [KEY_CONCEPT_BONUS * bool(topic.key_concepts & concepts) for topic in self.topics]
+        indexes = np.argsort(-scores)[:RANKED_TOPIC_COUNT]
         automotive_concepts = concepts & extractor.automotive_concepts
         return Ranking(
             scores=[TopicScore(self.topics[index], float(scores[index])) for index in indexes],

@@ -128,8 +128,10 @@ def describe_plan(
             "recommendation", vehicle=context.build.name, parts=format_part_names(context, names)
         ),
     ]
+    explained_groups: set[str] = set()
     for candidate, name in zip(plan, names, strict=True):
-        if candidate.missing_groups:
+        if not candidate.missing_groups <= explained_groups:
+            explained_groups |= candidate.missing_groups | candidate.occupied_groups
             groups = writer.format_groups(sorted(candidate.missing_groups))
             sentences.append(writer.format_sentence("prerequisite", part=name, groups=groups))
         if candidate.replaced_parts:

@@ -120,6 +120,6 @@ class AssistantResponse(Schema):
     parts: list[CatalogItem] = Field(description="The parts of partIds, in the same order.")
     highlights: list[str] = Field(description="The passages of text to show in bold.")
     suggestions: list[str] = Field(description="Questions to offer next.")
-    topic_id: str | None = Field(description="Null when the question was not understood.")
+    topic_ids: list[str] = Field(description="The topics answered, the best first; none if unsure.")
     remaining_message_count: int
     resets_at: Timestamp

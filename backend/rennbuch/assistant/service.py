@@ -44,7 +44,7 @@ async def answer_request(
         parts=items,
         highlights=reply.highlights,
         suggestions=reply.suggestions,
-        topic_id=reply.topic_id,
+        topic_ids=reply.topic_ids,
         remaining_message_count=quota.remaining_count,
         resets_at=quota.resets_at,
     )

@@ -78,9 +78,10 @@ def describe_build_context(context: VehicleContext, topic: Topic, intent: Intent
 def describe_topic(context: VehicleContext, topic: Topic, intent: Intent) -> list[str]:
     locale = context.writer.locale
     variant = find_variant(context, topic)
+    notes = () if find_excluding_trait(context, topic) else topic.notes
     texts = [
         variant.get_text(locale) if variant else topic.get_text(locale).answer,
-        *(note.get_text(locale) for note in topic.notes if note.when & context.traits),
+        *(note.get_text(locale) for note in notes if note.when & context.traits),
     ]
     return [
         describe_applicability(context, topic),

@@ -70,6 +70,10 @@ def test_target_is_converted_to_metric(question, expected_quantity, expected_val
     )
 
 
+def test_current_power_is_not_a_target():
+    assert parse_goal("I have 350 hp, how do I get more?").target is None
+
+
 @given(st.integers(1, 999_999), st.sampled_from(["${}", "{}$", "{} $"]), st.sampled_from(", "))
 def test_amount_is_parsed_in_any_notation(dollars, template, separator):
     amount = template.format(f"{dollars:,}".replace(",", separator))

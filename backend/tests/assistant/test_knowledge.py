@@ -56,6 +56,13 @@ def test_topics_name_only_known_part_groups():
     assert groups - set(load_part_groups()) == set()
 
 
+def test_topics_name_only_known_concepts():
+    concepts = load_concepts()
+    key_concepts = {concept for topic in TOPICS for concept in topic.key_concepts}
+
+    assert key_concepts - set(concepts.automotive | concepts.general) == set()
+
+
 def test_both_languages_give_the_same_figures():
     def list_figures(topic, locale):
         return sorted(re.findall(r"\{.*?\}", " ".join(list_texts(topic, locale))))
