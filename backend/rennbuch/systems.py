@@ -2,7 +2,7 @@
 
 from typing import Annotated, Literal
 
-from pydantic import Field, StringConstraints
+from pydantic import FailFast, Field, StringConstraints
 
 VehicleSystem = Literal["Engine", "Exhaust", "Drivetrain", "Braking", "Suspension", "Chassis"]
 
@@ -34,7 +34,9 @@ SYSTEM_ATTRIBUTES: dict[VehicleSystem, tuple[AttributeKey, ...]] = {
     "Chassis": ("stiffness", "cornering", "weight"),
 }
 
-AttributeDeltas = dict[AttributeKey, Annotated[int, Field(ge=-100, le=100)]]
+AttributeDelta = Annotated[int, Field(ge=-100, le=100)]
+# Without FailFast, a map of unknown keys builds one error for each, at 2 kB an error.
+AttributeDeltas = Annotated[dict[AttributeKey, AttributeDelta], FailFast()]
 PowerDeltaKw = Annotated[float, Field(ge=-1000, le=1000)]
 TorqueDeltaNm = Annotated[float, Field(ge=-2000, le=2000)]
 PartGroup = Annotated[str, StringConstraints(pattern=r"^[a-z0-9_]{1,40}$")]

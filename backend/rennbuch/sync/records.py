@@ -81,7 +81,9 @@ class VehicleData(DatedRecordData):
     generation: Annotated[SafeString, Field(max_length=80)] | None = None
     body_style: BodyStyle = "sedan"
     paint_color: PaintColor = DEFAULT_PAINT_COLOR
-    service_intervals: dict[ServiceType, ServiceInterval] = Field(default_factory=dict)
+    service_intervals: dict[ServiceType, ServiceInterval] = Field(
+        default_factory=dict, fail_fast=True
+    )
 
     def get_attachment_id(self) -> str | None:
         return self.photo_uri
@@ -109,7 +111,9 @@ class BuildPartData(VehicleChildData, DatedRecordData, InstallPeriod):
     attribute_deltas: AttributeDeltas = Field(default_factory=dict)
     order_id: ExternalId | None = None
     order_number: Annotated[int, Field(ge=0, lt=2**53)] | None = None
-    previous_installs: list[InstallPeriod] = Field(default_factory=list, max_length=500)
+    previous_installs: list[InstallPeriod] = Field(
+        default_factory=list, max_length=500, fail_fast=True
+    )
     localized_names: LocalizedNames | None = None
     price_cents: Cents | None = None
     quantity: Annotated[int, Field(ge=1, le=99)] = 1
