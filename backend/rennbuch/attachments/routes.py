@@ -46,4 +46,4 @@ async def upload_attachment(
 async def download_attachment(
     session: DatabaseSession, user: CurrentUser, attachment_id: AttachmentId
 ) -> FileResponse:
-    return create_file_response(await get_attachment(session, user.id, attachment_id))
+    return await create_file_response(await get_attachment(session, user.id, attachment_id))

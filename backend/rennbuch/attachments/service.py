@@ -16,6 +16,8 @@ from rennbuch.sync.notifications import publish_change
 from rennbuch.sync.record_types import RECORD_TYPES
 
 MAX_ATTACHMENT_BYTES = 10 * 1024 * 1024
+# Per account. The quota in bytes alone would admit millions of tiny files.
+MAX_ATTACHMENT_COUNT = 20_000
 REMOVE_FILES_JOB = "attachments.remove_files"
 
 IS_REFERENCED = or_(
@@ -61,9 +63,14 @@ async def erase_attachments(session: AsyncSession, user: User) -> str:
 
 
 async def check_quota(session: AsyncSession, user_id: UUID, added_bytes: int) -> None:
-    used_bytes = await session.scalar(
-        select(func.sum(Attachment.size_bytes)).where(Attachment.user_id == user_id)
+    usage = select(func.count(), func.sum(Attachment.size_bytes)).where(
+        Attachment.user_id == user_id
     )
+    attachment_count, used_bytes = (await session.execute(usage)).one()
+    if attachment_count >= MAX_ATTACHMENT_COUNT:
+        raise AttachmentQuotaExceededError(
+            f"the account has MAX_ATTACHMENT_COUNT={MAX_ATTACHMENT_COUNT} attachments"
+        )
     total_bytes = (used_bytes or 0) + added_bytes
     quota_bytes = get_settings().attachment_quota_bytes
     if total_bytes > quota_bytes:

@@ -43,6 +43,10 @@ async def store_content(user: User, content: bytes) -> str:
     return storage_path
 
 
+async def is_file_stored(storage_path: str) -> bool:
+    return await asyncio.to_thread(resolve_storage_path(storage_path).is_file)
+
+
 async def remove_stored_paths(storage_paths: list[str]) -> None:
     for storage_path in storage_paths:
         await asyncio.to_thread(remove_path, resolve_storage_path(storage_path))

@@ -65,7 +65,7 @@ async def download_vehicle_photo(
     session: DatabaseSession, user: WebUser, vehicle_id: RecordId
 ) -> Response:
     photo_id = (await get_vehicle(session, user.id, vehicle_id)).data.photo_uri
-    return create_file_response(await get_attachment(session, user.id, photo_id or ""))
+    return await create_file_response(await get_attachment(session, user.id, photo_id or ""))
 
 
 @router.get("/illustrations/{body_style}")

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from rennbuch.attachments import tasks
+from rennbuch.attachments import service, tasks
 from rennbuch.attachments.service import MAX_ATTACHMENT_BYTES
 from rennbuch.outbox.service import run_due_jobs
 from tests.helpers import (
@@ -151,3 +151,18 @@ async def test_replaced_photo_is_kept_for_the_retention_period(
 
     assert await is_downloadable(client, "old.jpg") is is_old_photo_kept
     assert await is_downloadable(client, "new.jpg")
+
+
+async def test_attachment_whose_file_is_missing_is_not_found(client, settings):
+    await upload_file(client, "bill.jpg")
+    [stored_file] = list_stored_files(settings)
+    stored_file.unlink()
+
+    assert (await client.get("/attachments/bill.jpg")).status_code == 404
+
+
+async def test_number_of_files_is_limited(client, monkeypatch):
+    monkeypatch.setattr(service, "MAX_ATTACHMENT_COUNT", 1)
+    await upload_file(client, "first.jpg")
+
+    assert (await upload_file(client, "second.jpg")).json()["code"] == "attachment_quota_exceeded"
