@@ -4,7 +4,7 @@ import typer
 from pydantic import ValidationError
 
 from rennbuch.accounts.schemas import RegisterRequest
-from rennbuch.accounts.service import EmailTakenError, create_user
+from rennbuch.accounts.service import EmailTakenError, create_user, revoke_staff_role
 from rennbuch.database import run_with_session
 
 app = typer.Typer()
@@ -29,3 +29,11 @@ def create_staff(
     except EmailTakenError as error:
         raise typer.BadParameter(error.message) from None
     typer.echo(f"Created staff login {request.email}")
+
+
+@app.command("remove-staff")
+def remove_staff(email: str) -> None:
+    """End a staff login's access to the back office. It remains a customer account."""
+    if not run_with_session(lambda session: revoke_staff_role(session, email)):
+        raise typer.BadParameter("no staff login has this email")
+    typer.echo(f"Removed staff access of {email}")

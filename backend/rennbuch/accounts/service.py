@@ -61,6 +61,15 @@ async def create_user(
     return user
 
 
+async def revoke_staff_role(session: AsyncSession, email: str) -> bool:
+    """Returns False if `email` is not a staff login. Open sessions lose their access at once."""
+    user = await find_user_by_email(session, email)
+    if user is None or user.role != "staff":
+        return False
+    user.role = "customer"
+    return True
+
+
 async def register_customer(
     session: AsyncSession, request: RegisterRequest, client_address: str
 ) -> User:
