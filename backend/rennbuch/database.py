@@ -5,16 +5,20 @@ from datetime import datetime
 from functools import cache
 from typing import Annotated, Any, ClassVar, TypeVar
 
+import psycopg
 from fastapi import Depends
 from pydantic_core import from_json
 from sqlalchemy import DateTime, MetaData, Text
 from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
 from rennbuch.config import get_settings
 
 CONNECT_TIMEOUT_SECONDS = 10
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, psycopg.OperationalError, PoolTimeoutError)
 
 ResultT = TypeVar("ResultT")
 

@@ -1,15 +1,13 @@
 import logging
 from http import HTTPStatus
 
-import psycopg
 from fastapi import FastAPI, Request, Response
 from fastapi.encoders import jsonable_encoder
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
-from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from rennbuch.database import DATABASE_UNAVAILABLE_ERRORS
 from rennbuch.errors import (
     DomainError,
     InvalidRequestError,
@@ -62,8 +60,6 @@ def register_error_handlers(app: FastAPI) -> None:
         DomainError,
         RequestValidationError,
         HTTPException,
-        OperationalError,
-        psycopg.OperationalError,
-        PoolTimeoutError,
+        *DATABASE_UNAVAILABLE_ERRORS,
     ):
         app.add_exception_handler(error_type, handle_error)

@@ -1,14 +1,14 @@
 import asyncio
 from contextlib import suppress
 
-from fastapi import WebSocket, WebSocketDisconnect
+from fastapi import WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 
 from rennbuch.accounts.login_sessions import get_token_user
 from rennbuch.accounts.schemas import Token
 from rennbuch.accounts.tokens import InvalidTokenError, TokenClaims, decode_token
 from rennbuch.clock import get_current_time
-from rennbuch.database import open_session
+from rennbuch.database import DATABASE_UNAVAILABLE_ERRORS, open_session
 from rennbuch.schemas import Schema
 from rennbuch.sync.notifications import change_listener
 
@@ -63,3 +63,5 @@ async def serve_notifications(socket: WebSocket) -> None:
                     sender.cancel()
         except (InvalidTokenError, ValidationError, TimeoutError):
             await socket.close(UNAUTHORIZED_CLOSE_CODE)
+        except DATABASE_UNAVAILABLE_ERRORS:
+            await socket.close(status.WS_1013_TRY_AGAIN_LATER)

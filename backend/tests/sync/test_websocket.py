@@ -6,8 +6,10 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
+from sqlalchemy.ext.asyncio import create_async_engine
 from websockets import connect
 
+from rennbuch import database
 from rennbuch.accounts.tokens import TOKEN_LIFETIMES
 from rennbuch.sync import notifications, websocket
 from rennbuch.sync.notifications import change_listener
@@ -106,3 +108,15 @@ async def test_lost_listen_connection_makes_clients_sync(socket_url, client, ses
         await session.execute(text(f"SELECT pg_terminate_backend(pid) {LISTENER_FILTER}"))
 
         assert await receive_type(connection) == "changed"
+
+
+async def test_unreachable_database_closes_the_socket_for_a_retry(
+    socket_url, client, monkeypatch, tmp_path
+):
+    engine = create_async_engine("postgresql+psycopg://", connect_args={"host": str(tmp_path)})
+    monkeypatch.setattr(database, "get_engine", lambda: engine)
+
+    async with connect(socket_url, proxy=None) as connection:
+        await connection.send(create_authentication_message(client))
+
+        assert await receive_close_code(connection) == 1013
