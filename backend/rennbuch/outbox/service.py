@@ -15,6 +15,9 @@ JobHandler = Callable[[AsyncSession, dict[str, Any]], Awaitable[None]]
 MAX_ATTEMPT_COUNT = 60
 INITIAL_RETRY_DELAY = timedelta(seconds=10)
 MAX_RETRY_DELAY = timedelta(hours=1)
+# While the mail server times out, an unbounded run would keep every worker process from the
+# other periodic tasks, among them the reconciliation of payments.
+FAILING_RUN_TIME_LIMIT = timedelta(seconds=10)
 
 logger = logging.getLogger(__name__)
 job_handlers: dict[str, JobHandler] = {}
@@ -53,18 +56,27 @@ async def lock_next_due_job(session: AsyncSession) -> OutboxJob | None:
     )
 
 
+async def run_job(session: AsyncSession, locked_job: OutboxJob) -> bool:
+    """Deletes the job if it succeeds and reschedules it otherwise. Returns whether it succeeded."""
+    try:
+        async with session.begin_nested():
+            await job_handlers[locked_job.name](session, locked_job.payload)
+    except Exception as error:
+        await session.refresh(locked_job)
+        logger.exception("outbox job id=%s name=%s failed", locked_job.id, locked_job.name)
+        locked_job.attempt_count += 1
+        locked_job.next_attempt_at = calculate_next_attempt_time(locked_job.attempt_count)
+        locked_job.last_error = repr(error)
+        return False
+    await session.delete(locked_job)
+    return True
+
+
 async def run_due_jobs(session: AsyncSession) -> None:
     """Runs each due job in its own transaction. A killed worker's job stays due."""
+    deadline = get_current_time() + FAILING_RUN_TIME_LIMIT
     while job := await lock_next_due_job(session):
-        try:
-            async with session.begin_nested():
-                await job_handlers[job.name](session, job.payload)
-        except Exception as error:
-            await session.refresh(job)
-            logger.exception("outbox job id=%s name=%s failed", job.id, job.name)
-            job.attempt_count += 1
-            job.next_attempt_at = calculate_next_attempt_time(job.attempt_count)
-            job.last_error = repr(error)
-        else:
-            await session.delete(job)
+        has_succeeded = await run_job(session, job)
         await session.commit()
+        if not has_succeeded and get_current_time() >= deadline:
+            return

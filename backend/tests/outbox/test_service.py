@@ -1,10 +1,12 @@
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import func, select, text
 
 from rennbuch.clock import get_current_time
 from rennbuch.database import open_session
+from rennbuch.outbox import service
 from rennbuch.outbox.models import OutboxJob
 from rennbuch.outbox.service import MAX_ATTEMPT_COUNT, enqueue_job, job_handlers, run_due_jobs
 
@@ -70,3 +72,13 @@ async def test_job_is_kept_with_its_error_after_the_last_attempt(session, handle
     job = await session.scalar(select(OutboxJob))
     assert job.next_attempt_at is None
     assert "division by zero" in job.last_error
+
+
+async def test_run_ends_at_a_failure_after_its_time_limit(session, handled_payloads, monkeypatch):
+    monkeypatch.setattr(service, "FAILING_RUN_TIME_LIMIT", timedelta(0))
+    enqueue_job(session, "fail", {})
+    enqueue_job(session, "fail", {})
+
+    await run_due_jobs(session)
+
+    assert await session.scalar(select(func.sum(OutboxJob.attempt_count))) == 1
