@@ -15,6 +15,7 @@ from rennbuch.assistant.routes import router as assistant_router
 from rennbuch.attachments.routes import router as attachments_router
 from rennbuch.back_office.routes import router as back_office_router
 from rennbuch.bookings.routes import router as bookings_router
+from rennbuch.cache_control import NoStoreMiddleware
 from rennbuch.catalog.routes import router as catalog_router
 from rennbuch.database import DatabaseSession
 from rennbuch.error_handlers import register_error_handlers
@@ -60,6 +61,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         },
         lifespan=lifespan,
     )
+    app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in (
         health_router,
