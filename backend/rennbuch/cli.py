@@ -8,6 +8,8 @@ from alembic.config import Config
 from rennbuch.accounts.commands import app as accounts_commands
 from rennbuch.api import create_api
 from rennbuch.catalog.commands import app as catalog_commands
+from rennbuch.database import run_with_session
+from rennbuch.restore import count_missing_files, prepare_restored_database
 
 ALEMBIC_CONFIG_PATH = Path(__file__).parent.parent / "alembic.ini"
 
@@ -25,6 +27,14 @@ app.add_typer(catalog_commands)
 def migrate_database() -> None:
     """Upgrade the database at DATABASE_URL to the latest schema."""
     command.upgrade(Config(ALEMBIC_CONFIG_PATH), "head")
+
+
+@app.command("finish-restore")
+def finish_restore() -> None:
+    """Prepare a database that was restored from a backup. Run it before starting the API."""
+    run_with_session(prepare_restored_database)
+    typer.echo("Phones will upload their newer records at their next sync.")
+    typer.echo(f"Attachments without a file: {run_with_session(count_missing_files)}")
 
 
 @app.command("export-openapi")

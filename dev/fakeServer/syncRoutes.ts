@@ -66,7 +66,8 @@ export const createSyncRoutes: RouteFactory = (state) => {
       method: 'GET',
       path: '/sync',
       handle: requireUser(({ query }, userId) => {
-        const since = Number(query.since ?? 0)
+        const wasServerRestored = Number(query.since ?? 0) > state.getAccount(userId).revision
+        const since = wasServerRestored ? 0 : Number(query.since ?? 0)
         const changes = [...state.getAccount(userId).records.values()].filter(
           ({ revision }) => revision > since,
         )
@@ -74,6 +75,7 @@ export const createSyncRoutes: RouteFactory = (state) => {
         return createJsonResponse<PullPage>({
           records: page.map(({ record }) => record),
           cursor: String(page.at(-1)?.revision ?? since),
+          wasServerRestored,
           hasMore: changes.length > page.length,
           remainingCount: changes.length - page.length,
           ...getServerStatus(userId),

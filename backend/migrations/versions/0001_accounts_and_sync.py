@@ -32,6 +32,7 @@ def upgrade() -> None:
         sa.Column("locale", sa.Text, nullable=False),
         sa.Column("created_at", TIMESTAMP, nullable=False),
         sa.Column("revision", sa.BigInteger, nullable=False),
+        sa.Column("restore_id", sa.BigInteger, nullable=False),
         sa.Column("data_epoch", sa.Integer, nullable=False),
         sa.Column("data_erased_at", TIMESTAMP),
     )

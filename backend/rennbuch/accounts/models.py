@@ -24,6 +24,8 @@ class User(Base):
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
     # The last revision assigned to one of the user's records.
     revision: Mapped[int] = mapped_column(BigInteger, default=0)
+    # Identifies the last restore from a backup, which makes earlier cursors invalid. 0 if none.
+    restore_id: Mapped[int] = mapped_column(BigInteger, default=0)
     # The number of times that DELETE /me/data has run, and when it last did.
     data_epoch: Mapped[int] = mapped_column(default=0)
     data_erased_at: Mapped[datetime | None]

@@ -6,6 +6,8 @@ from rennbuch.clock import format_timestamp, get_current_time
 from rennbuch.sync.record_types import RECORD_TYPES
 
 PULL_PAGE_SIZE = 1000
+# `[<restore_id>-]<revision>`, or empty for the first pull.
+CURSOR_PATTERN = r"^(([0-9]{1,18}-)?[0-9]{1,18})?$"
 
 CHANGED_ROWS_FILTER = "WHERE user_id = :user_id AND revision > :since"
 PAGE_CANDIDATES_SQL = " UNION ALL ".join(
@@ -32,7 +34,8 @@ PULL_STATEMENT = text(f"""
             'deletedAt', to_char(deleted_at AT TIME ZONE 'UTC', :timestamp_format),
             'data', data
         ) ORDER BY revision), '[]'),
-        'cursor', CAST(coalesce(max(revision), :since) AS text),
+        'cursor', CAST(:cursor_prefix AS text) || coalesce(max(revision), :since),
+        'wasServerRestored', CAST(:was_server_restored AS boolean),
         'hasMore', (SELECT row_count FROM changed) > count(*),
         'remainingCount', (SELECT row_count FROM changed) - count(*),
         'dataEpoch', CAST(:data_epoch AS integer),
@@ -42,14 +45,30 @@ PULL_STATEMENT = text(f"""
 """).bindparams(timestamp_format='YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
 
 
-async def render_pull_response(session: AsyncSession, user: User, since: int) -> str:
-    """Returns the JSON of a PullResponse with the records changed after revision `since`."""
+def get_cursor_prefix(user: User) -> str:
+    return f"{user.restore_id}-" if user.restore_id else ""
+
+
+def parse_cursor(user: User, cursor: str) -> int | None:
+    """Returns the cursor's revision, or None if it was issued before a restore from a backup."""
+    if not cursor:
+        return 0
+    restore_id, _, revision = cursor.rpartition("-")
+    # A revision that is yet to be assigned reveals a restore without `rennbuch finish-restore`.
+    is_current = int(restore_id or 0) == user.restore_id and int(revision) <= user.revision
+    return int(revision) if is_current else None
+
+
+async def render_pull_response(session: AsyncSession, user: User, cursor: str) -> str:
+    """Returns the JSON of a PullResponse with the records changed after `cursor`."""
+    since = parse_cursor(user, cursor)
     result = await session.execute(
         PULL_STATEMENT,
         {
             "user_id": user.id,
-            # A cursor from beyond the last revision predates a database restore: start over.
-            "since": since if since <= user.revision else 0,
+            "since": since or 0,
+            "cursor_prefix": get_cursor_prefix(user),
+            "was_server_restored": since is None,
             "page_size": PULL_PAGE_SIZE,
             "data_epoch": user.data_epoch,
             "server_time": format_timestamp(get_current_time()),

@@ -7,6 +7,7 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.data_epoch import lock_user_in_epoch
+from rennbuch.accounts.models import User
 from rennbuch.attachments.service import find_missing_attachment_ids
 from rennbuch.clock import get_current_time
 from rennbuch.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordType
@@ -14,6 +15,7 @@ from rennbuch.sync.resolution import RecordVersion, Resolution, resolve_write
 from rennbuch.sync.schemas import PushRequest, PushResponse, PushResult, RejectionCode, SyncRecord
 from rennbuch.sync.storage import (
     RecordWriter,
+    count_records,
     create_version,
     load_deleted_vehicle_ids,
     load_versions,
@@ -21,6 +23,8 @@ from rennbuch.sync.storage import (
 )
 
 MAX_ECHOED_LENGTH = 200
+# Per account, tombstones included. The push that reaches the limit can exceed it by its own size.
+MAX_RECORD_COUNT = 250_000
 
 
 def sanitize_echoed_text(value: object) -> str:
@@ -78,11 +82,21 @@ def create_result(
     )
 
 
+async def has_reached_record_limit(session: AsyncSession, user: User) -> bool:
+    # Each record took a revision, so an account with few revisions needs no count.
+    return (
+        user.revision >= MAX_RECORD_COUNT
+        and await count_records(session, user.id) >= MAX_RECORD_COUNT
+    )
+
+
 async def apply_versions(
     writer: RecordWriter,
     record_type: RecordType,
     pushed_versions: Sequence[RecordVersion],
+    *,
     erased_at: datetime | None,
+    is_account_full: bool,
 ) -> list[PushResult]:
     session, user_id = writer.session, writer.user.id
     is_pushed = record_type.model.id == match_any(version.id for version in pushed_versions)
@@ -95,6 +109,8 @@ async def apply_versions(
         stored = stored_versions.get(pushed.id)
         if erased_at and pushed.updated_at < erased_at:
             resolution = Resolution("conflict", "data_erased")
+        elif is_account_full and stored is None:
+            resolution = Resolution("invalid", "record_limit_reached")
         else:
             resolution = resolve_write(
                 pushed, stored, now=now, is_vehicle_deleted=pushed.vehicle_id in deleted_vehicle_ids
@@ -121,12 +137,17 @@ async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest)
     user = await lock_user_in_epoch(session, user_id, request.data_epoch)
     # Without an epoch, only its timestamp tells that a record predates an erasure.
     erased_at = user.data_erased_at if request.data_epoch is None else None
+    is_account_full = await has_reached_record_limit(session, user)
     writer = RecordWriter(session, user)
     attachment_ids = set()
     for record_type in RECORD_TYPES:
         if versions := versions_by_type.get(record_type):
             type_results = await apply_versions(
-                writer, record_type, list(versions.values()), erased_at
+                writer,
+                record_type,
+                list(versions.values()),
+                erased_at=erased_at,
+                is_account_full=is_account_full,
             )
             results.update(zip(versions, type_results, strict=True))
             attachment_ids |= {

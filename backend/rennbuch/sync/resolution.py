@@ -10,6 +10,7 @@ from rennbuch.sync.schemas import PushStatus, RejectionCode
 # A client's estimate of the server clock is off by up to its request timeout.
 CLOCK_TOLERANCE = timedelta(seconds=60)
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)
+PURCHASE_FIELDS = ("orderId", "orderNumber", "priceCents", "quantity")
 
 
 @dataclass(slots=True)
@@ -51,11 +52,8 @@ def amend_data(
         data = data | {"createdAt": stored_data.get("createdAt") or format_timestamp(updated_at)}
     if stored_data.get("orderId") and data["orderId"] != stored_data["orderId"]:
         # The part was edited on a phone that had not yet pulled its purchase.
-        data = data | {
-            "orderId": stored_data["orderId"],
-            "orderNumber": stored_data["orderNumber"],
-            "state": "purchased" if data["state"] == "planned" else data["state"],
-        }
+        state = "purchased" if data["state"] == "planned" else data["state"]
+        data = data | {name: stored_data[name] for name in PURCHASE_FIELDS} | {"state": state}
     return data
 
 

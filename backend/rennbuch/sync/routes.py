@@ -4,7 +4,7 @@ from fastapi import APIRouter, Query, Response, WebSocket
 
 from rennbuch.accounts.dependencies import CurrentUser
 from rennbuch.database import DatabaseSession
-from rennbuch.sync.pull import render_pull_response
+from rennbuch.sync.pull import CURSOR_PATTERN, render_pull_response
 from rennbuch.sync.push import apply_push
 from rennbuch.sync.schemas import PullResponse, PushRequest, PushResponse
 from rennbuch.sync.websocket import serve_notifications
@@ -18,9 +18,9 @@ router = APIRouter(tags=["sync"])
 async def pull_records(
     session: DatabaseSession,
     user: CurrentUser,
-    since: Annotated[str, Query(pattern=r"^[0-9]{0,18}$", description="The previous cursor.")] = "",
+    since: Annotated[str, Query(pattern=CURSOR_PATTERN, description="The previous cursor.")] = "",
 ) -> Response:
-    content = await render_pull_response(session, user, int(since or 0))
+    content = await render_pull_response(session, user, since)
     return Response(content, media_type="application/json")
 
 

@@ -23,7 +23,12 @@ MAX_PUSH_RECORD_COUNT = 1000
 DataEpoch = Annotated[int, Field(ge=0)]
 PushStatus = Literal["applied", "superseded", "conflict", "invalid"]
 RejectionCode = Literal[
-    "record_deleted", "vehicle_deleted", "data_erased", "invalid_record", "read_only_record"
+    "record_deleted",
+    "vehicle_deleted",
+    "data_erased",
+    "invalid_record",
+    "read_only_record",
+    "record_limit_reached",
 ]
 
 
@@ -82,6 +87,10 @@ class PushResponse(Schema):
 class PullResponse(Schema):
     records: list[SyncRecord]
     cursor: str
+    was_server_restored: bool = Field(
+        description="`since` predates a restore from a backup, so the pull has started over. "
+        "The client should push the records that it holds in a newer version."
+    )
     has_more: bool
     remaining_count: int = Field(description="The number of records after this page.")
     data_epoch: int

@@ -80,6 +80,15 @@ async def load_deleted_vehicle_ids(
     )
 
 
+async def count_records(session: AsyncSession, user_id: UUID) -> int:
+    """Counts the user's records and tombstones of every type."""
+    record_count = 0
+    for record_type in RECORD_TYPES:
+        statement = select(func.count()).where(record_type.model.user_id == user_id)
+        record_count += (await session.execute(statement)).scalar_one()
+    return record_count
+
+
 async def insert_versions(
     session: AsyncSession, user_id: UUID, record_type: RecordType, versions: list[RecordVersion]
 ) -> None:

@@ -62,7 +62,9 @@ async def test_cursor_beyond_the_last_revision_restarts_the_pull(client):
     vehicle = create_vehicle()
     await push_records(client, vehicle)
 
-    assert get_record_ids(await pull_page(client, "999")) == [vehicle["id"]]
+    page = await pull_page(client, "999")
+
+    assert (get_record_ids(page), page["wasServerRestored"]) == ([vehicle["id"]], True)
 
 
 async def test_malformed_cursor_is_refused(client):

@@ -2,6 +2,7 @@ import json
 
 import pytest
 
+from rennbuch.sync import push
 from tests.helpers import (
     create_build_part,
     create_lap,
@@ -172,3 +173,38 @@ async def test_same_id_in_another_account_is_another_record(client, other_client
     await push_records(other_client, edit_record(vehicle, trim="GTI"))
 
     assert (await pull_records(client))[vehicle["id"]]["data"]["trim"] == "R"
+
+
+async def test_edit_made_before_pulling_a_purchase_keeps_its_price_and_quantity(client):
+    part = create_build_part(create_vehicle(), orderId="order", priceCents=45_000, quantity=4)
+    await push_records(client, part)
+
+    [result] = await push_records(
+        client, edit_record(part, orderId=None, priceCents=47_900, quantity=1)
+    )
+
+    assert {"priceCents": 45_000, "quantity": 4}.items() <= result["record"]["data"].items()
+
+
+async def test_full_account_can_edit_but_not_add_records(client, monkeypatch):
+    monkeypatch.setattr(push, "MAX_RECORD_COUNT", 2)
+    vehicle = create_vehicle()
+    await push_records(client, vehicle, create_lap(vehicle))
+
+    edit_result, addition_result = await push_records(
+        client, edit_record(vehicle, odometerKm=84_000), create_lap(vehicle)
+    )
+
+    assert edit_result["status"] == "applied"
+    assert addition_result["code"] == "record_limit_reached"
+
+
+async def test_edits_do_not_count_toward_the_record_limit(client, monkeypatch):
+    monkeypatch.setattr(push, "MAX_RECORD_COUNT", 2)
+    vehicle = create_vehicle()
+    await push_records(client, vehicle)
+    await push_records(client, edit_record(vehicle, odometerKm=84_000))
+
+    [result] = await push_records(client, create_lap(vehicle))
+
+    assert result["status"] == "applied"
