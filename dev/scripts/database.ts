@@ -5,15 +5,22 @@ import { MissingPrerequisiteError } from '@dev/scripts/prerequisites'
 export const DATABASE_URL =
   process.env.DATABASE_URL || 'postgresql://postgres@localhost:5432/rennbuch_dev'
 
-/** Returns the URL of another database on the server that DATABASE_URL names. */
-export const getDatabaseUrl = (databaseName: string): string => {
-  const url = new URL(DATABASE_URL)
-  url.pathname = `/${databaseName}`
-  return url.href
-}
+// The URL class refuses a socket address such as postgresql://user@/name?host=/run/postgresql.
+const DATABASE_URL_PARTS = /^(\w+:\/\/[^/?]*)\/?([^?]*)/
 
-export const getDatabaseName = (databaseUrl: string): string =>
-  decodeURIComponent(new URL(databaseUrl).pathname.slice(1))
+/** Returns the URL of another database on the server that DATABASE_URL names. */
+export const getDatabaseUrl = (databaseName: string): string =>
+  DATABASE_URL.replace(DATABASE_URL_PARTS, `$1/${databaseName}`)
+
+export const getDatabaseName = (databaseUrl: string): string => {
+  const databaseName = DATABASE_URL_PARTS.exec(databaseUrl)?.[2]
+  if (!databaseName) {
+    throw new MissingPrerequisiteError(
+      'DATABASE_URL must have the form postgresql://user@host/name',
+    )
+  }
+  return decodeURIComponent(databaseName)
+}
 
 const runOnServer = async (action: (client: Client) => Promise<unknown>): Promise<void> => {
   const client = new Client({
