@@ -5,8 +5,10 @@ import type { APIRequestContext, Page } from '@playwright/test'
 import type { Settings } from '@/domain/settings'
 import { ROOT_DIRECTORY } from '@dev/scripts/paths'
 
+import { findControlViolations } from './controlAudit'
 import { test } from './fixtures'
 import type { LaunchOptions, Phone } from './Phone'
+import { findTextViolations } from './textAudit'
 
 interface Variant {
   settings: Partial<Settings>
@@ -42,7 +44,7 @@ const SETTLE_MS = 400
 
 interface CaptureTools {
   launchPhone: (options?: LaunchOptions) => Promise<Phone>
-  /** Writes screenshots/<variant>/<name>.png. */
+  /** Writes screenshots/<variant>/<name>.png, and prints the control and text violations. */
   capture: (target: Phone | Page, name: string) => Promise<void>
   api: APIRequestContext
 }
@@ -64,6 +66,13 @@ export const captureScreens = (
           await page.screenshot({
             path: path.join(ROOT_DIRECTORY, 'screenshots', variantName, `${name}.png`),
           })
+          if ('page' in target) {
+            const violations = [
+              ...(await findControlViolations(page)),
+              ...(await findTextViolations(page)),
+            ]
+            new Set(violations).forEach((text) => console.warn(`${variantName}/${name}: ${text}`))
+          }
         },
       }))
   }
