@@ -4,7 +4,7 @@ import { MIN_TOUCH_SIZE } from '@/theme/metrics'
 
 /** Runs in the page. */
 const auditControls = (minSize: number): string[] => {
-  const selector = 'button, a[href], input, textarea, [tabindex="0"]'
+  const selector = 'button, a[href], input, textarea, [tabindex="0"]:not([role=presentation])'
   return [...document.querySelectorAll<HTMLElement>(selector)]
     .filter((control) => control.checkVisibility() && !control.closest('[aria-hidden=true]'))
     .flatMap((control) => {

@@ -3,8 +3,15 @@ import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'r
 import Icon, { type IconName } from '@/components/Icon'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { ColorName } from '@/theme/colors'
-import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
+import {
+  BUTTON_HEIGHT,
+  CONTROL_MAX_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  radius,
+  spacing,
+} from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 const VARIANTS = {
@@ -35,6 +42,7 @@ const Button = ({
 }: ButtonProps) => {
   const { colors } = useTheme()
   const { content, container } = VARIANTS[variant]
+  const isTextLarge = useIsTextLarge()
   const contentColor = isDisabled ? 'textSecondary' : content
 
   return (
@@ -52,8 +60,14 @@ const Button = ({
       ]}
     >
       {isLoading && <ActivityIndicator color={colors[contentColor]} />}
-      {!isLoading && icon && <Icon name={icon} size={22} color={contentColor} />}
-      <Text variant="bodyStrong" color={contentColor} align="center" style={styles.label}>
+      {!isLoading && !isTextLarge && icon && <Icon name={icon} size={22} color={contentColor} />}
+      <Text
+        variant="bodyStrong"
+        color={contentColor}
+        align="center"
+        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

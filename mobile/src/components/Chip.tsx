@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Icon, { type IconName } from '@/components/Icon'
 import Text from '@/components/Text'
 import Touchable, { type TouchableProps } from '@/components/Touchable'
-import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
+import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onLayout'> {
@@ -12,6 +12,7 @@ interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onLayo
   isSelected?: boolean
   icon?: IconName
   trailingIcon?: IconName
+  maxFontScale?: number
 }
 
 const Chip = ({
@@ -20,6 +21,7 @@ const Chip = ({
   isSelected,
   icon,
   trailingIcon,
+  maxFontScale = CONTROL_MAX_FONT_SCALE,
   role = 'button',
   ...touchableProps
 }: ChipProps) => {
@@ -44,7 +46,13 @@ const Chip = ({
         ]}
       >
         {icon && <Icon name={icon} size={18} color={contentColor} />}
-        <Text variant="secondaryMedium" color={contentColor} numberOfLines={1} style={styles.label}>
+        <Text
+          variant="secondaryMedium"
+          color={contentColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.label}
+        >
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={16} color={contentColor} />}

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { Modal } from 'react-native-paper'
 
 import Button from '@/components/Button'
@@ -28,13 +28,13 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
       overlayAccessibilityLabel={translate('common.close')}
       contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
     >
-      <ScrollView role="alertdialog" bounces={false} contentContainerStyle={styles.content}>
-        <Stack gap="sm">
+      <View role="alertdialog" style={styles.content}>
+        <ScrollView bounces={false} contentContainerStyle={styles.texts}>
           <Text variant="title" role="heading">
             {request.title}
           </Text>
           <Text color="textSecondary">{request.message}</Text>
-        </Stack>
+        </ScrollView>
         <Stack gap="sm">
           <Button
             variant={request.isDestructive ? 'destructive' : 'primary'}
@@ -47,14 +47,15 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
             onPress={() => onAnswer(false)}
           />
         </Stack>
-      </ScrollView>
+      </View>
     </Modal>
   )
 }
 
 const styles = StyleSheet.create({
   dialog: { maxHeight: '90%', marginHorizontal: spacing.xl, borderRadius: radius.sheet },
-  content: { gap: spacing.xl, padding: spacing.xl },
+  content: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
+  texts: { gap: spacing.sm },
 })
 
 export default ConfirmationDialog

@@ -15,6 +15,8 @@ interface ListRowProps extends Omit<TouchableProps, 'children' | 'style'> {
   icon?: IconName
   /** Colours the title and the icon. */
   color?: ColorName
+  /** A figure or a badge: at the end of the row, or under the subtitle when the text is large. */
+  detail?: ReactNode
   trailing?: ReactNode
   hasChevron?: boolean
   /** Shown under the subtitle. */
@@ -26,6 +28,7 @@ const ListRow = ({
   subtitle,
   icon,
   color,
+  detail,
   trailing,
   hasChevron,
   children,
@@ -43,7 +46,9 @@ const ListRow = ({
         </Text>
         {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         {children}
+        {isTextLarge && detail ? <View style={styles.stackedDetail}>{detail}</View> : null}
       </View>
+      {!isTextLarge && detail}
       {trailing}
       {hasChevron && <Icon name="chevron-right" size={22} color="textSecondary" />}
     </>
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   texts: { flex: 1 },
+  stackedDetail: { flexDirection: 'row', paddingTop: spacing.xs },
   textsWithoutIcon: { paddingLeft: spacing.xs },
 })
 

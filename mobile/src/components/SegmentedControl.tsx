@@ -36,7 +36,7 @@ const SegmentedControl = <Value,>({ label, options, value, onChange }: Selection
                 variant="secondaryStrong"
                 color={contentColor}
                 align="center"
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={1.5}
                 style={styles.label}
               >
                 {option.label}

@@ -1,7 +1,7 @@
-import { Switch } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+import { Switch } from 'react-native-paper'
 
 import ListRow from '@/components/ListRow'
-import { lightColors } from '@/theme/colors'
 import { useTheme } from '@/theme/theme'
 
 interface SwitchRowProps {
@@ -11,23 +11,29 @@ interface SwitchRowProps {
   onChange: (value: boolean) => void
 }
 
+/** The whole row is the control. */
 const SwitchRow = ({ title, subtitle, value, onChange }: SwitchRowProps) => {
   const { colors } = useTheme()
   return (
     <ListRow
+      role="switch"
+      aria-label={title}
+      aria-checked={value}
+      accessibilityHint={subtitle}
       title={title}
       subtitle={subtitle}
+      onPress={() => onChange(!value)}
       trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={lightColors.surface}
-          trackColor={{ false: colors.gaugeBaseline, true: colors.accent }}
-        />
+        <View aria-hidden style={styles.indicator}>
+          <Switch value={value} color={colors.accent} />
+        </View>
       }
     />
   )
 }
+
+const styles = StyleSheet.create({
+  indicator: { pointerEvents: 'none' },
+})
 
 export default SwitchRow

@@ -1,10 +1,13 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native'
 
+import { clampToRange } from '@/domain/limits'
 import type { ColorName } from '@/theme/colors'
 import { useTheme } from '@/theme/theme'
 import { textStyles, type TextVariant } from '@/theme/typography'
 
-const LARGE_FONT_SIZE = 22
+// Large variants scale less than body text, but stay larger than it.
+const MAX_SCALED_FONT_SIZE = 36
+const MULTIPLIER_RANGE = { minimum: 1.3, maximum: 2 }
 const SECONDARY_VARIANTS: TextVariant[] = ['secondary', 'caption', 'label']
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +24,10 @@ const Text = ({ variant = 'body', color, align, style, ...textProps }: TextProps
 
   return (
     <NativeText
-      maxFontSizeMultiplier={(variantStyle.fontSize ?? 0) >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={clampToRange(
+        MAX_SCALED_FONT_SIZE / (variantStyle.fontSize ?? 1),
+        MULTIPLIER_RANGE,
+      )}
       style={[variantStyle, { color: colors[colorName], textAlign: align }, style]}
       {...textProps}
     />

@@ -47,7 +47,12 @@ const toastConfig: ToastConfig = { message: renderMessage }
 const ToastHost = () => {
   const insets = useSafeAreaInsets()
   return (
-    <Toast config={toastConfig} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+    <Toast
+      config={toastConfig}
+      type="message"
+      position="bottom"
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+    />
   )
 }
 

@@ -22,6 +22,7 @@ const VehicleSwitcher = () => {
         label={name}
         aria-label={translate('garage.selectedCar', { name })}
         trailingIcon="chevron-down"
+        maxFontScale={1.2}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

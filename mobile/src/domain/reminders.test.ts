@@ -20,6 +20,14 @@ test('oil is due soon within 1,000 km of its interval', () => {
   ])
 })
 
+test('the default oil interval is 5,000 mi when distances are in miles', () => {
+  const vehicle = createVehicle({ odometerKm: 80_000 })
+
+  expect(calculateReminders(vehicle, [oilChange], [], '2026-05-01', 'mi')).toMatchObject([
+    { remainingKm: 8047 },
+  ])
+})
+
 test('oil is overdue past its distance', () => {
   expect(getReminders('2026-08-01', { odometerKm: 88_500 })).toMatchObject([
     { status: 'overdue', remainingKm: -500 },

@@ -13,6 +13,7 @@ import {
   type Vehicle,
 } from '@/domain/records'
 import { sortServiceEntries } from '@/domain/serviceHistory'
+import { convertToMetric, type Units } from '@/domain/units'
 
 export type ReminderStatus = 'overdue' | 'dueSoon' | 'upcoming'
 
@@ -31,14 +32,21 @@ type ReminderLimit = LimitProgress &
 
 export type Reminder = ReminderLimit & { type: ServiceType; lastEntry: ServiceEntry }
 
-/** A null limit is not tracked. */
-export const DEFAULT_SERVICE_INTERVALS: Record<ServiceType, ServiceInterval> = {
-  oil: { distanceKm: 8000, months: 12 },
-  brakes: { distanceKm: 30_000, months: 24 },
-  tires: { distanceKm: 10_000, months: 12 },
-  inspection: { distanceKm: null, months: 12 },
-  repair: { distanceKm: null, months: null },
-  other: { distanceKm: null, months: null },
+type ServiceIntervals = Record<ServiceType, ServiceInterval>
+type DistanceUnit = Units['distance']
+
+/** The default distances are round numbers in `distanceUnit`. A null limit is not tracked. */
+export const getDefaultServiceIntervals = (distanceUnit: DistanceUnit): ServiceIntervals => {
+  const toKm = (distances: Record<DistanceUnit, number>) =>
+    Math.round(convertToMetric(distances[distanceUnit], distanceUnit))
+  return {
+    oil: { distanceKm: toKm({ km: 8000, mi: 5000 }), months: 12 },
+    brakes: { distanceKm: toKm({ km: 30_000, mi: 20_000 }), months: 24 },
+    tires: { distanceKm: toKm({ km: 10_000, mi: 6000 }), months: 12 },
+    inspection: { distanceKm: null, months: 12 },
+    repair: { distanceKm: null, months: null },
+    other: { distanceKm: null, months: null },
+  }
 }
 
 export const INTERVAL_RANGES = {
@@ -52,18 +60,14 @@ const DUE_SOON_DAYS = 30
 const DUE_SOON_MAX_FRACTION = 0.25
 const STATUS_ORDER: ReminderStatus[] = ['overdue', 'dueSoon', 'upcoming']
 
-export const getServiceInterval = (
-  vehicle: Pick<Vehicle, 'serviceIntervals'>,
-  type: ServiceType,
-): ServiceInterval => vehicle.serviceIntervals[type] ?? DEFAULT_SERVICE_INTERVALS[type]
-
 /** Returns the intervals that differ from their defaults, as `Vehicle.serviceIntervals` holds them. */
 export const getIntervalOverrides = (
-  intervals: Record<ServiceType, ServiceInterval>,
+  intervals: ServiceIntervals,
+  defaultIntervals: ServiceIntervals,
 ): Vehicle['serviceIntervals'] =>
   Object.fromEntries(
     SERVICE_TYPES.filter((type) => {
-      const { distanceKm, months } = DEFAULT_SERVICE_INTERVALS[type]
+      const { distanceKm, months } = defaultIntervals[type]
       return intervals[type].distanceKm !== distanceKm || intervals[type].months !== months
     }).map((type) => [type, intervals[type]]),
   )
@@ -118,14 +122,16 @@ export const calculateReminders = (
   serviceEntries: readonly ServiceEntry[],
   parts: readonly BuildPart[],
   today: CalendarDate,
+  distanceUnit: DistanceUnit = 'km',
 ): Reminder[] => {
+  const defaultIntervals = getDefaultServiceIntervals(distanceUnit)
   const currentOdometerKm = getCurrentOdometerKm(vehicle, serviceEntries, parts)
   const sortedEntries = sortServiceEntries(serviceEntries)
 
   return SERVICE_TYPES.flatMap((type) => {
     const lastEntry = sortedEntries.find((entry) => entry.type === type)
     if (!lastEntry) return []
-    const interval = getServiceInterval(vehicle, type)
+    const interval = vehicle.serviceIntervals[type] ?? defaultIntervals[type]
     const [limit] = listLimits(interval, lastEntry, currentOdometerKm, today).sort(compareByUrgency)
     return limit ? [{ ...limit, type, lastEntry }] : []
   }).sort(compareByUrgency)

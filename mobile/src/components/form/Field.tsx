@@ -25,7 +25,7 @@ const Field = ({
   children,
 }: FieldProps & { children: ReactNode }) => (
   <Stack gap="xs" style={style}>
-    <Row justify="space-between">
+    <Row wrap justify="space-between" style={styles.labels}>
       <Text variant="secondary" style={styles.label}>
         {label}
       </Text>
@@ -51,11 +51,10 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.control,
   },
-  /** For fields that share a Row. */
-  column: { flex: 1 },
 })
 
 const styles = StyleSheet.create({
+  labels: { rowGap: 0 },
   label: { flexShrink: 1 },
 })
 

@@ -124,9 +124,13 @@ export const createAssistantRequest = (
         installedOdoKm: part.installedOdoKm,
       })),
     ...summarizeLaps(context),
-    serviceReminders: calculateReminders(vehicle, serviceEntries, parts, context.today).map(
-      summarizeReminder,
-    ),
+    serviceReminders: calculateReminders(
+      vehicle,
+      serviceEntries,
+      parts,
+      context.today,
+      context.units.distance,
+    ).map(summarizeReminder),
     serviceSpendingCents: serviceEntries.reduce((sum, entry) => sum + (entry.costCents ?? 0), 0),
     previousExchanges: listPreviousExchanges(context.messages),
   }

@@ -4,6 +4,7 @@ import PartEffectBadges from '@/components/PartEffectBadges'
 import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { getPartName } from '@/domain/build'
 import type { BuildPart } from '@/domain/records'
@@ -19,6 +20,7 @@ interface PartOverviewCardProps {
 const PartOverviewCard = ({ part }: PartOverviewCardProps) => {
   const translate = useTranslate()
   const { locale } = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const hasEffect =
     part.powerDeltaKw !== 0 ||
     part.torqueDeltaNm !== 0 ||
@@ -31,7 +33,7 @@ const PartOverviewCard = ({ part }: PartOverviewCardProps) => {
   return (
     <Card>
       <Row>
-        <IconTile icon={SYSTEM_ICONS[part.system]} />
+        {!isTextLarge && <IconTile icon={SYSTEM_ICONS[part.system]} />}
         <Stack gap="none" fill>
           <Text variant="label">{joinLabels(labels)}</Text>
           <Text variant="title">{getPartName(part, locale)}</Text>

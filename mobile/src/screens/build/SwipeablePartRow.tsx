@@ -89,9 +89,9 @@ const SwipeablePartRow = ({
             icon={SYSTEM_ICONS[part.system]}
             title={getPartName(part, formatter.locale)}
             subtitle={describePart(translate, formatter, part)}
-            trailing={
+            detail={
               part.priceCents !== null && (
-                <Text variant="figureSmall" maxFontSizeMultiplier={1.3}>
+                <Text variant="figureSmall">
                   {formatter.formatRoundedMoney(calculatePartCostCents(part))}
                 </Text>
               )

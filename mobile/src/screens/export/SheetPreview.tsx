@@ -45,7 +45,7 @@ const SheetPreview = ({ vehicle, sheet }: SheetPreviewProps) => (
       {sheet.scores.map(({ label, score }) => (
         <Stack key={label} gap="none" accessible style={styles.score}>
           <Gauge score={score} size={52} />
-          <Text variant="caption" align="center">
+          <Text variant="caption" align="center" maxFontSizeMultiplier={1.2}>
             {label}
           </Text>
         </Stack>

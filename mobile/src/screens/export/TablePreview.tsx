@@ -30,8 +30,8 @@ const TablePreview = ({ table }: TablePreviewProps) => {
       </Row>
       {rows.length === 0 && <Text variant="secondary">{table.emptyText}</Text>}
       {rows.slice(0, VISIBLE_ROW_COUNT).map((cells, index) => (
-        <Row key={index}>
-          <Text variant="secondaryMedium" color="text" numberOfLines={1} style={styles.name}>
+        <Row key={index} align="flex-start">
+          <Text variant="secondaryMedium" color="text" style={styles.name}>
             {cells[nameIndex]?.text}
           </Text>
           <Text variant="secondaryStrong">{cells.at(-1)?.text}</Text>

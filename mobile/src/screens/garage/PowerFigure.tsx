@@ -4,6 +4,7 @@ import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import { useAnimatedNumber } from '@/components/useAnimatedNumber'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { convertFromMetric } from '@/domain/units'
 import { getDeltaColor } from '@/theme/colors'
@@ -20,6 +21,7 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
   const translate = useTranslate()
   const formatter = useFormatter()
   const animatedValue = useAnimatedNumber(stockValue + delta)
+  const isDeltaOnOwnLine = useIsTextLarge() && !isLarge
   const unit = formatter.units[quantity]
   const horsepower = formatter.formatNumber(convertFromMetric(animatedValue, 'hp'))
 
@@ -42,8 +44,9 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
           {formatter.getUnitSymbol(unit)}
           {isLarge && unit === 'kW' && ` · ${horsepower}\u00A0${formatter.getUnitSymbol('hp')}`}
         </Text>
-        {!isLarge && deltaText}
+        {!isLarge && !isDeltaOnOwnLine && deltaText}
       </Row>
+      {isDeltaOnOwnLine && deltaText}
       {isLarge && (
         <Row gap="xs" wrap style={styles.line}>
           <Text variant="secondary">

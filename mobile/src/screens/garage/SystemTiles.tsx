@@ -41,10 +41,12 @@ const SystemTile = ({ vehicleId, parts, system }: SystemTilesProps & { system: V
       style={[styles.tile, { flexBasis, backgroundColor: colors.surface }]}
     >
       <Gauge score={animatedScore} />
-      <Text variant="secondaryStrong" maxFontSizeMultiplier={1.5} style={styles.name}>
+      <Text variant="secondaryStrong" maxFontSizeMultiplier={1.75} style={styles.name}>
         {name}
       </Text>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.75}>
+        {caption}
+      </Text>
     </Touchable>
   )
 }

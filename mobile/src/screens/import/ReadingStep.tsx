@@ -28,7 +28,7 @@ const ReadingStep = ({ title, fileName, fraction, onCancel }: ReadingStepProps) 
         <Row>
           <IconTile icon="file-document-outline" />
           <Stack gap="none" fill>
-            <Text variant="bodyStrong" numberOfLines={2}>
+            <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
               {fileName}
             </Text>
             <Text variant="secondary">{translate('transfer.import.reading')}</Text>

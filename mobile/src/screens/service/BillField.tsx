@@ -2,8 +2,8 @@ import { useState } from 'react'
 
 import ActionSheet from '@/components/ActionSheet'
 import Button from '@/components/Button'
-import Field, { fieldStyles } from '@/components/form/Field'
-import Row from '@/components/Row'
+import Field from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import { useAttachmentPicker } from '@/components/useAttachmentPicker'
 import { useTranslate } from '@/context/SettingsContext'
 import BillPreview from '@/screens/service/BillPreview'
@@ -23,20 +23,18 @@ const BillField = ({ fileName, onChange }: BillFieldProps) => {
       {fileName ? (
         <>
           <BillPreview fileName={fileName} />
-          <Row>
+          <FieldRow>
             <Button
               variant="text"
               label={translate('service.bill.replace')}
               onPress={() => setIsSheetOpen(true)}
-              style={fieldStyles.column}
             />
             <Button
               variant="text"
               label={translate('service.bill.remove')}
               onPress={() => onChange(null)}
-              style={fieldStyles.column}
             />
-          </Row>
+          </FieldRow>
         </>
       ) : (
         <Button

@@ -2,10 +2,9 @@ import { useForm } from 'react-hook-form'
 
 import Button from '@/components/Button'
 import Card from '@/components/Card'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
 import { useDiscardGuard } from '@/components/form/useDiscardGuard'
-import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
 import Text from '@/components/Text'
@@ -17,7 +16,7 @@ import { createIntegerCodec, createOdometerCodec } from '@/domain/numberCodec'
 import { getCurrentOdometerKm } from '@/domain/odometer'
 import { SERVICE_TYPES, type Vehicle } from '@/domain/records'
 import {
-  DEFAULT_SERVICE_INTERVALS,
+  getDefaultServiceIntervals,
   getIntervalOverrides,
   INTERVAL_RANGES,
 } from '@/domain/reminders'
@@ -38,13 +37,14 @@ const RemindersForm = ({ vehicle }: RemindersFormProps) => {
   const reminders = useReminders(vehicle)
   const entries = useVehicleRecords('serviceEntry', vehicle.id)
   const parts = useVehicleRecords('buildPart', vehicle.id)
+  const defaultIntervals = getDefaultServiceIntervals(formatter.units.distance)
   const distanceCodec = createOdometerCodec(formatter)
   const loggedOdometerKm = getCurrentOdometerKm({ odometerKm: 0 }, entries, parts)
 
   const { control, handleSubmit, setValue, formState } = useForm({
     defaultValues: {
       odometerKm: getCurrentOdometerKm(vehicle, entries, parts) || null,
-      intervals: { ...DEFAULT_SERVICE_INTERVALS, ...vehicle.serviceIntervals },
+      intervals: { ...defaultIntervals, ...vehicle.serviceIntervals },
     },
   })
   const leaveForm = useDiscardGuard(formState.isDirty)
@@ -56,7 +56,7 @@ const RemindersForm = ({ vehicle }: RemindersFormProps) => {
     if (isOdometerEdited && !(await confirmOdometer({ date: getToday(), odometerKm }))) {
       return
     }
-    const serviceIntervals = getIntervalOverrides(values.intervals)
+    const serviceIntervals = getIntervalOverrides(values.intervals, defaultIntervals)
     if (
       await saveRecords([{ type: 'vehicle', record: { ...vehicle, odometerKm, serviceIntervals } }])
     ) {
@@ -93,7 +93,6 @@ const RemindersForm = ({ vehicle }: RemindersFormProps) => {
               placeholder={translate('service.limitOff')}
               codec={limit === 'months' ? createIntegerCodec(formatter) : distanceCodec}
               range={INTERVAL_RANGES[limit]}
-              style={fieldStyles.column}
             />
           )
         }
@@ -104,10 +103,10 @@ const RemindersForm = ({ vehicle }: RemindersFormProps) => {
             ) : (
               <Text variant="bodyStrong">{typeLabel}</Text>
             )}
-            <Row align="flex-start">
+            <FieldRow>
               {renderField('distanceKm')}
               {renderField('months')}
-            </Row>
+            </FieldRow>
           </Card>
         )
       })}
@@ -115,7 +114,7 @@ const RemindersForm = ({ vehicle }: RemindersFormProps) => {
         variant="text"
         label={translate('service.restoreDefaults')}
         onPress={() =>
-          setValue('intervals', DEFAULT_SERVICE_INTERVALS, {
+          setValue('intervals', defaultIntervals, {
             shouldDirty: true,
             shouldValidate: true,
           })

@@ -2,13 +2,12 @@ import { useMemo } from 'react'
 import { Controller } from 'react-hook-form'
 
 import Button from '@/components/Button'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormDateField from '@/components/form/FormDateField'
 import FormNumberField from '@/components/form/FormNumberField'
 import FormOptionField from '@/components/form/FormOptionField'
 import FormTextField from '@/components/form/FormTextField'
 import SuggestedTextField from '@/components/form/SuggestedTextField'
-import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { MAX_LENGTHS, RANGES } from '@/domain/limits'
@@ -52,7 +51,7 @@ const ServiceEntryForm = ({ vehicle, entry }: ServiceEntryFormProps) => {
         }))}
       />
       <FormDateField control={control} name="date" label={translate('common.date')} />
-      <Row align="flex-start">
+      <FieldRow>
         <FormNumberField
           control={control}
           name="odometerKm"
@@ -67,7 +66,6 @@ const ServiceEntryForm = ({ vehicle, entry }: ServiceEntryFormProps) => {
           }
           codec={createOdometerCodec(formatter)}
           range={RANGES.odometerKm}
-          style={fieldStyles.column}
         />
         <FormNumberField
           control={control}
@@ -76,9 +74,8 @@ const ServiceEntryForm = ({ vehicle, entry }: ServiceEntryFormProps) => {
           placeholder={translate('common.optional')}
           codec={createMoneyCodec(formatter)}
           range={RANGES.moneyCents}
-          style={fieldStyles.column}
         />
-      </Row>
+      </FieldRow>
       <SuggestedTextField
         control={control}
         name="shop"

@@ -5,7 +5,6 @@ import Icon from '@/components/Icon'
 import ListRow from '@/components/ListRow'
 import Row from '@/components/Row'
 import Text from '@/components/Text'
-import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { ServiceEntry } from '@/domain/records'
 import { SERVICE_TYPE_ICONS } from '@/screens/service/serviceTypeIcons'
@@ -19,7 +18,6 @@ const ServiceEntryRow = ({ entry }: ServiceEntryRowProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const { formatDate, formatMoney, formatQuantity } = useFormatter()
-  const isTextLarge = useIsTextLarge()
 
   const title = translate(`common.serviceTypes.${entry.type}`)
   const subtitle = joinLabels([
@@ -36,13 +34,15 @@ const ServiceEntryRow = ({ entry }: ServiceEntryRowProps) => {
       aria-label={[title, subtitle, summary, cost, attachmentLabel].filter(Boolean).join(', ')}
       icon={SERVICE_TYPE_ICONS[entry.type]}
       title={title}
-      subtitle={isTextLarge ? joinLabels([subtitle, cost]) : subtitle}
+      subtitle={subtitle}
       onPress={() => navigation.navigate('ServiceEntry', { entryId: entry.id })}
-      trailing={
-        <Row gap="sm">
-          {entry.attachmentUri && <Icon name="paperclip" size={18} color="textSecondary" />}
-          {cost && !isTextLarge ? <Text variant="figureSmall">{cost}</Text> : null}
-        </Row>
+      detail={
+        (cost || entry.attachmentUri) && (
+          <Row gap="sm">
+            {entry.attachmentUri && <Icon name="paperclip" size={18} color="textSecondary" />}
+            {cost ? <Text variant="figureSmall">{cost}</Text> : null}
+          </Row>
+        )
       }
     >
       {summary ? (

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 
+import { useFormatter } from '@/context/SettingsContext'
 import { getToday } from '@/domain/calendarDate'
 import type { Vehicle } from '@/domain/records'
 import { calculateReminders, type Reminder } from '@/domain/reminders'
@@ -9,9 +10,10 @@ import { useVehicleRecords } from '@/store/recordHooks'
 export const useReminders = (vehicle: Vehicle): Reminder[] => {
   const entries = useVehicleRecords('serviceEntry', vehicle.id)
   const parts = useVehicleRecords('buildPart', vehicle.id)
+  const distanceUnit = useFormatter().units.distance
   const today = getToday()
   return useMemo(
-    () => calculateReminders(vehicle, entries, parts, today),
-    [vehicle, entries, parts, today],
+    () => calculateReminders(vehicle, entries, parts, today, distanceUnit),
+    [vehicle, entries, parts, today, distanceUnit],
   )
 }

@@ -57,7 +57,7 @@ const LapBuildSection = ({ vehicle, date }: LapBuildSectionProps) => {
         translate(`parts.systems.${part.system}`),
         part.powerDeltaKw !== 0 && formatQuantityDelta('power', part.powerDeltaKw),
       ])}
-      trailing={
+      detail={
         change && (
           <Badge
             label={translate(`track.build.${change}`)}
@@ -74,8 +74,8 @@ const LapBuildSection = ({ vehicle, date }: LapBuildSectionProps) => {
         title={translate('track.build.title')}
         detail={
           parts.length > 0
-            ? translate('track.build.partCount', { count: parts.length })
-            : translate('track.build.stock')
+            ? translate('garage.partCount', { count: parts.length })
+            : translate('garage.stock')
         }
       />
       <Card>

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 
 import Chip from '@/components/Chip'
 import type { SelectionProps } from '@/components/option'
@@ -38,7 +39,7 @@ const LapFilterBar = ({ laps, filter, onChange }: LapFilterBarProps) => {
   const tires = useMemo(() => listTires(laps), [laps])
 
   return (
-    <Row gap="sm">
+    <Row wrap gap="sm" style={styles.filters}>
       <FilterChip
         label={translate('track.conditions')}
         options={[
@@ -66,5 +67,9 @@ const LapFilterBar = ({ laps, filter, onChange }: LapFilterBarProps) => {
     </Row>
   )
 }
+
+const styles = StyleSheet.create({
+  filters: { rowGap: 0 },
+})
 
 export default LapFilterBar

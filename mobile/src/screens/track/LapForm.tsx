@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 
 import Button from '@/components/Button'
 import DateField from '@/components/form/DateField'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
 import FormOptionField from '@/components/form/FormOptionField'
 import FormTextField from '@/components/form/FormTextField'
@@ -75,17 +75,12 @@ const LapForm = (props: LapFormOptions) => {
           />
         )}
       />
-      <Row align="flex-start">
+      <FieldRow weights={[3, 2]}>
         <Controller
           control={control}
           name="date"
           render={({ field }) => (
-            <DateField
-              label={translate('common.date')}
-              value={field.value}
-              onChange={changeDate}
-              style={styles.date}
-            />
+            <DateField label={translate('common.date')} value={field.value} onChange={changeDate} />
           )}
         />
         <FormNumberField
@@ -94,9 +89,8 @@ const LapForm = (props: LapFormOptions) => {
           label={translate('track.airTemperature')}
           codec={createQuantityCodec(formatter, 'temperature', 1)}
           range={RANGES.airTempC}
-          style={fieldStyles.column}
         />
-      </Row>
+      </FieldRow>
       <FormOptionField
         control={control}
         name="conditions"
@@ -129,7 +123,6 @@ const LapForm = (props: LapFormOptions) => {
 }
 
 const styles = StyleSheet.create({
-  date: { flex: 1.5 },
   secondaryButton: { flex: 3 },
   stackedButtons: { flexDirection: 'column' },
   saveButton: { flex: 2 },

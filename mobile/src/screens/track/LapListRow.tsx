@@ -55,7 +55,7 @@ const LapListRow = ({ row, bestLap, hasDate, onPress }: LapListRowProps) => {
           <Text variant="figure" color={isBest ? 'bestLap' : 'text'}>
             {time}
           </Text>
-          <Text variant="secondary" numberOfLines={1}>
+          <Text variant="secondary" numberOfLines={2}>
             {details || conditions}
           </Text>
         </Stack>

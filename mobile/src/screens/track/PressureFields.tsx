@@ -1,9 +1,8 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 
 import Button from '@/components/Button'
-import { fieldStyles } from '@/components/form/Field'
+import FieldRow from '@/components/form/FieldRow'
 import FormNumberField from '@/components/form/FormNumberField'
-import Row from '@/components/Row'
 import SectionHeader from '@/components/SectionHeader'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { RANGES } from '@/domain/limits'
@@ -35,7 +34,7 @@ const PressureFields = ({ form: { control, setValue } }: PressureFieldsProps) =>
     <>
       <SectionHeader title={translate('track.pressures')} />
       {AXLES.map((wheels) => (
-        <Row key={wheels[0]} align="flex-start">
+        <FieldRow key={wheels[0]}>
           {wheels.map((wheel) => (
             <FormNumberField
               key={wheel}
@@ -45,10 +44,9 @@ const PressureFields = ({ form: { control, setValue } }: PressureFieldsProps) =>
               codec={codec}
               range={RANGES.pressureKpa}
               isRequired={emptyWheels.length < WHEELS.length}
-              style={fieldStyles.column}
             />
           ))}
-        </Row>
+        </FieldRow>
       ))}
       {firstPressureKpa && emptyWheels.length > 0 ? (
         <Button

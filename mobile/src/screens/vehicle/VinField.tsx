@@ -73,7 +73,7 @@ const VinField = ({ control, isOptional, isConfirmed, onVinChange }: VinFieldPro
       // Both show letters and digits without suggestions.
       keyboardType={Platform.OS === 'ios' ? 'ascii-capable' : 'visible-password'}
       maxLength={MAX_TEXT_LENGTH}
-      maxFontSizeMultiplier={1.1}
+      maxFontSizeMultiplier={1.2}
       inputStyle={styles.input}
       isConfirmed={isConfirmed}
       trailing={isConfirmed ? <Icon name="check-circle" color="success" /> : pasteButton}
