@@ -1,5 +1,6 @@
 """Produces the reply to a request. Pure and CPU-bound: it does no I/O."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -15,8 +16,11 @@ from rennbuch.assistant.topic_text import (
     find_excluding_trait,
     find_weak_points_topic,
 )
+from rennbuch.assistant.writer import NO_BREAK_SPACE
 from rennbuch.catalog.service import FittingPart
 
+# A line must not break before a French colon or inside guillemets.
+FRENCH_SPACE_PATTERN = re.compile(r" (?=[:»])|(?<=«) ")
 ADVICE_KINDS = ("advice", "power_plan", "weakest_system")
 DEFAULT_SUGGESTION_IDS = ("next_upgrade", "first_track_day", "weak_points")
 
@@ -67,6 +71,8 @@ def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart
     if intent.topic is None:
         heading = writer.format_sentence("unsure_with_topics" if suggestions else "unsure")
         text = "\n• ".join([heading, *suggestions])
+    if request.locale == "fr":
+        text = FRENCH_SPACE_PATTERN.sub(NO_BREAK_SPACE, text)
     return Reply(
         text=text,
         parts=answer.parts,

@@ -15,6 +15,7 @@ MIN_SCORE_WITHOUT_SUBJECT = -0.15
 MIN_KNOWN_WORD_FRACTION = 0.6
 MIN_REFUSAL_SCORE = -0.1
 MIN_OVERRIDING_SCORE = 0.3
+MIN_CERTAIN_SCORE = 0.9
 MAX_SECOND_TOPIC_GAP = 0.25
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
@@ -74,6 +75,8 @@ def remove_implausible_topics(ranking: Ranking, goal: Goal) -> Ranking:
 
 def is_confident(ranking: Ranking, goal: Goal) -> bool:
     best = ranking.scores[0]
+    if best.score >= MIN_CERTAIN_SCORE:
+        return True
     if best.topic.kind == "refusal":
         # A question that names a car part is more likely misunderstood than unrelated.
         is_doubtful = best.topic.id == "unrelated" and bool(ranking.subject_concepts)

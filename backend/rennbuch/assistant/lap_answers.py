@@ -15,6 +15,7 @@ from rennbuch.assistant.schemas import BestLap, TrackDay, TrackSummary
 from rennbuch.assistant.text import normalize_text
 
 MAX_PARAGRAPH_COUNT = 4
+MAX_COMPARED_PART_COUNT = 20
 GENERIC_TRACK_WORDS = STOP_WORDS | {"circuit", "track", "piste", "park", "course", "full", "best"}
 # These occur in part names and in questions, but name no part.
 GENERIC_CONCEPTS = frozenset({"track", "street", "race", "part", "modification", "lap", "factory"})
@@ -69,7 +70,7 @@ def find_named_parts(context: VehicleContext, intent: Intent) -> list[tuple[List
         concepts = list_part_concepts([part.name, *labels, part.data.system])
         if part.data.installed_at and named_concepts <= concepts:
             matches.append((part, part.data.installed_at))
-    return sorted(matches, key=lambda match: match[1], reverse=True)
+    return sorted(matches, key=lambda match: match[1], reverse=True)[:MAX_COMPARED_PART_COUNT]
 
 
 def group_comparable_days(context: VehicleContext, intent: Intent) -> list[list[TrackDay]]:

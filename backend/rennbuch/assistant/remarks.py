@@ -79,8 +79,9 @@ def describe_score_gain(context: VehicleContext, plan: Sequence[Candidate], buil
     system = max(systems, key=lambda system: after[system] - before[system])
     if after[system] <= before[system]:
         return ""
+    counts_purchases = project_plan(context, []).calculate_system_scores()[system] != before[system]
     return context.writer.format_sentence(
-        "resulting_score",
+        "resulting_score_with_purchases" if counts_purchases else "resulting_score",
         system=context.writer.format_sentence(f"system_{system}"),
         before=before[system],
         after=after[system],
