@@ -3,7 +3,11 @@ import { parseDate } from '@/importers/dates'
 import { createColumnMatcher } from '@/importers/tables/columns'
 import { readRows, type RowReader } from '@/importers/tables/rowReader'
 import { type Section, splitSections } from '@/importers/tables/sections'
-import { createServiceEntryReader, SERVICE_COLUMN_NAMES } from '@/importers/tables/serviceTable'
+import {
+  createServiceEntryReader,
+  SERVICE_COLUMN_NAMES,
+  type ServiceField,
+} from '@/importers/tables/serviceTable'
 import { interpretDates, listCells, readTable } from '@/importers/tables/table'
 import { parseDecimal } from '@/importers/text'
 import type {
@@ -29,7 +33,7 @@ const COST_COLUMN_NAMES = {
   isIncome: 'isIncome',
 }
 
-type CostRowReader = RowReader<keyof typeof COST_COLUMN_NAMES>
+type CostField = ServiceField | keyof typeof COST_COLUMN_NAMES
 
 const matchCostColumns = createColumnMatcher(COST_COLUMN_NAMES)
 const matchUnitColumns = createColumnMatcher({ distanceUnit: 'DistUnit', odometer: 'Odo' })
@@ -49,7 +53,7 @@ const findDistanceUnit = (sections: Section[]): Units['distance'] | null => {
 }
 
 const getExclusionReason = (
-  reader: CostRowReader,
+  reader: RowReader<CostField>,
   entry: ImportedServiceEntry,
   dateOrder: DateOrder,
 ): ExclusionReason | null => {
@@ -68,7 +72,11 @@ export const parseFuelio = (text: string): ParsedImport | null => {
   const sections = splitSections(text, SECTION_NAME_PATTERN)
   if (!sections.some(({ name }) => name === 'log' || name === 'costs')) return null
   const costSection = sections.find(({ name }) => name === 'costs')
-  const table = readTable(costSection?.text ?? '', matchCostColumns, costSection?.firstLineNumber)
+  const table = readTable<CostField>(
+    costSection?.text ?? '',
+    matchCostColumns,
+    costSection?.firstLineNumber,
+  )
   const odometerUnit = findDistanceUnit(sections)
 
   return interpretDates('fuelio', table ? listCells(table, 'date') : [], (dateOrder) => {

@@ -1,7 +1,11 @@
 import { isInRange, RANGES } from '@/domain/limits'
 import { createImportedLap } from '@/importers/importedLap'
 import { assertRecordCount } from '@/importers/importError'
-import { findLabelExclusion, parseImportedLapTime } from '@/importers/tables/lapTable'
+import {
+  findLabelExclusion,
+  parseImportedLapTime,
+  removeTimeUnits,
+} from '@/importers/tables/lapTable'
 import type { ImportedLap, ParsedImport, RowError } from '@/importers/types'
 
 const MAX_LINE_LENGTH = 2000
@@ -11,6 +15,8 @@ const TIME_PATTERN = new RegExp(
   String.raw`(?<![\d.]|\d[:/-])(?:${MINUTES_TIME}|${SECONDS_TIME})(?![\d:/]|\.\d)`,
   'g',
 )
+const STATISTIC_PATTERN = /^(average|avg|mean|moyenne|optimal|theoretical|th[ée]orique|total)\b/i
+const BEST_LAP_PATTERN = /^(best|fastest|pb|meilleur)\b/i
 const GAP_PATTERN = /(^|\s|\()[+−-]\d[\d:.,]*/g
 
 /**
@@ -19,7 +25,7 @@ const GAP_PATTERN = /(^|\s|\()[+−-]\d[\d:.,]*/g
  */
 const parseLine = (line: string): ImportedLap[] => {
   if (line.length > MAX_LINE_LENGTH) return []
-  const text = line.replace(GAP_PATTERN, ' ')
+  const text = removeTimeUnits(line).replace(GAP_PATTERN, ' ')
   const timeTexts = text.match(TIME_PATTERN) ?? []
   const label = text.replace(TIME_PATTERN, ' ')
   const hasMinutes = timeTexts.every((timeText) => /[:']/.test(timeText))
@@ -32,6 +38,17 @@ const parseLine = (line: string): ImportedLap[] => {
   )
 }
 
+/** Removes the statistics, and each best lap that repeats the time of another row. */
+const removeSummaryRows = <Row extends { value: string }>(rows: Row[]): Row[] => {
+  const listTimesMs = ({ value }: Row) => parseLine(value).map((lap) => lap.timeMs)
+  const lapRows = rows.filter(({ value }) => !STATISTIC_PATTERN.test(value))
+  const isBestLap = ({ value }: Row) => BEST_LAP_PATTERN.test(value)
+  const timesMs = new Set(lapRows.filter((row) => !isBestLap(row)).flatMap(listTimesMs))
+  return lapRows.filter(
+    (row) => !(isBestLap(row) && listTimesMs(row).some((timeMs) => timesMs.has(timeMs))),
+  )
+}
+
 /** Parses lap times without a header. Returns null unless half of the rows or more hold times. */
 export const parseLapList = (text: string): ParsedImport | null => {
   const lines = text
@@ -41,7 +58,7 @@ export const parseLapList = (text: string): ParsedImport | null => {
   assertRecordCount(lines.length)
   // The lines above the first time are a title.
   const firstIndex = lines.findIndex(({ value }) => /\d[:'.,]\d/.test(value))
-  const rows = lines.slice(Math.max(firstIndex, 0))
+  const rows = removeSummaryRows(lines.slice(Math.max(firstIndex, 0)))
 
   const laps: ImportedLap[] = []
   const errors: RowError[] = []

@@ -25,6 +25,20 @@ describe('with a header', () => {
     expect(getTimesMs('Time,Lap Time', '14:32,1:9.178')).toEqual([69_178])
   })
 
+  test('times under Lap are preferred to the time of day', () => {
+    expect(getTimesMs('Time,Lap', '10:15,1:38.2', '10:17,1:37.9')).toEqual([98_200, 97_900])
+  })
+
+  test('Time is preferred to the best time of the session', () => {
+    expect(getTimesMs('Time,Best time', '1:40.0,1:37.9', '1:37.9,1:37.9')).toEqual([
+      100_000, 97_900,
+    ])
+  })
+
+  test('Best lap is preferred to the time of day', () => {
+    expect(getTimesMs('Time,Best lap', '10:15,1:40.0', '11:30,1:37.9')).toEqual([100_000, 97_900])
+  })
+
   test('a single column keeps its decimal commas', () => {
     expect(getTimesMs('Lap time', '1:45,2')).toEqual([105_200])
   })
@@ -53,6 +67,8 @@ describe('without a header', () => {
     ['labels and gaps', ['Saturday', 'Lap 1: 1:45.200', '2. 1:47.000 +1.800']],
     ['lap numbers', ['1,1:45.200', '2,1:47.000']],
     ['seconds', ['105.2', '107,0']],
+    ['unit letters', ['1m45.2s', 'Lap 2 - 1 min 47.0 s']],
+    ['a summary', ['1:45.2 (best)', '1:47.0', 'Best: 1:45.2', 'avg 1:46.1', 'Optimal 1:44.0']],
   ])('%s', (_, lines) => {
     expect(getTimesMs(...lines)).toEqual([105_200, 107_000])
   })
@@ -63,6 +79,10 @@ describe('without a header', () => {
       [105_200, null],
       [80_000, 'inLap'],
     ])
+  })
+
+  test('a best lap that no other line holds is kept', () => {
+    expect(getTimesMs('Best: 1:45.2')).toEqual([105_200])
   })
 
   test('sector times never become laps', () => {

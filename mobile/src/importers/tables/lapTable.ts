@@ -17,6 +17,7 @@ import type { DateOrder, ExclusionReason, ImportedLap, ParsedImport } from '@/im
 const LAP_COLUMN_NAMES = {
   time: `lap time, lap times, lap tm, temps au tour, temps du tour, temps de tour, chrono, best lap,
     best time, meilleur tour, meilleur temps, duration, durée, time, times, temps`,
+  unqualifiedTime: 'time, times, temps',
   label: 'lap, lap number, lap no, tour, no de tour, numéro de tour',
   date: 'date, session date, day, jour',
   track: 'track, track name, circuit, venue, course, piste',
@@ -35,6 +36,7 @@ type LapField = keyof typeof LAP_COLUMN_NAMES
 type LapRowReader = RowReader<LapField>
 
 const MIN_SAMPLE_STEP_COUNT = 60
+const TIME_OF_DAY_PATTERN = /^(\d{1,2} ?[:h] ?\d{2}(:\d{2})?(\s?[ap]\.?m\.?)?)?$/i
 const PRESSURE_FIELDS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
 
 const CONDITION_PATTERNS: Record<TrackConditions, RegExp> = {
@@ -47,14 +49,40 @@ const matchLapColumns = createColumnMatcher(LAP_COLUMN_NAMES)
 
 export const matchLapHeader: HeaderMatcher<LapField> = (cells) => {
   const columns = matchLapColumns(cells)
+  if (columns.unqualifiedTime?.index === columns.time?.index) delete columns.unqualifiedTime
   const hasPressures = PRESSURE_FIELDS.every((field) => columns[field])
   if (!hasPressures) PRESSURE_FIELDS.forEach((field) => delete columns[field])
   return columns.time ? columns : null
 }
 
+/** Tells whether a time has the fraction of a second that a time of day lacks. */
+const hasFraction = (text: string): boolean => /\d[:']\d+[.,"]\d/.test(text)
+
+export const hasTimesOfDay = (table: Table<LapField>): boolean =>
+  listCells(table, 'time').every((text) => TIME_OF_DAY_PATTERN.test(text))
+
+/** Settles by the cells which column holds the lap times, where the header allows several. */
+export const selectTimeColumn = (table: Table<LapField>): Table<LapField> => {
+  const { unqualifiedTime, label, ...columns } = table.columns
+  if (listCells(table, 'label').some(hasFraction) && hasTimesOfDay(table)) {
+    return { ...table, columns: { ...columns, time: label } }
+  }
+  // A `Best time` that repeats a value of `Time` summarizes that column.
+  const times = new Set(listCells(table, 'time').filter(hasFraction))
+  const isSummary = listCells(table, 'unqualifiedTime').some((text) => times.has(text))
+  return {
+    ...table,
+    columns: { ...columns, label, time: isSummary ? unqualifiedTime : columns.time },
+  }
+}
+
+/** Rewrites `1m45.2s` as `1:45.2`. */
+export const removeTimeUnits = (text: string): string =>
+  text.replace(/(\d) ?m(?:in)? ?(\d{1,2}(?:[.,]\d+)?)(?: ?s\b)?/g, '$1:$2')
+
 /** Timing systems can omit the leading zero of the seconds, as in `1:9.178`. */
 export const parseImportedLapTime = (text: string): number | null =>
-  parseLapTime(text.replace(/:(?=\d[.,])/, ':0'))
+  parseLapTime(removeTimeUnits(text).replace(/:(?=\d[.,])/, ':0'))
 
 export const findLabelExclusion = (label: string): ExclusionReason | null => {
   const words = normalizeText(label)

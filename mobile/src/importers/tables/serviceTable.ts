@@ -6,6 +6,7 @@ import {
   parseAmount,
 } from '@/importers/tables/amounts'
 import {
+  type Columns,
   createColumn,
   createColumnMatcher,
   findUnit,
@@ -44,7 +45,14 @@ export const SERVICE_COLUMN_NAMES = {
   fuelVolume: 'fuel consumed, gallons, litres, liters',
 }
 
-export type ServiceField = keyof typeof SERVICE_COLUMN_NAMES
+/** They are added up when a table has both and no total. */
+const SPLIT_COST_COLUMN_NAMES = {
+  partsCost: 'parts cost, cost of parts, parts, coût des pièces, pièces',
+  laborCost: `labor cost, labour cost, labor, labour, main-d'œuvre, main-d'oeuvre`,
+}
+const COST_FIELDS = ['cost', 'partsCost', 'laborCost'] as const
+
+export type ServiceField = keyof typeof SERVICE_COLUMN_NAMES | (typeof COST_FIELDS)[number]
 
 type ServiceRowReader = RowReader<ServiceField>
 
@@ -56,13 +64,19 @@ const HEADER_KEYWORDS: [ServiceField, RegExp][] = [
   ['date', /\bdate\b/],
   ['odometer', /\b(odometer|odometre|odo|mileage|kilometrage|millage)\b/],
   ['cost', /\b(cost|price|amount|total|cout|prix|montant)\b/],
+  ['description', /\b(description|work|done|travaux)\b/],
 ]
 const OTHER_MEANING_PATTERN = /\b(next|due|per|interval\w*|prochaine?|echeance|par)\b|\d/
 
 export const matchServiceColumns = createColumnMatcher(SERVICE_COLUMN_NAMES)
 
+const matchSplitCostColumns = createColumnMatcher(SPLIT_COST_COLUMN_NAMES)
+
+export const hasCost = (columns: Columns<ServiceField>): boolean =>
+  COST_FIELDS.some((field) => columns[field])
+
 export const matchServiceHeader: HeaderMatcher<ServiceField> = (cells) => {
-  const columns = matchServiceColumns(cells)
+  const columns: Columns<ServiceField> = matchServiceColumns(cells)
   const usedIndexes = Object.values(columns).map(({ index }) => index)
   const names = cells.map((cell) => (cell.length > MAX_HEADER_LENGTH ? '' : normalizeText(cell)))
   for (const [field, keyword] of HEADER_KEYWORDS) {
@@ -75,8 +89,15 @@ export const matchServiceHeader: HeaderMatcher<ServiceField> = (cells) => {
       usedIndexes.push(index)
     }
   }
-  const { date, odometer, cost, type, description } = columns
-  return date && (odometer ?? cost ?? type ?? description) ? columns : null
+  const { partsCost, laborCost } = matchSplitCostColumns(cells)
+  const hasTotal =
+    columns.cost && ![partsCost?.index, laborCost?.index].includes(columns.cost.index)
+  if (partsCost && laborCost && !hasTotal) {
+    delete columns.cost
+    Object.assign(columns, { partsCost, laborCost })
+  }
+  const { date, odometer, type, description } = columns
+  return date && (hasCost(columns) || (odometer ?? type ?? description)) ? columns : null
 }
 
 const readAmount = (
@@ -101,8 +122,15 @@ const readOdometer = (reader: ServiceRowReader, decimalSeparator: DecimalSeparat
 }
 
 const readCostCents = (reader: ServiceRowReader, decimalSeparator: DecimalSeparator) => {
-  const cost = readAmount(reader, 'cost', decimalSeparator)
-  return cost === null ? null : reader.checkRange('cost', Math.round(cost * 100), RANGES.moneyCents)
+  let totalCents: number | null = null
+  for (const field of COST_FIELDS) {
+    const cost = readAmount(reader, field, decimalSeparator)
+    if (cost !== null) {
+      const sumCents: number = (totalCents ?? 0) + Math.round(cost * 100)
+      totalCents = reader.checkRange(field, sumCents, RANGES.moneyCents)
+    }
+  }
+  return totalCents
 }
 
 /** Turns Fuelly's `air_filter,engine_oil` into `air filter, engine oil`. */
@@ -133,7 +161,8 @@ const readWork = (reader: ServiceRowReader) => {
 export const createServiceEntryReader = (table: Table<ServiceField>, dateOrder: DateOrder) => {
   const odometerSeparator = findDecimalSeparator(listCells(table, 'odometer'))
   const costSeparator =
-    findDecimalSeparator(listCells(table, 'cost')) ?? (table.delimiter === ';' ? ',' : '.')
+    findDecimalSeparator(COST_FIELDS.flatMap((field) => listCells(table, field))) ??
+    (table.delimiter === ';' ? ',' : '.')
 
   return (reader: ServiceRowReader): ImportedServiceEntry | null => {
     const date = reader.isBlank('date')

@@ -14,15 +14,21 @@ const TYPE_NAMES: Record<ServiceType, string[]> = {
 /** The first match classifies an item. Only an engine oil change may reset the oil reminder. */
 const ITEM_RULES: [ServiceType | null, RegExp][] = [
   ['inspection', /\b(inspect\w*|mot|ppi|safety check|controle technique|verification mecanique)\b/],
+  [null, /\b(bulbs?|ampoules?|brake lights?|pressure sensors?)\b/],
   ['brakes', /\b(brakes?|pads|rotors?|calipers?|freins?|freinage|plaquettes?|etriers?)\b/],
   ['tires', /\b(t[iy]res?|pneus?|alignment|alignement|balancing|equilibrage|permutation)\b/],
   ['repair', /\b(repair\w*|repar\w*|fix(ed)?|leak\w*|fuites?|broken|recall|rappel)\b/],
+  // Other fluids.
   [null, /\b(gear\w*|transmission|dsg|pdk|haldex|diff\w*|boite|coolant|refroidissement)\b/],
-  [null, /\b(additive|additif|top(ped)? (up|off)|appoint|cooler|pump|pompe|sensor|gasket|pan)\b/],
+  [null, /\b(transfer|transfert|axle|pont|steering|direction|rust\w*|antirouille)\b/],
+  ['oil', /\b(oil change|changement d huile)\b/],
+  // Work that names the engine oil and does not replace it.
+  [null, /\b(additive|additif|add(ed)?|ajout\w*|top(ped)? (up|off)|appoint|level|niveau)\b/],
+  [null, /\b(check\w*|analys\w*|cooler|pump|pompe|sensor|gasket|pan|housing|catch can)\b/],
   ['oil', /\b(oil|huile|vidange|lube)\b/],
 ]
 
-const ITEM_SEPARATOR_PATTERN = /[,;\n+&]|\s(?:and|with|et|avec)\s/i
+const ITEM_SEPARATOR_PATTERN = /[,;\n+&/]|\.\s|\s(?:-|and|with|et|avec)\s/i
 
 const NON_MAINTENANCE_PATTERN = new RegExp(
   '^(bought|sold|purchase|gas|fuel|refuel\\w*|parking|tolls?|insurance|registration|tax(es)?|' +

@@ -2,8 +2,14 @@ import { ImportError } from '@/importers/importError'
 import { parseDrivvo } from '@/importers/tables/drivvo'
 import { parseFuelio } from '@/importers/tables/fuelio'
 import { parseLapList } from '@/importers/tables/lapList'
-import { isSampleLog, matchLapHeader, parseLapTable } from '@/importers/tables/lapTable'
-import { matchServiceHeader, parseServiceTable } from '@/importers/tables/serviceTable'
+import {
+  hasTimesOfDay,
+  isSampleLog,
+  matchLapHeader,
+  parseLapTable,
+  selectTimeColumn,
+} from '@/importers/tables/lapTable'
+import { hasCost, matchServiceHeader, parseServiceTable } from '@/importers/tables/serviceTable'
 import { listIgnoredColumnNames, readTable } from '@/importers/tables/table'
 import type { FormatParser, ParsedImport } from '@/importers/types'
 
@@ -12,13 +18,18 @@ export const MAX_TABLE_LENGTH = 5_000_000
 /** Both kinds can have `Date`, `Time` and `Type`; only a service history has costs or readings. */
 const parsePlainTable = (text: string): ParsedImport | null => {
   const serviceTable = readTable(text, matchServiceHeader)
-  const hasAmounts = serviceTable?.columns.cost ?? serviceTable?.columns.odometer
-  const lapTable = readTable(text, matchLapHeader)
+  const timeTable = readTable(text, matchLapHeader)
+  const lapTable = timeTable && selectTimeColumn(timeTable)
   if (lapTable && isSampleLog(lapTable)) {
     throw new ImportError('unrecognizedFormat', 'the time column holds samples, not lap times')
   }
-  if (lapTable && (!hasAmounts || lapTable.columns.track)) {
-    return { ...parseLapTable(lapTable), ignoredColumnNames: listIgnoredColumnNames(lapTable) }
+  if (lapTable) {
+    const columns = serviceTable?.columns ?? {}
+    const isServiceHistory =
+      hasCost(columns) || columns.odometer || (columns.description && hasTimesOfDay(lapTable))
+    if (lapTable.columns.track || !isServiceHistory) {
+      return { ...parseLapTable(lapTable), ignoredColumnNames: listIgnoredColumnNames(lapTable) }
+    }
   }
   if (!serviceTable) return null
   return {
