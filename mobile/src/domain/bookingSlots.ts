@@ -1,9 +1,7 @@
-import { format } from 'date-fns/format'
 import { parseISO } from 'date-fns/parseISO'
 
 import type { CalendarDate } from '@/domain/calendarDate'
 import type { Formatter } from '@/domain/formatter'
-import type { Locale } from '@/domain/settings'
 
 /**
  * An ISO date and time on the garage's clock, with or without its UTC offset. It is read as text,
@@ -16,19 +14,14 @@ export interface SlotDay {
   slots: LocalSlotStart[]
 }
 
-const TIME_PATTERNS: Record<Locale, string> = {
-  en: 'h:mm\u00A0aaaa',
-  fr: "H\u00A0'h'\u00A0mm",
-}
-
 /** No time zone changes its offset on this date, so every time of day exists on it. */
 const DATE_WITHOUT_DST_CHANGE = '2001-02-01'
 
 export const getSlotDate = (slot: LocalSlotStart): CalendarDate => slot.slice(0, 10)
 
 /** Returns `9:00 a.m.` or `9 h 00`. */
-export const formatSlotTime = (slot: LocalSlotStart, { locale }: Formatter): string =>
-  format(parseISO(`${DATE_WITHOUT_DST_CHANGE}T${slot.slice(11, 16)}`), TIME_PATTERNS[locale])
+export const formatSlotTime = (slot: LocalSlotStart, { formatTime }: Formatter): string =>
+  formatTime(parseISO(`${DATE_WITHOUT_DST_CHANGE}T${slot.slice(11, 16)}`))
 
 /** Returns `Sat, Jan 16`. */
 export const formatSlotDate = (slot: LocalSlotStart, { formatDate }: Formatter): string =>

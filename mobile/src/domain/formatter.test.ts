@@ -31,3 +31,32 @@ test('a pressure override leaves the other units metric', () => {
     pressure: 'psi',
   })
 })
+
+test.each([
+  [imperial, '2:05\u00A0p.m.'],
+  [french, '14\u00A0h\u00A005'],
+])('the time of day follows the language (%#)', (formatter, expected) => {
+  expect(formatter.formatTime(new Date(2026, 5, 1, 14, 5))).toBe(expected)
+})
+
+describe('where Intl rounds a half to the even digit, as on iOS', () => {
+  const { NumberFormat } = Intl
+
+  beforeEach(() => {
+    jest
+      .spyOn(Intl, 'NumberFormat')
+      .mockImplementation(
+        (locale, options) => new NumberFormat(locale, { ...options, roundingMode: 'halfEven' }),
+      )
+  })
+
+  afterEach(() => jest.restoreAllMocks())
+
+  test('212.5 kW is displayed as 213', () => {
+    expect(createFormatter('en', SYSTEM_UNITS.metric).formatValue('power', 212.5)).toBe('213')
+  })
+
+  test('$1,250.50 is rounded to $1,251', () => {
+    expect(createFormatter('en', SYSTEM_UNITS.metric).formatRoundedMoney(125_050)).toBe('$1,251')
+  })
+})

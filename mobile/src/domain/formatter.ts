@@ -39,6 +39,11 @@ const DATE_PATTERNS = {
   monthYear: { en: 'MMM yyyy', fr: 'MMM yyyy' },
 }
 
+const TIME_PATTERNS: Record<Locale, string> = {
+  en: `h:mm${NO_BREAK_SPACE}aaaa`,
+  fr: `H${NO_BREAK_SPACE}'h'${NO_BREAK_SPACE}mm`,
+}
+
 export type DateStyle = keyof typeof DATE_PATTERNS
 
 /** Formats stored (metric) values in one locale and one set of units. */
@@ -64,7 +69,13 @@ export interface Formatter {
   /** `$1,250`. */
   formatRoundedMoney: (cents: number) => string
   formatDate: (date: CalendarDate, style?: DateStyle) => string
+  /** `2:05 p.m.` or `14 h 05`, in the phone's time zone. */
+  formatTime: (time: Date) => string
 }
+
+/** Intl.NumberFormat on iOS rounds a half to the even digit, and elsewhere away from zero. */
+const roundHalfUp = (magnitude: number, fractionDigits: number): number =>
+  Math.round(magnitude * 10 ** fractionDigits) / 10 ** fractionDigits
 
 export const createFormatter = (locale: Locale, units: Units): Formatter => {
   const languageTag = `${locale}-CA`
@@ -86,7 +97,9 @@ export const createFormatter = (locale: Locale, units: Units): Formatter => {
   }
 
   const formatNumber = (value: number, maxFractionDigits = 0) => {
-    const magnitude = getNumberFormat('decimal', maxFractionDigits).format(Math.abs(value))
+    const magnitude = getNumberFormat('decimal', maxFractionDigits).format(
+      roundHalfUp(Math.abs(value), maxFractionDigits),
+    )
     return value < 0 && magnitude !== '0' ? `−${magnitude}` : magnitude
   }
 
@@ -121,8 +134,10 @@ export const createFormatter = (locale: Locale, units: Units): Formatter => {
     formatQuantityDelta: (quantity, metricDelta) =>
       appendUnit(formatValueDelta(quantity, metricDelta), quantity),
     formatMoney: (cents) => getNumberFormat('currency', 2).format(cents / 100),
-    formatRoundedMoney: (cents) => getNumberFormat('currency', 0).format(cents / 100),
+    formatRoundedMoney: (cents) =>
+      getNumberFormat('currency', 0).format(roundHalfUp(cents / 100, 0)),
     formatDate: (date, style = 'full') =>
       format(toLocalDate(date), DATE_PATTERNS[style][locale], { locale: DATE_LOCALES[locale] }),
+    formatTime: (time) => format(time, TIME_PATTERNS[locale]),
   }
 }
