@@ -9,10 +9,15 @@ import { toCalendarDate, toLocalDate } from '@/domain/calendarDate'
 import type { DatePickerProps } from '@/platform/types'
 import { useTheme } from '@/theme/theme'
 
-const getDateLimits = ({ minimumDate, maximumDate }: DatePickerProps) => ({
-  minimumDate: minimumDate ? toLocalDate(minimumDate) : undefined,
-  maximumDate: maximumDate ? toLocalDate(maximumDate) : undefined,
-})
+/** The library throws when the minimum is after the maximum, as a change of time zone can cause. */
+const getDateLimits = ({ minimumDate, maximumDate }: DatePickerProps) => {
+  const lastDate =
+    minimumDate && maximumDate && maximumDate < minimumDate ? minimumDate : maximumDate
+  return {
+    minimumDate: minimumDate ? toLocalDate(minimumDate) : undefined,
+    maximumDate: lastDate ? toLocalDate(lastDate) : undefined,
+  }
+}
 
 /** The iOS calendar also reports a change of month or year, so Done confirms the date. */
 const IosDatePicker = (props: DatePickerProps) => {
