@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config'
 
 import englishTexts from './locales/en.json'
+import { version } from './package.json'
 
 const APPLICATION_ID = 'com.rennbuch.app'
 const BRAND_BACKGROUND = '#14161A'
@@ -10,8 +11,7 @@ const merchantId = process.env.EXPO_PUBLIC_APPLE_PAY_MERCHANT_ID
 const config: ExpoConfig = {
   name: 'Rennbuch',
   slug: 'rennbuch',
-  scheme: 'rennbuch',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
@@ -20,6 +20,9 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // By default a new iPhone gets the photos and bills but not the records, which are the only
+    // copy of a signed-out garage.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
     // The payment library's own plugin would also add Google Wallet.
     entitlements: merchantId ? { 'com.apple.developer.in-app-payments': [merchantId] } : {},
   },
@@ -32,6 +35,8 @@ const config: ExpoConfig = {
     },
     // Libraries declare these, and the app uses none of them.
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',

@@ -83,8 +83,14 @@ export class RecordDatabase {
     this.notifyListeners()
   }
 
-  removeUnreadableCopies(): Promise<void> {
-    return this.storage.removeUnreadableCopies()
+  /** Removes every record, readable or not, and its file. It queues no deletion. */
+  async erase(metadata: Partial<SyncMetadata> = {}): Promise<void> {
+    await this.commit((transaction) => {
+      const references = [...this.cache.getStoredGroup('all'), ...this.unreadableRecords]
+      references.forEach((reference) => transaction.remove(reference))
+      transaction.updateMetadata(metadata)
+    })
+    await this.storage.removeUnreadableCopies()
   }
 
   private async runTransaction(build: (transaction: Transaction) => void): Promise<void> {

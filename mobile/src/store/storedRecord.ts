@@ -24,6 +24,9 @@ const queuedChangeSchema = z.object({
 
 export type QueuedChange = z.infer<typeof queuedChangeSchema>
 
+/** Queues a record without changing its `updatedAt`. Clock correction leaves such a change alone. */
+export const createUntimedChange = (): QueuedChange => ({ changedAtMs: 0, lastServerTimeMs: 0 })
+
 /** A record and its sync state. Both share one key, so a change is never saved but not queued. */
 export interface StoredRecord extends RecordReference {
   updatedAt: string

@@ -5,6 +5,8 @@ export const syncMetadataSchema = z.object({
   cursor: z.nullable(z.string()),
   /** Makes the next pull start from the beginning, to restore records that the phone dropped. */
   needsFullPull: z.boolean(),
+  /** The version of the app that pulled up to `cursor`. */
+  appVersion: z.optional(z.string()),
   dataEpoch: z.nullable(z.number()),
   /** Server time minus device time. */
   clockOffsetMs: z.number(),

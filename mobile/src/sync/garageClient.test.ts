@@ -52,6 +52,27 @@ describe('the first sign-in', () => {
   })
 })
 
+test('a garage that is erased before the first sign-in is not uploaded', async () => {
+  const server = createFakeServer()
+  const phone = await new TestDevice(server).launch()
+  await phone.store.saveRecord('vehicle', createVehicle())
+
+  await phone.store.database.erase()
+  await syncInOrder(await phone.signIn())
+
+  expect(server.state.getRecords(TEST_USER_ID)).toEqual([])
+})
+
+test('a system backup whose tokens cannot be decrypted opens signed out, with its garage', async () => {
+  const { phone } = await createSyncedDevices()
+  jest.spyOn(phone.tokenStorage, 'read').mockRejectedValue(new Error('keystore has no key'))
+
+  await phone.launch()
+
+  expect(phone.client.state.getState().account).toBeNull()
+  expect(phone.store.getRecords('lap')).toHaveLength(1)
+})
+
 describe('signing out', () => {
   test('keeps the garage and removes the tokens', async () => {
     const { phone } = await createSyncedDevices()

@@ -131,12 +131,7 @@ export class GarageClient {
     this.stopSyncEngine()
     try {
       const { dataEpoch } = await deleteAccountData(this.apiClient)
-      await database.commit((transaction) => {
-        const references = [...database.cache.getStoredGroup('all'), ...database.unreadableRecords]
-        references.forEach((reference) => transaction.remove(reference))
-        transaction.updateMetadata({ cursor: null, dataEpoch })
-      })
-      await database.removeUnreadableCopies()
+      await database.erase({ cursor: null, dataEpoch })
     } finally {
       this.startSyncEngine()
     }

@@ -1,8 +1,31 @@
+import { APP_VERSION } from '@/config/appVersion'
 import { type PullPage, pullRecords } from '@/services/syncService'
+import { RECORD_TYPE_OPTIONS } from '@/store/recordTypes'
+import { createUntimedChange, type StoredRecord } from '@/store/storedRecord'
+import type { SyncMetadata } from '@/store/syncMetadata'
 import type { Transaction } from '@/store/transaction'
 import { correctClock } from '@/sync/clockCorrection'
 import { mergeRemoteRecord, removeOrReject } from '@/sync/remoteChanges'
 import { commitUnlessAborted, type SyncContext } from '@/sync/syncContext'
+
+/** An earlier version of the app skipped the record types, values and fields that it did not know. */
+const isFullPullDue = ({ needsFullPull, appVersion }: SyncMetadata): boolean =>
+  needsFullPull || appVersion !== APP_VERSION
+
+/**
+ * A server that was restored from a backup can lack writes that it had acknowledged. This queues
+ * the phone's records again, and removes those that only the server writes.
+ */
+const resetSyncedRecords = (transaction: Transaction, records: readonly StoredRecord[]): void => {
+  for (const stored of records) {
+    const { syncDirection } = RECORD_TYPE_OPTIONS[stored.type]
+    if (syncDirection === 'pullOnly') {
+      transaction.remove(stored)
+    } else if (syncDirection === 'pushAndPull' && !stored.queuedChange && !stored.rejectionCause) {
+      transaction.put({ ...stored, queuedChange: createUntimedChange() })
+    }
+  }
+}
 
 const applyPage = (
   { database, crashReporter }: SyncContext,
@@ -19,6 +42,9 @@ const applyPage = (
     return
   }
 
+  if (page.wasServerRestored) {
+    resetSyncedRecords(transaction, database.cache.getStoredGroup('all'))
+  }
   for (const remote of page.records) {
     mergeRemoteRecord(transaction, remote, (error) =>
       crashReporter.reportError(error, { area: 'sync' }),
@@ -34,10 +60,11 @@ export const pullChanges = async (
 ): Promise<void> => {
   const { database, apiClient, getTime, signal } = context
   let hasMore = true
-  while (hasMore || database.metadata.needsFullPull) {
-    if (database.metadata.needsFullPull) {
+  while (hasMore || isFullPullDue(database.metadata)) {
+    // A stored cursor is sent before it is dropped, because only a cursor reveals a server restore.
+    if (isFullPullDue(database.metadata) && (!hasMore || database.metadata.cursor === null)) {
       await commitUnlessAborted(context, (transaction) =>
-        transaction.updateMetadata({ cursor: null, needsFullPull: false }),
+        transaction.updateMetadata({ cursor: null, needsFullPull: false, appVersion: APP_VERSION }),
       )
     }
     const sentAtMs = getTime()

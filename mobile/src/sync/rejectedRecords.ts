@@ -1,12 +1,9 @@
 import { putDraft } from '@/store/localChanges'
 import type { RecordDatabase } from '@/store/recordDatabase'
 import { RECORD_TYPE_OPTIONS, type RecordReference } from '@/store/recordTypes'
-import { isDeletedOnServer, type StoredRecord } from '@/store/storedRecord'
+import { createUntimedChange, isDeletedOnServer, type StoredRecord } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 import { createRecordId, createVehicleId } from '@/utils/ids'
-
-/** Queues a record without changing its `updatedAt`. Clock correction leaves such a change alone. */
-const UNTIMED_CHANGE = { changedAtMs: 0, lastServerTimeMs: 0 }
 
 const OLDEST_TIMESTAMP = '2000-01-01T00:00:00.000Z'
 
@@ -31,7 +28,7 @@ export const retryRecord = (database: RecordDatabase, reference: RecordReference
   commitResolution(database, reference, (transaction, stored) =>
     transaction.put({
       ...stored,
-      queuedChange: { ...UNTIMED_CHANGE },
+      queuedChange: createUntimedChange(),
       rejectionCause: undefined,
       rejectedField: undefined,
     }),
@@ -49,7 +46,7 @@ export const discardRecord = (database: RecordDatabase, reference: RecordReferen
     } else {
       // This tombstone loses to any version on the server, which then comes back. If the server
       // has none, it deletes the record for good, and a vehicle's children with it.
-      const queuedChange = { ...UNTIMED_CHANGE }
+      const queuedChange = createUntimedChange()
       transaction.put({ type, id, updatedAt: OLDEST_TIMESTAMP, record: null, queuedChange })
     }
   })

@@ -252,6 +252,48 @@ describe('failures', () => {
   })
 })
 
+test('a record that an earlier app version could not read is pulled after the update', async () => {
+  server.state.saveRecord(TEST_USER_ID, 'lap', createLap({ id: 'skipped' }))
+  const cursor = String(server.state.getAccount(TEST_USER_ID).revision)
+  await phone.store.database.commit((transaction) =>
+    transaction.updateMetadata({ cursor, appVersion: '0.9.0' }),
+  )
+
+  await syncInOrder(phone)
+
+  expect(phone.store.getRecord('lap', 'skipped')).toBeDefined()
+})
+
+describe('after the server is restored from an older backup', () => {
+  beforeEach(async () => {
+    const account = server.state.getAccount(TEST_USER_ID)
+    const backup = { revision: account.revision, records: new Map(account.records) }
+    await saveModel(phone, 'GTI')
+    await phone.store.saveRecord('lap', createLap({ id: 'recent' }))
+    await syncInOrder(phone)
+    Object.assign(account, backup)
+  })
+
+  test.each([false, true])(
+    'an acknowledged edit is kept (needsFullPull=%s)',
+    async (needsFullPull) => {
+      await phone.store.database.commit((transaction) =>
+        transaction.updateMetadata({ needsFullPull }),
+      )
+
+      await syncInOrder(phone, tablet)
+
+      expect([getModel(phone), getModel(tablet)]).toEqual(['GTI', 'GTI'])
+    },
+  )
+
+  test('a record that the backup lacks is pushed again', async () => {
+    await syncInOrder(phone)
+
+    expect(server.state.getRecord(TEST_USER_ID, 'lap', 'recent')).toBeDefined()
+  })
+})
+
 test('a first restore publishes its progress page by page', async () => {
   server.state.pullPageSize = 1
   const newPhone = await launchSignedInDevice(server)
