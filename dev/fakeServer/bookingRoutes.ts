@@ -18,7 +18,7 @@ export const LAVAL_GARAGE: PartnerGarage = {
   slots: ['2099-11-02T09:00:00-05:00', '2099-11-02T13:30:00-05:00', '2099-11-03T09:00:00-05:00'],
 }
 
-export const VANCOUVER_GARAGE: PartnerGarage = {
+const VANCOUVER_GARAGE: PartnerGarage = {
   id: 'garage-vancouver',
   name: 'Late Apex Motorsport',
   address: '1320 Chicane Way',

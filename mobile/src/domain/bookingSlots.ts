@@ -17,7 +17,7 @@ export interface SlotDay {
 /** No time zone changes its offset on this date, so every time of day exists on it. */
 const DATE_WITHOUT_DST_CHANGE = '2001-02-01'
 
-export const getSlotDate = (slot: LocalSlotStart): CalendarDate => slot.slice(0, 10)
+const getSlotDate = (slot: LocalSlotStart): CalendarDate => slot.slice(0, 10)
 
 /** Returns `9:00 a.m.` or `9 h 00`. */
 export const formatSlotTime = (slot: LocalSlotStart, { formatTime }: Formatter): string =>

@@ -25,7 +25,7 @@ export const MAX_ADDRESS_FIELD_LENGTH = 120
 const POSTAL_CODE_PATTERN = /^[ABCEGHJ-NPRSTVXY]\d[ABCEGHJ-NPRSTV-Z] \d[ABCEGHJ-NPRSTV-Z]\d$/
 
 /** `h2x1y4` and `H2X-1Y4` become `H2X 1Y4`. */
-export const normalizePostalCode = (text: string): string =>
+const normalizePostalCode = (text: string): string =>
   text
     .toUpperCase()
     .replace(/[\s-]/g, '')

@@ -8,10 +8,10 @@ import { ATTRIBUTE_KEYS, VEHICLE_SYSTEMS } from '@/domain/systems'
 
 export const MAKES = ['Audi', 'BMW', 'Mercedes-Benz', 'Porsche', 'Volkswagen'] as const
 export const BODY_STYLES = ['coupe', 'hatchback', 'sedan', 'sports', 'suv', 'wagon'] as const
-export const PART_STATES = ['planned', 'purchased', 'installed', 'removed'] as const
+const PART_STATES = ['planned', 'purchased', 'installed', 'removed'] as const
 export const TRACK_CONDITIONS = ['dry', 'damp', 'wet'] as const
 export const SERVICE_TYPES = ['oil', 'brakes', 'tires', 'inspection', 'repair', 'other'] as const
-export const BOOKING_STATUSES = ['requested', 'confirmed', 'declined', 'cancelled'] as const
+const BOOKING_STATUSES = ['requested', 'confirmed', 'declined', 'cancelled'] as const
 
 const nullableString = z.nullable(z.string())
 const nullableNumber = z.nullable(z.number())

@@ -55,7 +55,7 @@ export const fromTrimRow = (row: TrimRow): TrimVariant =>
   ) as unknown as TrimVariant
 
 /** The fields that tell the variants of one model and year apart, in the order they are asked. */
-export const TRIM_FACETS = ['trim', 'generation', 'bodyType', 'driveType', 'transmission'] as const
+const TRIM_FACETS = ['trim', 'generation', 'bodyType', 'driveType', 'transmission'] as const
 
 export type TrimFacet = (typeof TRIM_FACETS)[number]
 export type TrimChoices = Partial<Pick<TrimVariant, TrimFacet>>

@@ -14,7 +14,7 @@ declare module 'axios' {
   }
 }
 
-export const REQUEST_TIMEOUT_MS = 10_000
+const REQUEST_TIMEOUT_MS = 10_000
 
 const RETRY_COUNT = 2
 const RETRIED_METHODS = ['get', 'head']

@@ -13,7 +13,7 @@ import { hasCost, matchServiceHeader, parseServiceTable } from '@/importers/tabl
 import { listIgnoredColumnNames, readTable } from '@/importers/tables/table'
 import type { FormatParser, ParsedImport } from '@/importers/types'
 
-export const MAX_TABLE_LENGTH = 5_000_000
+const MAX_TABLE_LENGTH = 5_000_000
 
 /** Both kinds can have `Date`, `Time` and `Type`; only a service history has costs or readings. */
 const parsePlainTable = (text: string): ParsedImport | null => {
