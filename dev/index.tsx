@@ -1,11 +1,9 @@
 import { registerRootComponent } from 'expo'
 
 import App from '@/App'
-import { monitorConnectivity } from '@/utils/connectivity'
 import { browserPlatform } from '@dev/standIns/browserPlatform'
 
-monitorConnectivity()
-
+// React Query follows the browser's online and focus events by itself.
 const Preview = () => <App platform={browserPlatform} />
 
 registerRootComponent(Preview)
