@@ -10,7 +10,17 @@ MAX_PASSWORD_LENGTH = 128
 MAX_EMAIL_LENGTH = 254
 MAX_TOKEN_LENGTH = 1024
 
-EmailAddress = Annotated[EmailStr, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(str.lower)]
+
+def normalize_email(email: str) -> str:
+    # fastapi-mail raises on any other address, so its owner could never reset a password.
+    if not email.isascii():
+        raise ValueError("email must have only ASCII characters")
+    return email.lower()
+
+
+EmailAddress = Annotated[
+    EmailStr, Field(max_length=MAX_EMAIL_LENGTH), AfterValidator(normalize_email)
+]
 NewPassword = Annotated[
     SafeString, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
 ]

@@ -101,3 +101,12 @@ async def test_oversized_body_is_refused(anonymous_client):
     response = await post_credentials(anonymous_client, "login", "a@example.com", "x" * 20_000)
 
     assert response.status_code == 413
+
+
+@pytest.mark.parametrize(
+    "email", ["éric@example.com", "eric@exämple.com", "eric@xn--exmple-cua.com"]
+)
+async def test_address_that_mail_cannot_reach_is_refused(anonymous_client, email):
+    body = {"email": email, "password": PASSWORD}
+
+    assert (await anonymous_client.post("/auth/register", json=body)).status_code == 422
