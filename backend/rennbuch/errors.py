@@ -42,6 +42,10 @@ class ConflictError(DomainError):
     code = "conflict"
 
 
+class IdempotencyKeyReusedError(ConflictError):
+    code = "idempotency_key_reused"
+
+
 class PayloadTooLargeError(DomainError):
     status_code = 413
     code = "payload_too_large"

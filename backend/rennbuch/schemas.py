@@ -43,6 +43,9 @@ class ErrorResponse(BaseModel):
 # this constraint rejects both. Add a length: `Annotated[SafeString, Field(max_length=80)]`.
 SafeString = Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
 
+SingleLine = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x1f]*$")]
+IdempotencyKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{16,64}$")]
+
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),

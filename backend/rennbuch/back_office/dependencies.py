@@ -23,4 +23,3 @@ async def get_staff_user(user: WebUser) -> User:
 
 # Staff or a partner. The route must limit a partner to their own garage.
 BackOfficeUser = Annotated[User, Depends(get_back_office_user)]
-StaffUser = Annotated[User, Depends(get_staff_user)]

@@ -32,10 +32,6 @@ class BookingClosedError(ConflictError):
     code = "booking_closed"
 
 
-class IdempotencyKeyReusedError(ConflictError):
-    code = "idempotency_key_reused"
-
-
 class GarageLimitError(ConflictError):
     code = "garage_limit_reached"
 

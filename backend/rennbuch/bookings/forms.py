@@ -6,7 +6,6 @@ from typing import Annotated, Literal, Self
 from pydantic import (
     AfterValidator,
     Field,
-    StringConstraints,
     ValidationInfo,
     field_validator,
     model_validator,
@@ -14,7 +13,7 @@ from pydantic import (
 from pydantic_core import PydanticCustomError
 
 from rennbuch.accounts.schemas import EmailAddress
-from rennbuch.schemas import Locale, SafeString, Schema
+from rennbuch.schemas import Locale, SafeString, Schema, SingleLine
 
 MAX_NOTE_LENGTH = 500
 SLOT_INTERVALS_MINUTES = (30, 60, 90, 120, 180, 240)
@@ -38,7 +37,6 @@ def validate_local_time(value: datetime.time) -> datetime.time:
     return value
 
 
-SingleLine = Annotated[str, StringConstraints(strip_whitespace=True, pattern=r"^[^\x00-\x1f]*$")]
 LocalTime = Annotated[datetime.time, AfterValidator(validate_local_time)]
 LocalDate = Annotated[
     datetime.date, Field(ge=datetime.date(2000, 1, 1), le=datetime.date(2100, 1, 1))

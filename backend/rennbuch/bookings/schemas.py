@@ -1,9 +1,8 @@
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, Field, StringConstraints
+from pydantic import AwareDatetime, Field
 
-from rennbuch.schemas import Schema, Timestamp
+from rennbuch.schemas import IdempotencyKey, Schema, Timestamp
 from rennbuch.sync.records import BookingData, RecordId, ServiceType
 
 
@@ -20,7 +19,7 @@ class GarageResponse(Schema):
 
 
 class BookingRequest(Schema):
-    idempotency_key: Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{16,64}$")]
+    idempotency_key: IdempotencyKey
     vehicle_id: RecordId
     garage_id: UUID
     slot_start: Timestamp

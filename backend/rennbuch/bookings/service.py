@@ -14,7 +14,6 @@ from rennbuch.bookings.errors import (
     BookingClosedError,
     BookingLimitError,
     DailyBookingLimitError,
-    IdempotencyKeyReusedError,
     SlotUnavailableError,
     VehicleNotSyncedError,
 )
@@ -31,6 +30,7 @@ from rennbuch.bookings.queries import (
 from rennbuch.bookings.schemas import BookingRequest
 from rennbuch.bookings.slots import load_schedule
 from rennbuch.clock import get_current_time
+from rennbuch.errors import IdempotencyKeyReusedError
 from rennbuch.rate_limits.service import consume_rate_limit
 from rennbuch.sync.models import BookingRow
 from rennbuch.sync.records import VehicleData

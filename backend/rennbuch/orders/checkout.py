@@ -8,8 +8,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
 from rennbuch.clock import get_current_time
+from rennbuch.errors import IdempotencyKeyReusedError
 from rennbuch.orders.errors import (
-    IdempotencyKeyReusedError,
     PartUnavailableError,
     PriceChangedError,
     VehicleNotFoundError,

@@ -29,9 +29,5 @@ class PriceChangedError(ConflictError):
     code = "price_changed"
 
 
-class IdempotencyKeyReusedError(ConflictError):
-    code = "idempotency_key_reused"
-
-
 class OrderPendingError(ConflictError):
     code = "order_pending"

@@ -11,13 +11,13 @@ from rennbuch.orders.dependencies import Gateway, OptionalGateway
 from rennbuch.orders.errors import OrderNotFoundError
 from rennbuch.orders.schemas import (
     MAX_ORDER_NUMBER,
-    IdempotencyKey,
     OrderPage,
     OrderRequest,
     OrderResponse,
     Quote,
     QuoteRequest,
 )
+from rennbuch.schemas import IdempotencyKey
 
 router = APIRouter(prefix="/orders", tags=["orders"])
 

@@ -15,7 +15,7 @@ from rennbuch.orders.gateway import PaymentMethod
 from rennbuch.orders.models import FailureReason, OrderStatus
 from rennbuch.orders.pricing import Totals
 from rennbuch.orders.provinces import POSTAL_CODE_INITIALS, Province
-from rennbuch.schemas import Locale, Schema, Timestamp
+from rennbuch.schemas import IdempotencyKey, Locale, Schema, SingleLine, Timestamp
 from rennbuch.sync.records import Cents, ExternalId, RecordId
 from rennbuch.systems import VehicleSystem
 
@@ -27,10 +27,7 @@ MAX_ORDER_NUMBER = 2**31 - 1
 # Canada Post never uses D, F, I, O, Q or U.
 POSTAL_CODE_PATTERN = r"^[ABCEGHJ-NPRSTVXY][0-9][ABCEGHJ-NPRSTV-Z] [0-9][ABCEGHJ-NPRSTV-Z][0-9]$"
 
-IdempotencyKey = Annotated[str, StringConstraints(pattern=r"^[A-Za-z0-9_-]{16,64}$")]
-AddressLine = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=120, pattern=r"^[^\x00-\x1f]*$")
-]
+AddressLine = Annotated[SingleLine, Field(max_length=120)]
 RequiredAddressLine = Annotated[AddressLine, Field(min_length=1)]
 PaymentToken = Annotated[SecretStr, Field(min_length=1, max_length=MAX_PAYMENT_TOKEN_LENGTH)]
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from rennbuch.sync.records import BodyStyle
 
-ILLUSTRATION_DIRECTORY = Path(__file__).parent / "drawings"
+ILLUSTRATION_DIRECTORY = Path(__file__).parent / "svg"
 
 
 @cache

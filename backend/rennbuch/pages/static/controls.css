@@ -62,9 +62,6 @@
   grid-template-columns: repeat(auto-fill, minmax(min(12rem, 100%), 1fr));
   gap: 1rem;
 }
-.form-grid > .wide {
-  grid-column: 1 / -1;
-}
 .field {
   display: grid;
   align-content: start;
