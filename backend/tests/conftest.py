@@ -14,6 +14,7 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import NullPool, create_engine, make_url, select, text
 
+from dev.mail_sink import start_mail_sink
 from rennbuch.accounts.login_sessions import issue_tokens
 from rennbuch.accounts.passwords import password_context
 from rennbuch.accounts.service import create_user
@@ -23,6 +24,7 @@ from rennbuch.database import get_engine, open_session
 from rennbuch.mail.service import SEND_MAIL_JOB
 from rennbuch.models import metadata
 from rennbuch.outbox.models import OutboxJob
+from rennbuch.outbox.service import run_due_jobs
 from tests.helpers import BASE_URL, PASSWORD, submit_form
 
 SERVER_URL = make_url(
@@ -192,3 +194,20 @@ def get_queued_mail(clean_database):
             return list(await session.scalars(statement))
 
     return read_payloads
+
+
+@pytest.fixture
+async def deliver_mail(database, settings, monkeypatch):
+    """`await deliver_mail()` runs the outbox and returns the text that reached the SMTP server."""
+    received_mail = []
+
+    async def run_outbox():
+        async with open_session() as session:
+            await run_due_jobs(session)
+        return received_mail
+
+    async with await start_mail_sink(0, received_mail.append) as server:
+        monkeypatch.setattr(settings, "smtp_host", "127.0.0.1")
+        monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
+        monkeypatch.setattr(settings, "smtp_security", "none")
+        yield run_outbox

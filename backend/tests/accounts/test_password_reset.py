@@ -2,27 +2,9 @@ import re
 
 import pytest
 
-from dev.mail_sink import start_mail_sink
-from rennbuch.outbox.service import run_due_jobs
 from tests.helpers import PASSWORD, submit_form
 
 NEW_PASSWORD = "a new password"
-
-
-@pytest.fixture
-async def deliver_mail(session, settings, monkeypatch):
-    """`await deliver_mail()` runs the outbox and returns the text that reached the SMTP server."""
-    received_mail = []
-
-    async def run_outbox():
-        await run_due_jobs(session)
-        return received_mail
-
-    async with await start_mail_sink(0, received_mail.append) as server:
-        monkeypatch.setattr(settings, "smtp_host", "127.0.0.1")
-        monkeypatch.setattr(settings, "smtp_port", server.sockets[0].getsockname()[1])
-        monkeypatch.setattr(settings, "smtp_security", "none")
-        yield run_outbox
 
 
 @pytest.fixture
