@@ -25,7 +25,7 @@ STEM_LENGTH = 6
 MAX_TERM_WORD_COUNT = 4
 MIN_CORRECTED_LENGTH = 5
 MIN_SUBSTITUTED_LENGTH = 8
-MIN_TWO_EDIT_LENGTH = 9
+MIN_TWO_EDIT_LENGTH = 11
 TARGET_CONCEPT = "power_target"
 # Marks a question as automotive, but tells no topic from another.
 VEHICLE_CONCEPT = "car"
@@ -38,7 +38,7 @@ VEHICLE_NAME_PATTERN = re.compile(
     r"\b(audi|bmw|bimmer|porsche|mercedes|benz|amg|vw|volkswagen|(golf|mk ?\d( 5)?)( r)?|gti|gli"
     r"|jetta|tt( ?rs)?|cayman|boxster|carrera|macan|cayenne|panamera|gt[234]|9[189]\d|718"
     r"|(rs|sq|[abmqrsxz])[1-35-9]|(rs|[amsxz])4|m?[1-8]\d\d(xi|i|d)|ea\d{3}|[mw][12]\d\d"
-    r"|(?!e[358][05]\b)[befgmns]\d\d|(c|cla|gla|a) ?(43|45|63)s?)\b"
+    r"|(?!e[1-5]0\b|e85\b)[befgmns]\d\d|(c|cla|gla|a) ?(43|45|63)s?)\b"
 )
 
 STOP_WORDS = frozenset(

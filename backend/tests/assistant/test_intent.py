@@ -25,6 +25,7 @@ def test_suggested_title_leads_to_its_topic(locale):
         ("pedale molle apres 4 tours", "soft_pedal"),
         ("mon char sous-vire, quoi faire", "understeer"),
         ("my E92 M3 understeers", "understeer"),
+        ("is E40 safe?", "ethanol"),
         ("400 hp", "more_power"),
         ("I have $2,000", "next_upgrade"),
     ],
