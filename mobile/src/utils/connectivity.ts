@@ -14,9 +14,13 @@ export const monitorConnectivity = (): void => {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   )
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      setFocused(appState === 'active'),
-    )
+    const subscription = AppState.addEventListener('change', (appState) => {
+      setFocused(appState === 'active')
+      if (appState === 'active') {
+        // iOS sends no connection event to an app in the background.
+        NetInfo.refresh().catch(() => undefined)
+      }
+    })
     return () => subscription.remove()
   })
 }
