@@ -1,5 +1,6 @@
 import fc from 'fast-check'
 
+import { MAX_QUESTION_LENGTH, MAX_THREAD_LENGTH } from '@/domain/chat'
 import { MemoryStorage } from '@test/memoryStorage'
 import { openRecordStore } from '@test/openRecordStore'
 import { createBuildPart, createLap, createVehicle, VEHICLE_ID } from '@test/recordFactories'
@@ -7,6 +8,16 @@ import { createBuildPart, createLap, createVehicle, VEHICLE_ID } from '@test/rec
 const PREFIX = 'rennbuch:v1:first:'
 const INDEX_KEY = `${PREFIX}launchIndex`
 const LAP_KEY = `${PREFIX}lap:lap-0`
+const CHAT_MESSAGE = {
+  vehicleId: VEHICLE_ID,
+  role: 'user' as const,
+  text: 'x'.repeat(MAX_QUESTION_LENGTH),
+  parts: [],
+  highlights: [],
+  suggestions: [],
+  quota: null,
+  createdAt: '2026-06-01T14:00:00.000Z',
+}
 
 const createStorage = async (lapCount = 2): Promise<MemoryStorage> => {
   const storage = new MemoryStorage()
@@ -48,6 +59,26 @@ describe('launch', () => {
 
     expect(store.getRecords('lap')).toHaveLength(6000)
     expect(Math.max(...[...storage.values.values()].map(({ length }) => length))).toBeLessThan(2000)
+  })
+
+  test('6,000 laps and a full chat thread load without reading the cached catalog', async () => {
+    const storage = await createStorage(6000)
+    await (
+      await openRecordStore(storage)
+    ).saveRecords(
+      Array.from({ length: MAX_THREAD_LENGTH }, (_item, sequence) => ({
+        type: 'chatMessage',
+        record: { ...CHAT_MESSAGE, id: `message-${sequence}`, sequence },
+      })),
+    )
+    storage.values.set('catalogCache:golf', 'x'.repeat(3_000_000))
+    const multiGet = jest.spyOn(storage, 'multiGet')
+
+    const store = await openWithHistory(storage)
+
+    expect(store.getRecords('lap')).toHaveLength(6000)
+    expect(store.getRecords('chatMessage')).toHaveLength(MAX_THREAD_LENGTH)
+    expect(multiGet.mock.calls.flat(2)).not.toContain('catalogCache:golf')
   })
 
   test.each(['', '{"truncated', '{}'])('rebuilds an index that holds %j', async (index) => {

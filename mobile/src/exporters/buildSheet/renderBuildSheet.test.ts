@@ -5,6 +5,8 @@ import { renderBuildSheet } from '@/exporters/buildSheet/renderBuildSheet'
 import type { BuildSheetOptions } from '@/exporters/buildSheet/types'
 import type { VehicleHistory } from '@/exporters/types'
 import { createHistory, createLargeHistory, createLocalization } from '@test/exportFixtures'
+import { MemoryStorage } from '@test/memoryStorage'
+import { openRecordStore } from '@test/openRecordStore'
 import {
   createBuildPart,
   createLap,
@@ -66,10 +68,16 @@ test('a French sheet has French dates and amounts, on the stored day', async () 
   expect(html).toMatch(/1 juin 2026[^]*489,95\s\$/)
 })
 
-test('a track shows its average and best lap', async () => {
-  const laps = [createLap({ timeMs: 105_200 }), createLap({ timeMs: 107_000 })]
+test('a track shows its average and best lap, without a deleted lap', async () => {
+  const store = await openRecordStore(new MemoryStorage())
+  for (const timeMs of [105_200, 107_000, 45_200]) {
+    await store.saveRecord('lap', createLap({ id: String(timeMs), timeMs }))
+  }
+  await store.deleteRecords([{ type: 'lap', id: '45200' }])
 
-  expect(await renderHtml({ laps })).toMatch(/1:46\.100[^]*1:45\.200/)
+  const html = await renderHtml({ laps: store.getRecords('lap') })
+
+  expect(html).toMatch(/1:46\.100[^]*1:45\.200/)
 })
 
 test.each([
