@@ -2,6 +2,7 @@ import { useMemo } from 'react'
 
 import { useSettings } from '@/context/SettingsContext'
 import type { Vehicle } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 import { useRecords } from '@/store/recordHooks'
 
 interface VehicleSelection {
@@ -17,7 +18,7 @@ export const useSelectedVehicle = (): VehicleSelection => {
   const { settings, updateSettings } = useSettings()
   const unsortedVehicles = useRecords('vehicle')
   const vehicles = useMemo(
-    () => [...unsortedVehicles].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
+    () => [...unsortedVehicles].sort((a, b) => compareStrings(a.createdAt, b.createdAt)),
     [unsortedVehicles],
   )
 

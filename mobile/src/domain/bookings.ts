@@ -1,4 +1,5 @@
 import type { Booking, BookingStatus } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 
 /** `unanswered` is a request whose slot has passed. */
 export type BookingPhase = BookingStatus | 'unanswered'
@@ -30,7 +31,7 @@ export const listCurrentBookings = (bookings: readonly Booking[], nowMs: number)
   return bookings
     .filter((booking) => isBookingActive(booking) || isRecentlyDeclined(booking))
     .filter((booking) => !hasStarted(booking, nowMs - LISTED_AFTER_START_MS))
-    .sort((first, second) => first.slotStart.localeCompare(second.slotStart))
+    .sort((first, second) => compareStrings(first.slotStart, second.slotStart))
 }
 
 /** Moves the garages that the owner has booked to the front, the most recently booked first. */

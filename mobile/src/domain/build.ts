@@ -1,6 +1,7 @@
 import type { CalendarDate } from '@/domain/calendarDate'
 import type { BuildPart, Draft, InstallPeriod } from '@/domain/records'
 import type { Locale } from '@/domain/settings'
+import { compareStrings } from '@/domain/text'
 
 /** The fields of a part that decide power, scores and conflicts. */
 export type PartEffect = Pick<
@@ -122,7 +123,7 @@ export const projectInstalls = (
 
 /** Projects the purchased parts, then the planned ones. Within a group, the last one wins. */
 export const projectPlan = (parts: readonly BuildPart[]): PartEffect[] => {
-  const sortedParts = [...parts].sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+  const sortedParts = [...parts].sort((a, b) => compareStrings(a.createdAt, b.createdAt))
   return projectInstalls(parts, [
     ...sortedParts.filter((part) => part.state === 'purchased'),
     ...sortedParts.filter((part) => part.state === 'planned'),
@@ -163,4 +164,4 @@ const getLatestActivity = (part: BuildPart): string =>
 
 /** Returns the parts by their last removal, install or creation, newest first. */
 export const sortPartsByRecency = (parts: readonly BuildPart[]): BuildPart[] =>
-  [...parts].sort((a, b) => getLatestActivity(b).localeCompare(getLatestActivity(a)))
+  [...parts].sort((a, b) => compareStrings(getLatestActivity(b), getLatestActivity(a)))

@@ -1,4 +1,5 @@
 import { type CartItem, MAX_CART_QUANTITY } from '@/domain/cart'
+import { compareStrings } from '@/domain/text'
 
 /** The server's current terms for one part. A discontinued part has no offer. */
 export interface PartOffer {
@@ -50,7 +51,7 @@ export const reviewCart = (
   offers: PartOffer[] | undefined,
 ): CartReview => {
   const lines = [...items]
-    .sort((first, second) => first.createdAt.localeCompare(second.createdAt))
+    .sort((first, second) => compareStrings(first.createdAt, second.createdAt))
     .map((item) => createLine(item, offers))
   return {
     lines,

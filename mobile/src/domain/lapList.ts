@@ -1,5 +1,6 @@
 import { compareLapsByTime, groupLapsByDay, type LapDay } from '@/domain/lapStatistics'
 import type { Lap, TrackConditions } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 
 export type LapOrder = 'fastest' | 'byDay'
 
@@ -37,7 +38,7 @@ export const listTires = (laps: readonly Lap[]): string[] => {
     if (key && lap.date > (latestLaps.get(key)?.date ?? '')) latestLaps.set(key, lap)
   }
   return [...latestLaps.values()]
-    .sort((first, second) => second.date.localeCompare(first.date))
+    .sort((first, second) => compareStrings(second.date, first.date))
     .map((lap) => lap.tire)
 }
 

@@ -1,4 +1,5 @@
 import type { Lap } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 
 export interface LapStatistics {
   bestLap: Lap
@@ -17,9 +18,6 @@ export interface LapDay extends LapStatistics {
   /** In the order in which they were logged. */
   laps: Lap[]
 }
-
-const compareStrings = (first: string, second: string): number =>
-  Number(first > second) - Number(first < second)
 
 /** Orders laps from oldest to newest. The id makes the order identical on every device. */
 export const compareLapsByDate = (first: Lap, second: Lap): number =>

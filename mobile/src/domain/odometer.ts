@@ -3,6 +3,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { getInstallPeriods } from '@/domain/build'
 import { toCalendarDate, toLocalDate, type CalendarDate } from '@/domain/calendarDate'
 import type { BuildPart, ServiceEntry, Vehicle } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 
 export interface OdometerReading {
   date: CalendarDate
@@ -35,8 +36,7 @@ export const listOdometerReadings = (
     .flatMap(({ date, odometerKm }) => (date && odometerKm ? [{ date, odometerKm }] : []))
     .sort(
       (first, second) =>
-        Number(first.date > second.date) - Number(first.date < second.date) ||
-        first.odometerKm - second.odometerKm,
+        compareStrings(first.date, second.date) || first.odometerKm - second.odometerKm,
     )
 
 /**

@@ -1,4 +1,5 @@
 import type { ServiceEntry } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 
 export interface ServiceYear {
   year: string
@@ -11,7 +12,7 @@ const getSortKey = (entry: ServiceEntry): string => `${entry.date} ${entry.creat
 
 /** Returns a copy of `entries`, newest first. */
 export const sortServiceEntries = (entries: readonly ServiceEntry[]): ServiceEntry[] =>
-  [...entries].sort((first, second) => (getSortKey(first) < getSortKey(second) ? 1 : -1))
+  [...entries].sort((first, second) => compareStrings(getSortKey(second), getSortKey(first)))
 
 /** Groups entries by calendar year. Years and their entries are ordered newest first. */
 export const groupServiceEntriesByYear = (entries: readonly ServiceEntry[]): ServiceYear[] => {

@@ -1,5 +1,6 @@
 import { BUILT_IN_TRACKS, type BuiltInTrack, type CountryCode } from '@/domain/builtInTracks'
 import type { Track } from '@/domain/records'
+import { removeDiacritics } from '@/domain/text'
 
 /** A built-in circuit or a track record that the user created. */
 export type TrackInfo = BuiltInTrack | Track
@@ -16,9 +17,7 @@ export const isBuiltInTrack = (track: TrackInfo): track is BuiltInTrack => 'coun
 
 /** Splits text into lower-case words without diacritics or punctuation. */
 const splitWords = (text: string): string[] =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  removeDiacritics(text)
     .toLowerCase()
     .split(/[\s\-–—_.,:;'’"()/]+/)
     .filter(Boolean)

@@ -7,6 +7,7 @@ import type { Lap } from '@/domain/records'
 import { sortServiceEntries } from '@/domain/serviceHistory'
 import type { Locale } from '@/domain/settings'
 import { escapeFormula } from '@/domain/spreadsheetText'
+import { compareStrings } from '@/domain/text'
 import { findTrackById } from '@/domain/tracks'
 import type { Localization, VehicleHistory } from '@/exporters/types'
 import { getAttributeDeltaLabels } from '@/lang/partLabels'
@@ -84,7 +85,7 @@ const createLapCsv = (history: VehicleHistory, { translate, formatter }: Localiz
 
 const createPartCsv = (history: VehicleHistory, { translate, formatter }: Localization) =>
   serializeCsv(
-    [...history.parts].sort((first, second) => first.createdAt.localeCompare(second.createdAt)),
+    [...history.parts].sort((first, second) => compareStrings(first.createdAt, second.createdAt)),
     [
       [translate('transfer.columns.part'), (part) => getPartName(part, formatter.locale)],
       [translate('transfer.columns.system'), (part) => translate(`parts.systems.${part.system}`)],

@@ -1,4 +1,5 @@
 import type { Lap, ServiceEntry, Track } from '@/domain/records'
+import { compareStrings } from '@/domain/text'
 import { getTrackIdPrefix } from '@/importers/importChanges'
 
 export interface PastImport {
@@ -23,7 +24,7 @@ export const listPastImports = (
   laps.forEach((lap) => addRecord('lap', lap))
   serviceEntries.forEach((entry) => addRecord('serviceEntry', entry))
   return [...imports.values()].sort((first, second) =>
-    second.createdAt.localeCompare(first.createdAt),
+    compareStrings(second.createdAt, first.createdAt),
   )
 }
 

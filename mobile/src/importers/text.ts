@@ -1,8 +1,8 @@
+import { removeDiacritics } from '@/domain/text'
+
 /** Returns lower-case ASCII words separated by one space: `Coût ($)` becomes `cout`. */
 export const normalizeText = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  removeDiacritics(text)
     .toLowerCase()
     .replace(/[^a-z0-9]+/g, ' ')
     .trim()

@@ -4,6 +4,7 @@ import { formatLapTime } from '@/domain/lapTime'
 import type { BuildPart } from '@/domain/records'
 import { groupServiceEntriesByYear } from '@/domain/serviceHistory'
 import { VEHICLE_SYSTEMS } from '@/domain/systems'
+import { compareStrings } from '@/domain/text'
 import { findTrackById } from '@/domain/tracks'
 import type { SheetCell, SheetTable } from '@/exporters/buildSheet/types'
 import type { Localization, VehicleHistory } from '@/exporters/types'
@@ -54,7 +55,7 @@ export const createPartTable = (
 ): SheetTable => {
   const { translate } = localization
   const parts = getInstalledParts(history.parts).sort((first, second) =>
-    (first.installedAt ?? '').localeCompare(second.installedAt ?? ''),
+    compareStrings(first.installedAt ?? '', second.installedAt ?? ''),
   )
   const formatCost = (items: BuildPart[]) =>
     formatTotal(sum(items.map(calculatePartCostCents)), localization)
