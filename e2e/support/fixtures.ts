@@ -27,6 +27,7 @@ export const getApiUrl = (): string => process.env.E2E_API_URL ?? ''
 
 export const test = baseTest.extend<Fixtures>({
   launchOptions: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern
     async ({}, provide) => {
       const hostRules = [
         `MAP ${PREVIEW_API_HOST} ${new URL(getApiUrl()).host}`,
