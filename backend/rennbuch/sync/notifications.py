@@ -16,6 +16,7 @@ from rennbuch.config import get_settings
 CHANNEL = "rennbuch_changes"
 RECONNECT_DELAY_SECONDS = 1
 KEEPALIVE_IDLE_SECONDS = 30
+MAX_SUBSCRIPTIONS_PER_USER = 20
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +24,10 @@ logger = logging.getLogger(__name__)
 async def publish_change(session: AsyncSession, user_id: UUID) -> None:
     """PostgreSQL delivers the notification when the transaction commits."""
     await session.execute(select(func.pg_notify(CHANNEL, str(user_id))))
+
+
+class SubscriptionLimitError(Exception):
+    pass
 
 
 class ChangeListener:
@@ -36,6 +41,8 @@ class ChangeListener:
         """Yields an event that is set on each change, so a burst of changes coalesces."""
         event = asyncio.Event()
         events = self.events_by_user_id[str(user_id)]
+        if len(events) >= MAX_SUBSCRIPTIONS_PER_USER:
+            raise SubscriptionLimitError(f"user_id={user_id} has {MAX_SUBSCRIPTIONS_PER_USER=}")
         events.add(event)
         try:
             yield event

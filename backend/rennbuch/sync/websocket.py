@@ -10,7 +10,7 @@ from rennbuch.accounts.tokens import InvalidTokenError, TokenClaims, decode_toke
 from rennbuch.clock import get_current_time
 from rennbuch.database import DATABASE_UNAVAILABLE_ERRORS, open_session
 from rennbuch.schemas import Schema
-from rennbuch.sync.notifications import change_listener
+from rennbuch.sync.notifications import SubscriptionLimitError, change_listener
 
 AUTHENTICATION_TIMEOUT_SECONDS = 10
 UNAUTHORIZED_CLOSE_CODE = 4401
@@ -63,5 +63,5 @@ async def serve_notifications(socket: WebSocket) -> None:
                     sender.cancel()
         except (InvalidTokenError, ValidationError, TimeoutError):
             await socket.close(UNAUTHORIZED_CLOSE_CODE)
-        except DATABASE_UNAVAILABLE_ERRORS:
+        except (SubscriptionLimitError, *DATABASE_UNAVAILABLE_ERRORS):
             await socket.close(status.WS_1013_TRY_AGAIN_LATER)

@@ -120,3 +120,12 @@ async def test_unreachable_database_closes_the_socket_for_a_retry(
         await connection.send(create_authentication_message(client))
 
         assert await receive_close_code(connection) == 1013
+
+
+async def test_sockets_of_one_account_are_limited(socket_url, client, monkeypatch):
+    monkeypatch.setattr(notifications, "MAX_SUBSCRIPTIONS_PER_USER", 1)
+
+    async with subscribe(socket_url, client), connect(socket_url, proxy=None) as connection:
+        await connection.send(create_authentication_message(client))
+
+        assert await receive_close_code(connection) == 1013
