@@ -86,10 +86,13 @@ export const createSyncRoutes: RouteFactory = (state) => {
       method: 'POST',
       path: '/sync',
       handle: requireUser(({ body }, userId) => {
-        const { records, dataEpoch } = body as PushRequest
+        const { records, dataEpoch, cursor } = body as PushRequest
         if (isStaleEpoch(userId, dataEpoch)) {
           return createErrorResponse(409, 'data_erased')
         }
+        const canSkipPull =
+          cursor === String(state.getAccount(userId).revision) &&
+          records.every(({ deletedAt }) => !deletedAt)
         const results = records.map((record) =>
           pushRecord(state, userId, { deletedAt: null, data: null, ...record }),
         )
@@ -101,6 +104,7 @@ export const createSyncRoutes: RouteFactory = (state) => {
         return createJsonResponse<PushResponse>({
           results,
           missingAttachmentIds,
+          cursor: canSkipPull ? String(state.getAccount(userId).revision) : null,
           ...getServerStatus(userId),
         })
       }),

@@ -10,6 +10,7 @@ from rennbuch.accounts.data_epoch import lock_user_in_epoch
 from rennbuch.accounts.models import User
 from rennbuch.attachments.service import find_missing_attachment_ids
 from rennbuch.clock import get_current_time
+from rennbuch.sync.pull import get_cursor_prefix, parse_cursor
 from rennbuch.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordType
 from rennbuch.sync.resolution import RecordVersion, Resolution, resolve_write
 from rennbuch.sync.schemas import PushRequest, PushResponse, PushResult, RejectionCode, SyncRecord
@@ -123,9 +124,16 @@ async def apply_versions(
     return results
 
 
+def is_stored_as_sent(version: RecordVersion, raw_record: object) -> bool:
+    """False for data that validation changed, and for a deletion, which can cascade."""
+    sent_data = raw_record.get("data") if isinstance(raw_record, dict) else None
+    return version.data is not None and version.data == sent_data
+
+
 async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest) -> PushResponse:
     results: dict[int, PushResult] = {}
     versions_by_type: dict[RecordType, dict[int, RecordVersion]] = defaultdict(dict)
+    is_batch_stored_as_sent = True
     for index, raw_record in enumerate(request.records):
         parsed = parse_record(raw_record)
         if isinstance(parsed, PushResult):
@@ -133,11 +141,15 @@ async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest)
         else:
             record_type, version = parsed
             versions_by_type[record_type][index] = version
+            is_batch_stored_as_sent &= is_stored_as_sent(version, raw_record)
 
     user = await lock_user_in_epoch(session, user_id, request.data_epoch)
     # Without an epoch, only its timestamp tells that a record predates an erasure.
     erased_at = user.data_erased_at if request.data_epoch is None else None
     is_account_full = await has_reached_record_limit(session, user)
+    is_up_to_date = (
+        request.cursor is not None and parse_cursor(user, request.cursor) == user.revision
+    )
     writer = RecordWriter(session, user)
     attachment_ids = set()
     for record_type in RECORD_TYPES:
@@ -157,9 +169,12 @@ async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest)
             }
     await writer.finish()
 
+    # A pull from the client's cursor would return nothing but what the client has just sent.
+    can_skip_pull = is_up_to_date and is_batch_stored_as_sent
     return PushResponse(
         results=[results[index] for index in range(len(request.records))],
         missing_attachment_ids=await find_missing_attachment_ids(session, user_id, attachment_ids),
+        cursor=f"{get_cursor_prefix(user)}{user.revision}" if can_skip_pull else None,
         data_epoch=user.data_epoch,
         server_time=get_current_time(),
     )

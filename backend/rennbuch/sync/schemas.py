@@ -15,6 +15,7 @@ from pydantic.json_schema import JsonSchemaValue
 from pydantic_core import CoreSchema
 
 from rennbuch.schemas import Schema, Timestamp
+from rennbuch.sync.pull import CURSOR_PATTERN
 from rennbuch.sync.record_types import RECORD_TYPES, RecordTypeName
 from rennbuch.sync.records import RecordId
 
@@ -60,6 +61,7 @@ class PushRequest(Schema):
     # Records are validated one by one, so that a bad one does not block its batch.
     records: list[SkipValidation[SyncRecord]] = Field(max_length=MAX_PUSH_RECORD_COUNT)
     data_epoch: DataEpoch | None = None
+    cursor: Annotated[str, Field(pattern=CURSOR_PATTERN)] | None = None
 
 
 # A push builds a thousand of these from validated values, which a dataclass does far faster.
@@ -80,6 +82,9 @@ class PushResult:
 class PushResponse(Schema):
     results: list[PushResult] = Field(description="In the order of the request.")
     missing_attachment_ids: list[str]
+    cursor: str | None = Field(
+        description="The request's cursor, advanced past this push. Null if a pull is needed."
+    )
     data_epoch: int
     server_time: Timestamp
 

@@ -18,7 +18,7 @@ const MAX_BATCH_RECORDS = 1000
 const MAX_BATCH_CHARACTERS = 300_000
 const REFUSAL_STATUSES = [409, 413, 422]
 
-type BatchOutcome = Pick<PushResponse, 'results' | 'missingAttachmentIds'>
+type BatchOutcome = Pick<PushResponse, 'results' | 'missingAttachmentIds' | 'cursor'>
 
 const toSyncRecord = (stored: StoredRecord): SyncRecord => {
   const { id, updatedAt, record } = stored
@@ -102,7 +102,8 @@ const applyResult = (
 const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<BatchOutcome> => {
   const { apiClient, database, signal } = context
   try {
-    const request = { records: batch.map(toSyncRecord), dataEpoch: database.metadata.dataEpoch }
+    const { dataEpoch, cursor } = database.metadata
+    const request = { records: batch.map(toSyncRecord), dataEpoch, cursor }
     return await pushRecords(apiClient, request, signal)
   } catch (error) {
     const code = getErrorCode(error)
@@ -119,7 +120,7 @@ const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<B
         field: null,
         record: null,
       }))
-      return { results, missingAttachmentIds: [] }
+      return { results, missingAttachmentIds: [], cursor: null }
     }
     const middle = Math.ceil(batch.length / 2)
     const first = await sendBatch(context, batch.slice(0, middle))
@@ -127,6 +128,7 @@ const sendBatch = async (context: SyncContext, batch: StoredRecord[]): Promise<B
     return {
       results: [...first.results, ...second.results],
       missingAttachmentIds: [...first.missingAttachmentIds, ...second.missingAttachmentIds],
+      cursor: null,
     }
   }
 }
@@ -144,18 +146,22 @@ export const pushChanges = async (context: SyncContext): Promise<boolean> => {
     if (batch.length === 0) {
       return hasPushed
     }
-    const { results, missingAttachmentIds } = await sendBatch(context, batch)
+    const { results, missingAttachmentIds, cursor } = await sendBatch(context, batch)
     // An edit can name a file that the server dropped when another phone replaced it.
     const filesToUpload = await selectExistingFiles(context, missingAttachmentIds)
-    await commitUnlessAborted(context, (transaction) =>
+    await commitUnlessAborted(context, (transaction) => {
       batch.forEach((sent, index) => {
         const result = results[index]
         if (!result) {
           throw new Error(`push response has no result at index=${index}`)
         }
         applyResult(context, transaction, sent, result, filesToUpload)
-      }),
-    )
+      })
+      if (cursor !== null) {
+        // Keeps the next pull from downloading this batch.
+        transaction.updateMetadata({ cursor })
+      }
+    })
     hasPushed = true
   }
 }
