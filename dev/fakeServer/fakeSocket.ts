@@ -7,15 +7,15 @@ import type { FakeServerState } from './serverState'
 /** The client's end of the notification WebSocket. */
 export const openFakeSocket = (state: FakeServerState, isReachable: boolean): WebSocketLike => {
   const events = new EventEmitter()
-  const emit = (type: string, event = {}) =>
-    void Promise.resolve().then(() => events.emit(type, event))
-  const sendChanged = () => emit('message', { data: JSON.stringify({ type: 'changed' }) })
+  const emitEvent = (type: string, event = {}) =>
+    void Promise.resolve().then(() => events.emitEvent(type, event))
+  const sendChanged = () => emitEvent('message', { data: JSON.stringify({ type: 'changed' }) })
   const close = (): void => {
     state.accounts.forEach((account) => account.changeListeners.delete(sendChanged))
-    emit('close')
+    emitEvent('close')
   }
 
-  emit(isReachable ? 'open' : 'close')
+  emitEvent(isReachable ? 'open' : 'close')
   return {
     close,
     addEventListener: (type, listener) => void events.on(type, listener),
@@ -23,7 +23,7 @@ export const openFakeSocket = (state: FakeServerState, isReachable: boolean): We
       const userId = state.accessTokens.get(JSON.parse(text).accessToken)
       if (userId) {
         state.getAccount(userId).changeListeners.add(sendChanged)
-        emit('message', { data: JSON.stringify({ type: 'ready' }) })
+        emitEvent('message', { data: JSON.stringify({ type: 'ready' }) })
       } else {
         close()
       }

@@ -37,7 +37,8 @@ const NOTES = [
   'Winter set on, 7/32 left',
 ]
 
-const cycle = <Item>(items: readonly Item[], index: number): Item => items[index % items.length]!
+const getCyclicItem = <Item>(items: readonly Item[], index: number): Item =>
+  items[index % items.length]!
 
 const getDate = (dayCount: number) => toCalendarDate(addDays(new Date(2019, 3, 1), dayCount))
 
@@ -60,16 +61,16 @@ export const createLargeHistory = (): VehicleHistory => ({
   vehicle: createVehicle({ vin: 'WVWVF7AU4JW000001' }),
   customTracks: [],
   parts: Array.from({ length: 80 }, (_, index) => {
-    const system = cycle(VEHICLE_SYSTEMS, index)
+    const system = getCyclicItem(VEHICLE_SYSTEMS, index)
     const addsPower = system === 'Engine' || system === 'Exhaust'
     return createBuildPart({
-      name: cycle(PART_NAMES, index),
+      name: getCyclicItem(PART_NAMES, index),
       system,
       state: 'installed',
       powerDeltaKw: addsPower ? 3 : 0,
       torqueDeltaNm: addsPower ? 5 : 0,
       attributeDeltas: {
-        [cycle(SYSTEM_ATTRIBUTES[system], Math.floor(index / 6))]: 1 + (index % 7),
+        [getCyclicItem(SYSTEM_ATTRIBUTES[system], Math.floor(index / 6))]: 1 + (index % 7),
       },
       priceCents: index % 9 === 0 ? null : 4999 + index * 3100,
       installedAt: getDate(index * 30),
@@ -78,17 +79,17 @@ export const createLargeHistory = (): VehicleHistory => ({
   }),
   serviceEntries: Array.from({ length: 200 }, (_, index) =>
     createServiceEntry({
-      type: cycle(SERVICE_TYPES, index),
+      type: getCyclicItem(SERVICE_TYPES, index),
       date: getDate(index * 13),
       odometerKm: 1000 + index * 650,
       costCents: 8995 + (index % 13) * 10_450,
-      shop: cycle(SHOP_NAMES, index),
-      notes: cycle(NOTES, index),
+      shop: getCyclicItem(SHOP_NAMES, index),
+      notes: getCyclicItem(NOTES, index),
     }),
   ),
   laps: Array.from({ length: 30 }, (_, index) =>
     createLap({
-      trackId: cycle(BUILT_IN_TRACKS, index % 4).id,
+      trackId: getCyclicItem(BUILT_IN_TRACKS, index % 4).id,
       timeMs: 72_340 + (index % 4) * 17_000 + index * 131,
       date: getDate(2000 + index),
       tire: 'Pilot Sport Cup 2',

@@ -87,13 +87,15 @@ describe('duplicates', () => {
 
   test('a session that was filed under another track and date is not added again', () => {
     const text = '1:45.200\n1:47.000'
-    const fileUnder = (trackId: string, date: string) => ({
+    const createChoices = (trackId: string, date: string) => ({
       date,
       trackTargets: new Map([['', { trackId }]]),
     })
-    const garage = importIntoGarage(text, fileUnder('first', '2026-06-13'))
+    const garage = importIntoGarage(text, createChoices('first', '2026-06-13'))
 
-    expect(importIntoGarage(text, fileUnder('second', '2026-06-14'), garage).laps).toHaveLength(2)
+    expect(importIntoGarage(text, createChoices('second', '2026-06-14'), garage).laps).toHaveLength(
+      2,
+    )
   })
 
   test('one equal time on another day is not a duplicate', () => {

@@ -15,7 +15,7 @@ export interface Account {
 /** Which account's garage this phone shows. It outlives a sign-out. */
 export interface DeviceRegistry {
   installationId: string
-  /** The account that took over the records made before any sign-in. */
+  /** The account that owns the records made before any sign-in. */
   firstUserId: string | null
   /** The last account that signed in. */
   activeAccount: Account | null

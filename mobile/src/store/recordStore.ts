@@ -44,7 +44,7 @@ export class RecordStore {
     this.cancelDeletions(drafts.map(({ type, record }) => ({ type, id: record.id })))
   }
 
-  /** A vehicle takes its children with it. Files that no record references any more are removed. */
+  /** Deleting a vehicle cascades to its children. Files that become unreferenced are removed. */
   deleteRecords = (references: readonly RecordReference[]): Promise<void> =>
     this.database.commit((transaction) =>
       references.forEach((reference) => deleteRecord(transaction, reference, this.hasAccount())),

@@ -37,7 +37,7 @@ export class Transaction {
 
   put(stored: StoredRecord): void {
     if (stored.type === 'vehicle' && stored.record && this.get(stored)?.record === null) {
-      // The deletion is overruled before the server applied it, but the children are already gone.
+      // A newer write replaces the queued tombstone, but the children are already removed.
       this.updateMetadata({ needsFullPull: true })
     }
     this.setChange(stored, stored)

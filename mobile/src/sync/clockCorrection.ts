@@ -1,7 +1,7 @@
 import { type StoredRecord, withUpdatedAt } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 
-/** A smaller difference between two offsets is put down to latency and drift. */
+/** A smaller difference between two offsets is attributed to latency and drift. */
 const CLOCK_CHANGE_THRESHOLD_MS = 15_000
 
 export interface ClockSample {

@@ -95,7 +95,7 @@ export class GarageClient {
     return client
   }
 
-  /** The first account takes over the phone's records. Any other account gets its own namespace. */
+  /** The first account owns the existing records. Any other account gets its own namespace. */
   signIn = async (session: Session): Promise<void> => {
     const account = { userId: session.userId, email: session.email }
     const namespace = getNamespace(this.registry, account.userId)

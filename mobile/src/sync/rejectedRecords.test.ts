@@ -98,7 +98,7 @@ describe('a 422 for a whole request', () => {
     return { ...scenario, removeOverride }
   }
 
-  test('rejects only the record at fault', async () => {
+  test('rejects only the invalid record', async () => {
     const { phone } = await createScenario()
 
     expect(phone.rejectedRecords.map(({ id }) => id)).toEqual(['refused'])

@@ -44,8 +44,8 @@ export const discardRecord = (database: RecordDatabase, reference: RecordReferen
     } else if (hasFileRejection(stored) && record && fileField) {
       putDraft(transaction, type, { ...record, [fileField]: null })
     } else {
-      // This tombstone loses to any version on the server, which then comes back. If the server
-      // has none, it deletes the record for good, and a vehicle's children with it.
+      // Any version on the server supersedes this tombstone and is pulled again. If the server
+      // has none, the tombstone applies and cascades to a vehicle's children.
       const queuedChange = createUntimedChange()
       transaction.put({ type, id, updatedAt: OLDEST_TIMESTAMP, record: null, queuedChange })
     }
@@ -68,8 +68,8 @@ const putCopy = (transaction: Transaction, stored: StoredRecord, vehicleId?: str
 }
 
 /**
- * Saves a record that was deleted elsewhere as a new one, in `vehicleId` if given. A vehicle takes
- * its rejected children along.
+ * Saves a record that was deleted elsewhere as a new one, in `vehicleId` if given. A vehicle's
+ * rejected children are copied too.
  */
 export const saveRecordAsCopy = (
   database: RecordDatabase,

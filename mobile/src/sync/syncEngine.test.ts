@@ -118,7 +118,7 @@ describe('deletion', () => {
     expect(tablet.store.getRecords('lap')).toEqual([])
   })
 
-  test('an older deletion loses to a newer edit, and the children come back', async () => {
+  test('an older deletion loses to a newer edit, and the children are restored', async () => {
     await phone.store.deleteRecords([VEHICLE])
     await saveModel(tablet, 'newer')
 

@@ -35,7 +35,7 @@ const getFailureCode = (error: unknown): string | null => {
   return error instanceof StorageWriteError ? 'storage_error' : getErrorCode(error)
 }
 
-/** Syncs one account from sign-in to sign-out. Uploads run apart, so they never delay records. */
+/** Syncs one account from sign-in to sign-out. Uploads are a separate task and delay no record. */
 export class SyncEngine {
   private readonly abortController = new AbortController()
   private readonly context: SyncContext

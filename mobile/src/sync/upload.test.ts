@@ -44,7 +44,7 @@ test('a photo that the server has dropped is uploaded again with the next edit',
   expect([...attachments.keys()]).toEqual(['car.jpg'])
 })
 
-test('a failing upload does not hold back records', async () => {
+test('a failing upload does not block records', async () => {
   const { server, phone, tablet } = await createScenario()
   server.overrideRoute('PUT', '/attachments/:id', () => createErrorResponse(500, 'internal_error'))
   await phone.store.saveRecord('lap', createLap({ id: 'new' }))

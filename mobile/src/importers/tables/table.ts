@@ -120,6 +120,9 @@ export const interpretDates = (
   readContent: (dateOrder: DateOrder) => ImportContent,
 ): ParsedImport => {
   const [firstOrder, ...otherOrders] = findDateOrders(dateTexts)
-  const interpret = (dateOrder: DateOrder) => ({ dateOrder, ...readContent(dateOrder) })
-  return { format, interpretations: [interpret(firstOrder), ...otherOrders.map(interpret)] }
+  const createInterpretation = (dateOrder: DateOrder) => ({ dateOrder, ...readContent(dateOrder) })
+  return {
+    format,
+    interpretations: [createInterpretation(firstOrder), ...otherOrders.map(createInterpretation)],
+  }
 }
