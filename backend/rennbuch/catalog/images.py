@@ -51,6 +51,8 @@ def _convert_to_webp(content: bytes) -> bytes:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"]) as image:
             if image.width * image.height > MAX_IMAGE_PIXEL_COUNT:
                 raise InvalidImageError(f"size={image.size} exceeds {MAX_IMAGE_PIXEL_COUNT=}")
+            # Decodes a JPEG at a fraction of its size, which bounds the process's memory.
+            image.draft(None, STORED_IMAGE_SIZE)
             image.thumbnail(STORED_IMAGE_SIZE)
             ImageOps.exif_transpose(image).convert("RGBA").save(output, "WEBP", quality=85)
     except (OSError, SyntaxError, ValueError, Image.DecompressionBombError) as error:

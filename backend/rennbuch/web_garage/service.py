@@ -19,7 +19,9 @@ async def get_vehicle(session: AsyncSession, user_id: UUID, vehicle_id: str) -> 
 async def load_builds(
     session: AsyncSession, user_id: UUID, vehicles: list[Record[VehicleData]]
 ) -> list[Build]:
-    parts = [record.data for record in await list_records(session, user_id, BuildPartData)]
+    vehicle_id = vehicles[0].id if len(vehicles) == 1 else None
+    records = await list_records(session, user_id, BuildPartData, vehicle_id=vehicle_id)
+    parts = [record.data for record in records]
     photo_ids = {vehicle.data.photo_uri for vehicle in vehicles if vehicle.data.photo_uri}
     photo_ids.difference_update(await find_missing_attachment_ids(session, user_id, photo_ids))
     return [

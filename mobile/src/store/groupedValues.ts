@@ -1,4 +1,4 @@
-const NO_VALUES: readonly never[] = Object.freeze([])
+export const NO_VALUES: readonly never[] = Object.freeze([])
 
 /** Keyed values in named groups. A group's array is built on demand and reused until it changes. */
 export class GroupedValues<Value> {

@@ -197,3 +197,19 @@ describe('an unreadable value', () => {
     expect(store.database.unreadableRecords).toEqual([])
   })
 })
+
+test('no lap is returned while only a part of the history has been read', async () => {
+  const storage = await createStorage(600)
+  const store = await openRecordStore(storage)
+  const readValues = storage.multiGet.bind(storage)
+  const lapCounts: number[] = []
+  storage.multiGet = (keys) => {
+    lapCounts.push(store.getRecords('lap').length)
+    return readValues(keys)
+  }
+
+  await store.database.loadHistory()
+
+  expect(lapCounts).toEqual([0, 0, 0])
+  expect(store.getRecords('lap')).toHaveLength(600)
+})

@@ -23,6 +23,8 @@ const indexSchema = z.array(z.string())
 
 export class StorageWriteError extends Error {}
 
+type RecordListener = (stored: StoredRecord) => void
+
 interface ValueChange {
   key: string
   previous: string
@@ -55,22 +57,22 @@ export class NamespaceStorage {
     this.prefix = `rennbuch:v${SCHEMA_VERSION}:${namespace}:`
   }
 
-  async readLaunchRecords(): Promise<StoredRecord[]> {
+  async readLaunchRecords(onRecord: RecordListener): Promise<void> {
     const values = await this.readValues([INDEX_KEY, METADATA_KEY])
     this.metadata = parseJson(syncMetadataSchema, values.get(METADATA_KEY)) ?? INITIAL_SYNC_METADATA
     const index = parseJson(indexSchema, values.get(INDEX_KEY))
     this.launchKeys = new Set((index ?? (await this.listKeys())).filter(isLaunchKey))
-    const records = await this.readRecords([...this.launchKeys])
+    await this.readRecords([...this.launchKeys], onRecord)
     if (!index) {
       await this.repairIndex()
     }
-    return records
   }
 
   /** Reads the records that launch did not, and repairs an index that disagrees with the keys. */
-  async readRemainingRecords(): Promise<StoredRecord[]> {
+  async readRemainingRecords(onRecord: RecordListener): Promise<void> {
     const keys = await this.listKeys()
-    const records = await this.readRecords(keys.filter((key) => !this.launchKeys.has(key)))
+    const remainingKeys = keys.filter((key) => !this.launchKeys.has(key))
+    await this.readRecords(remainingKeys, onRecord)
     const launchKeys = keys.filter(isLaunchKey)
     const isIndexCurrent =
       launchKeys.length === this.launchKeys.size &&
@@ -79,7 +81,6 @@ export class NamespaceStorage {
       this.launchKeys = new Set(launchKeys)
       await this.repairIndex()
     }
-    return records
   }
 
   /** Writes everything in one multiSet. If that fails, restores the previous values and rejects. */
@@ -171,8 +172,8 @@ export class NamespaceStorage {
     await this.storage.multiSet([[this.prefix + INDEX_KEY, index]]).catch(this.reportError)
   }
 
-  private async readRecords(keys: string[]): Promise<StoredRecord[]> {
-    const records: StoredRecord[] = []
+  /** Calls `onRecord` after each batch, so that no single task grows with the number of records. */
+  private async readRecords(keys: string[], onRecord: RecordListener): Promise<void> {
     for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
       for (const [key, value] of await this.readValues(
         keys.slice(start, start + READ_BATCH_SIZE),
@@ -180,7 +181,7 @@ export class NamespaceStorage {
         const reference = parseRecordKey(key)
         const stored = reference && parseStoredRecord(reference, value)
         if (stored) {
-          records.push(stored)
+          onRecord(stored)
         } else if (reference) {
           this.unreadableValues.set(key, value)
           this.reportError(new Error(`stored record of type=${reference.type} is unreadable`))
@@ -188,7 +189,6 @@ export class NamespaceStorage {
       }
     }
     this.updateUnreadableRecords()
-    return records
   }
 
   private updateUnreadableRecords(): void {

@@ -1,8 +1,10 @@
+import type { RecordType } from '@/domain/records'
 import type { CrashReporter, FileStorage } from '@/platform/types'
 import type { KeyValueStorage } from '@/store/keyValueStorage'
 import { NamespaceStorage } from '@/store/namespaceStorage'
 import { RecordCache } from '@/store/recordCache'
-import { getFileName, type RecordReference } from '@/store/recordTypes'
+import { getFileName, RECORD_TYPE_OPTIONS, type RecordReference } from '@/store/recordTypes'
+import type { StoredRecord } from '@/store/storedRecord'
 import type { SyncMetadata } from '@/store/syncMetadata'
 import { type RecordChange, Transaction } from '@/store/transaction'
 
@@ -36,8 +38,7 @@ export class RecordDatabase {
   /** Reads vehicles and parts only. Rejects when the storage cannot be read. */
   static async open(dependencies: DatabaseDependencies, namespace: string) {
     const database = new RecordDatabase(dependencies, namespace)
-    const records = await database.storage.readLaunchRecords()
-    records.forEach((stored) => database.cache.set(stored))
+    await database.storage.readLaunchRecords(database.cacheRecord)
     return database
   }
 
@@ -54,11 +55,15 @@ export class RecordDatabase {
     return () => this.listeners.delete(listener)
   }
 
+  /** False while the cache holds only some of the type's records. */
+  isTypeLoaded(type: RecordType): boolean {
+    return this.isHistoryLoaded || RECORD_TYPE_OPTIONS[type].isLoadedAtLaunch === true
+  }
+
   /** Reads all other records once. After a rejection, the next call tries again. */
   loadHistory(): Promise<void> {
-    this.historyLoad ??= this.storage.readRemainingRecords().then(
-      (records) => {
-        records.forEach((stored) => this.cache.set(stored))
+    this.historyLoad ??= this.storage.readRemainingRecords(this.cacheRecord).then(
+      () => {
         this.isHistoryLoaded = true
         this.notifyListeners()
       },
@@ -122,6 +127,8 @@ export class RecordDatabase {
       }
     }
   }
+
+  private cacheRecord = (stored: StoredRecord): void => this.cache.set(stored)
 
   private notifyListeners(): void {
     this.listeners.forEach((listener) => listener())

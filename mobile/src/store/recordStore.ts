@@ -1,7 +1,9 @@
 import type { Draft, RecordsByType, RecordType } from '@/domain/records'
+import { NO_VALUES } from '@/store/groupedValues'
 import { deleteRecord, putDraft } from '@/store/localChanges'
 import type { RecordDatabase } from '@/store/recordDatabase'
 import {
+  type AnyRecord,
   getRecordKey,
   type RecordReference,
   type TypedDraft,
@@ -28,10 +30,10 @@ export class RecordStore {
     this.database.cache.getVisible({ type, id }) as RecordsByType[Type] | undefined
 
   getRecords = <Type extends RecordType>(type: Type) =>
-    this.database.cache.getVisibleGroup(type) as readonly RecordsByType[Type][]
+    this.getLoadedGroup(type) as readonly RecordsByType[Type][]
 
   getVehicleRecords = <Type extends VehicleChildType>(type: Type, vehicleId: string) =>
-    this.database.cache.getVisibleGroup(type, vehicleId) as readonly RecordsByType[Type][]
+    this.getLoadedGroup(type, vehicleId) as readonly RecordsByType[Type][]
 
   saveRecord = <Type extends RecordType>(type: Type, record: Draft<RecordsByType[Type]>) =>
     this.saveRecords([{ type, record } as TypedDraft])
@@ -72,6 +74,12 @@ export class RecordStore {
         this.cancelDeletions(getScheduled())
       },
     }
+  }
+
+  /** A part of the history would give a wrong reminder or best lap, so it is not returned. */
+  private getLoadedGroup(type: RecordType, vehicleId?: string): readonly AnyRecord[] {
+    const { database } = this
+    return database.isTypeLoaded(type) ? database.cache.getVisibleGroup(type, vehicleId) : NO_VALUES
   }
 
   private cancelDeletions(references: readonly RecordReference[]): void {

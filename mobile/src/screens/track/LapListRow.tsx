@@ -15,17 +15,17 @@ import { CONDITION_ICONS } from '@/screens/track/conditionIcons'
 import { spacing } from '@/theme/metrics'
 import { joinLabels } from '@/utils/joinLabels'
 
-interface LapListRowProps {
-  row: LapRow
+/** The row's fields are separate props, because every save creates new row objects. */
+interface LapListRowProps extends Pick<LapRow, 'lap' | 'position' | 'isLastInGroup'> {
   bestLap: Lap
   hasDate: boolean
   onPress: (lapId: string) => void
 }
 
-const LapListRow = ({ row, bestLap, hasDate, onPress }: LapListRowProps) => {
+const LapListRow = (props: LapListRowProps) => {
+  const { lap, position, isLastInGroup, bestLap, hasDate, onPress } = props
   const translate = useTranslate()
   const { formatDate } = useFormatter()
-  const { lap, position } = row
   const isBest = lap.id === bestLap.id
   const isCurrentYear = lap.date.startsWith(getToday().slice(0, 4))
 
@@ -40,7 +40,7 @@ const LapListRow = ({ row, bestLap, hasDate, onPress }: LapListRowProps) => {
   return (
     <ListItem
       isFirst={position === 1}
-      isLast={row.isLastInGroup}
+      isLast={isLastInGroup}
       background={isBest ? 'bestLapContainer' : 'surface'}
     >
       <Touchable

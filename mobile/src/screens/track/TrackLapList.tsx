@@ -69,7 +69,9 @@ const TrackLapList = ({ vehicleId, track, laps, statistics }: TrackLapListProps)
       </View>
     ) : (
       <LapListRow
-        row={item}
+        lap={item.lap}
+        position={item.position}
+        isLastInGroup={item.isLastInGroup}
         bestLap={(filteredStatistics ?? statistics).bestLap}
         hasDate={order === 'fastest'}
         onPress={openLap}
