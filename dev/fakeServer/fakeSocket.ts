@@ -8,7 +8,7 @@ import type { FakeServerState } from './serverState'
 export const openFakeSocket = (state: FakeServerState, isReachable: boolean): WebSocketLike => {
   const events = new EventEmitter()
   const emitEvent = (type: string, event = {}) =>
-    void Promise.resolve().then(() => events.emitEvent(type, event))
+    void Promise.resolve().then(() => events.emit(type, event))
   const sendChanged = () => emitEvent('message', { data: JSON.stringify({ type: 'changed' }) })
   const close = (): void => {
     state.accounts.forEach((account) => account.changeListeners.delete(sendChanged))
