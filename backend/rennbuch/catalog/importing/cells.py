@@ -52,11 +52,13 @@ def parse_sku(text: str) -> str:
 
 
 def parse_text(text: str, *, max_length: int) -> str:
+    # Normalization can lengthen the text, so it comes first.
+    text = unicodedata.normalize("NFC", text)
     if len(text) > max_length:
         raise ImportProblemError("too_long", max_length=max_length)
     if CONTROL_CHARACTER_PATTERN.search(text):
         raise ImportProblemError("control_character")
-    return unicodedata.normalize("NFC", text)
+    return text
 
 
 def parse_name(text: str, *, max_length: int) -> str:

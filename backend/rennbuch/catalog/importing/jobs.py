@@ -1,6 +1,7 @@
 """Imports that the worker runs, and the files that they read."""
 
 import asyncio
+import logging
 import shutil
 from datetime import timedelta
 from pathlib import Path
@@ -11,17 +12,19 @@ from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from rennbuch.catalog.importing.importer import import_catalog
-from rennbuch.catalog.importing.report import shorten_value
+from rennbuch.catalog.importing.report import ImportProblemError, ImportReport, shorten_value
 from rennbuch.catalog.models import CatalogImport, ImportStatus
 from rennbuch.clock import get_current_time
 from rennbuch.config import get_settings
-from rennbuch.database import open_session
+from rennbuch.database import DATABASE_UNAVAILABLE_ERRORS, open_session
 from rennbuch.errors import NotFoundError
 from rennbuch.outbox.service import enqueue_job
 
 PROCESS_IMPORT_JOB = "process_catalog_import"
 RECENT_IMPORT_COUNT = 20
 IMPORT_RETENTION = timedelta(days=7)
+
+logger = logging.getLogger(__name__)
 
 
 def get_import_path(import_id: UUID) -> Path:
@@ -85,9 +88,20 @@ async def process_import(session: AsyncSession, import_id: UUID) -> None:
             await progress_session.execute(statement.values(progress_percent=percent))
 
     is_preview = catalog_import.status == "checking"
-    report = await import_catalog(
-        session, get_import_path(import_id), is_preview=is_preview, report_progress=save_progress
-    )
+    try:
+        report = await import_catalog(
+            session,
+            get_import_path(import_id),
+            is_preview=is_preview,
+            report_progress=save_progress,
+        )
+    except DATABASE_UNAVAILABLE_ERRORS:
+        raise
+    except Exception as error:
+        # A retry would fail in the same way, with the page showing progress for two days.
+        logger.exception("catalog import id=%s failed", import_id)
+        problem = ImportProblemError("import_failed", cause=type(error).__name__).problem
+        report = ImportReport(problem_count=1, problems=[problem])
     success_status: ImportStatus = "ready" if is_preview else "imported"
     catalog_import.status = "rejected" if report.problem_count else success_status
     catalog_import.report = report.model_dump()

@@ -1,7 +1,9 @@
 from datetime import timedelta
 from functools import partial
+from unittest.mock import AsyncMock
 
 import httpx2
+import psycopg
 import pytest
 from sqlalchemy import select, update
 
@@ -11,7 +13,7 @@ from rennbuch.clock import get_current_time
 from rennbuch.outbox.models import OutboxJob
 from rennbuch.outbox.service import run_due_jobs
 from tests.catalog.factories import GOLF_R_KEY, build_row, format_csv
-from tests.helpers import submit_form
+from tests.helpers import list_stored_files, submit_form
 
 FEED_URL = "https://feed.example.com/catalog.csv?key=secret-key"
 
@@ -144,3 +146,24 @@ async def test_expired_import_is_deleted_with_its_file(upload_rows, session, set
 
     assert await jobs.list_recent_imports(session) == []
     assert list(settings.attachment_directory.rglob("*.csv")) == []
+
+
+async def test_import_that_raises_is_rejected_with_the_cause(
+    upload_rows, staff_browser, session, settings
+):
+    path = await upload_rows(build_row())
+    [stored_file] = list_stored_files(settings)
+    stored_file.unlink()
+
+    await submit_form(staff_browser, f"{path}/confirm")
+    await run_due_jobs(session)
+
+    assert "FileNotFoundError" in (await staff_browser.get(path)).text
+
+
+async def test_import_is_retried_after_a_database_outage(upload_rows, session, monkeypatch):
+    monkeypatch.setattr(jobs, "import_catalog", AsyncMock(side_effect=psycopg.OperationalError))
+
+    await upload_rows(build_row())
+
+    assert await session.scalar(select(OutboxJob.attempt_count)) == 1
