@@ -15,7 +15,7 @@ from rennbuch.sync.notifications import change_listener
 
 @asynccontextmanager
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
-    # The imported modules live forever. Rescanning them took a tenth of a large push's time.
+    # Imported modules are never freed. Rescanning them took a tenth of a large push's time.
     gc.freeze()
     async with change_listener.run_in_background():
         yield

@@ -17,6 +17,8 @@ from pydantic.alias_generators import to_camel
 
 from rennbuch.clock import format_timestamp, normalize_timestamp
 
+# The headers, boundaries and other fields that accompany an uploaded file.
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MIN_TIMESTAMP = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 

@@ -34,7 +34,7 @@ def get_broker_url() -> str:
 
 
 class ReconnectingScheduler(PersistentScheduler):
-    """Opens a connection for each task. The cached one does not survive a PostgreSQL restart."""
+    """Opens a connection for each task. The cached one fails after a PostgreSQL restart."""
 
     def apply_entry(self, entry: ScheduleEntry, producer: Producer | None = None) -> None:
         with self.app.connection_for_write() as connection:

@@ -8,10 +8,8 @@ from rennbuch.attachments.content_types import FILE_SIGNATURES
 from rennbuch.attachments.responses import create_file_response
 from rennbuch.attachments.service import MAX_ATTACHMENT_BYTES, get_attachment, save_attachment
 from rennbuch.database import DatabaseSession
-from rennbuch.schemas import Schema
+from rennbuch.schemas import MULTIPART_OVERHEAD_BYTES, Schema
 from rennbuch.sync.records import AttachmentId
-
-MULTIPART_OVERHEAD_BYTES = 16 * 1024
 
 router = APIRouter(tags=["attachments"])
 

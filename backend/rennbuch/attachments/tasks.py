@@ -21,7 +21,7 @@ async def remove_files(session: AsyncSession, payload: dict[str, Any]) -> None:
 
 
 @register_periodic_task(timedelta(hours=6))
-async def delete_abandoned_attachments(session: AsyncSession) -> None:
+async def delete_expired_attachments(session: AsyncSession) -> None:
     now = get_current_time()
     is_marked = Attachment.unreferenced_since.is_not(None)
     await session.execute(

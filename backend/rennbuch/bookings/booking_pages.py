@@ -1,10 +1,10 @@
 """The pages where staff and partners read and answer bookings."""
 
 from datetime import timedelta
-from typing import Annotated, Literal
+from typing import Literal
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.back_office.dependencies import BackOfficeUser
@@ -25,14 +25,13 @@ from rennbuch.bookings.slots import set_slot_open
 from rennbuch.clock import get_current_time
 from rennbuch.database import DatabaseSession
 from rennbuch.pages.forms import Form, SubmittedForm
-from rennbuch.pages.page import CurrentPage, Page
+from rennbuch.pages.page import CurrentPage, Page, PageNumber
 from rennbuch.sync.records import BuildPartData, ServiceEntryData, VehicleData
 from rennbuch.sync.service import find_record, list_records
+from rennbuch.vehicles.build import Build
 from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
-from rennbuch.web_garage.build import Build
 
 PAGE_SIZE = 50
-MAX_PAGE_NUMBER = 100_000
 # How long after the slot the garage can still read the customer's vehicle.
 VEHICLE_ACCESS_PERIOD = timedelta(days=7)
 
@@ -50,7 +49,7 @@ async def load_shared_vehicle(session: AsyncSession, booking: Booking) -> dict[s
         return None
     parts = await list_records(session, user_id, BuildPartData, vehicle_id=vehicle_id)
     entries = await list_records(session, user_id, ServiceEntryData, vehicle_id=vehicle_id)
-    build = Build(vehicle_id, vehicle.data, [part.data for part in parts], has_photo=False)
+    build = Build(vehicle.data, [part.data for part in parts])
     return {
         "vin": vehicle.data.vin,
         "generation": vehicle.data.generation,
@@ -84,7 +83,7 @@ async def show_bookings(
     user: BackOfficeUser,
     view: Literal["upcoming", "history"] = "upcoming",
     garage: UUID | Literal[""] = "",
-    page_number: Annotated[int, Query(alias="page", ge=1, le=MAX_PAGE_NUMBER)] = 1,
+    page_number: PageNumber = 1,
 ) -> Response:
     statement = select_managed_bookings(user)
     if garage:

@@ -35,7 +35,7 @@ from rennbuch.rate_limits.service import consume_rate_limit
 from rennbuch.sync.models import BookingRow
 from rennbuch.sync.records import VehicleData
 from rennbuch.sync.service import find_record
-from rennbuch.web_garage.build import format_vehicle_name
+from rennbuch.vehicles.build import format_vehicle_name
 
 MAX_UPCOMING_BOOKING_COUNT = 5
 # Bounds the mail that booking and cancelling in a loop can send to a garage.

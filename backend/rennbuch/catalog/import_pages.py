@@ -8,12 +8,13 @@ from rennbuch.catalog.importing.columns import COLUMNS
 from rennbuch.catalog.importing.downloads import build_fitment_key_list, build_template
 from rennbuch.catalog.importing.reader import MAX_FILE_BYTES
 from rennbuch.catalog.importing.report import ImportReport
-from rennbuch.catalog.part_pages import MULTIPART_OVERHEAD_BYTES, PARTS_PATH
+from rennbuch.catalog.part_pages import PARTS_PATH
 from rennbuch.config import get_settings
 from rennbuch.database import DatabaseSession
 from rennbuch.errors import InvalidRequestError
 from rennbuch.pages.forms import Form
 from rennbuch.pages.page import CurrentPage
+from rennbuch.schemas import MULTIPART_OVERHEAD_BYTES
 
 IMPORTS_PATH = f"{PARTS_PATH}/imports"
 

@@ -15,13 +15,12 @@ from rennbuch.catalog.models import CatalogPart
 from rennbuch.catalog.schemas import MAX_QUERY_LENGTH
 from rennbuch.database import DatabaseSession
 from rennbuch.pages.forms import Form, SubmittedForm
-from rennbuch.pages.page import CurrentPage, Page
+from rennbuch.pages.page import CurrentPage, Page, PageNumber
+from rennbuch.schemas import MULTIPART_OVERHEAD_BYTES
 from rennbuch.systems import VehicleSystem
 from rennbuch.vehicles.trims import find_trims_by_fitment_key
 
 PARTS_PATH = "/back-office/parts"
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
-MAX_PAGE_NUMBER = 100_000
 MAX_DISPLAYED_VEHICLE_COUNT = 40
 
 router = APIRouter(prefix="/parts")
@@ -34,7 +33,7 @@ async def show_parts(
     q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)] = "",
     system: VehicleSystem | Literal[""] = "",
     availability: Availability | Literal[""] = "",
-    page_number: Annotated[int, Query(alias="page", ge=1, le=MAX_PAGE_NUMBER)] = 1,
+    page_number: PageNumber = 1,
 ) -> Response:
     parts, total_count = await inventory.search_inventory(
         session,

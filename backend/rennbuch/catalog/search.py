@@ -80,7 +80,7 @@ def parse_search_terms(query: str) -> list[SearchTerm]:
     return [_expand_word(word) for word in dict.fromkeys(significant_words)][:MAX_TERM_COUNT]
 
 
-def build_word_needle(word: str) -> str:
+def build_word_substring(word: str) -> str:
     """Returns the substring that finds word in a search text.
 
     A word matches as a prefix, except a number of one or two digits, which must match whole.
@@ -93,7 +93,7 @@ def correct_search_terms(terms: Iterable[SearchTerm], search_text: str) -> list[
     vocabulary = {word for word in set(search_text.split()) if word.isalpha()}
     return [
         term
-        if any(build_word_needle(word) in search_text for word in term)
+        if any(build_word_substring(word) in search_text for word in term)
         else _find_closest_words(term[0], vocabulary) or term
         for term in terms
     ]

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.catalog.models import CatalogPart, build_image_url
-from rennbuch.catalog.search import SearchTerm, build_word_needle, compact_text
+from rennbuch.catalog.search import SearchTerm, build_word_substring, compact_text
 from rennbuch.errors import NotFoundError
 from rennbuch.systems import AttributeKey, VehicleSystem
 
@@ -52,7 +52,7 @@ def build_search_filter(query: str, terms: Sequence[SearchTerm]) -> ColumnElemen
 
     def match_word(word: str) -> ColumnElement[bool]:
         # A word holds only letters, digits and periods, so it needs no LIKE escaping.
-        return CatalogPart.search_text.like(f"%{build_word_needle(word)}%")
+        return CatalogPart.search_text.like(f"%{build_word_substring(word)}%")
 
     term_filter = and_(*(or_(*map(match_word, term)) for term in terms))
     compact_query = compact_text(query)

@@ -31,7 +31,7 @@ from rennbuch.orders.settlement import apply_payment, mark_failed
 from rennbuch.rate_limits.service import consume_rate_limit
 from rennbuch.sync.records import VehicleData
 from rennbuch.sync.service import find_record
-from rennbuch.web_garage.build import format_vehicle_name
+from rennbuch.vehicles.build import format_vehicle_name
 
 RESERVATION_DURATIONS: dict[PaymentMethod, timedelta] = {
     "apple_pay": timedelta(minutes=5),

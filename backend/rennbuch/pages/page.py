@@ -4,7 +4,7 @@ from datetime import timedelta
 from functools import partial
 from typing import Annotated
 
-from fastapi import Depends, Request, status
+from fastapi import Depends, Query, Request, status
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
 
@@ -23,6 +23,7 @@ from rennbuch.pages.translations import load_translations, translate
 from rennbuch.schemas import Locale
 
 NOTICE_LIFETIME = timedelta(minutes=1)
+MAX_PAGE_NUMBER = 100_000
 SECURITY_HEADERS = {
     "Cache-Control": "no-store",
     "Content-Security-Policy": (
@@ -115,3 +116,4 @@ async def get_page(request: Request) -> Page:
 
 
 CurrentPage = Annotated[Page, Depends(get_page)]
+PageNumber = Annotated[int, Query(alias="page", ge=1, le=MAX_PAGE_NUMBER)]

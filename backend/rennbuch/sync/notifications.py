@@ -69,7 +69,7 @@ class ChangeListener:
             async for notification in connection.notifies():
                 self.notify_subscribers([notification.payload])
 
-    async def listen_forever(self) -> None:
+    async def listen_with_reconnection(self) -> None:
         while True:
             try:
                 await self.forward_notifications()
@@ -80,7 +80,7 @@ class ChangeListener:
     @asynccontextmanager
     async def run_in_background(self) -> AsyncIterator[None]:
         async with asyncio.TaskGroup() as task_group:
-            task = task_group.create_task(self.listen_forever())
+            task = task_group.create_task(self.listen_with_reconnection())
             yield
             task.cancel()
 

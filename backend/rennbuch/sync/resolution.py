@@ -39,7 +39,7 @@ class Resolution:
 
 
 def calculate_next_timestamp(stored: RecordVersion | None, now: datetime) -> datetime:
-    """Returns `now`, or the first time that beats the stored version if that is later."""
+    """Returns `now`, or the first timestamp after the stored version's if that is later."""
     return now if stored is None else max(now, stored.updated_at + TIMESTAMP_RESOLUTION)
 
 

@@ -1,6 +1,6 @@
 """Reads and writes a user's synced records on the server's side: orders, bookings, web garage.
 
-The class of the data selects the record type. A write locks the user's row, beats the stored
+The class of the data selects the record type. A write locks the user's row, supersedes the stored
 version, and reaches the user's phones when the caller's transaction commits. To change a record
 based on its current value, call `lock_user` before reading it.
 """

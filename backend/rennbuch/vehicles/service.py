@@ -39,10 +39,10 @@ def decode_vin(text: str) -> DecodedVin:
     if attributes is not None:
         return _identify_vehicle(year, make, apply_corrections(attributes, vin, year))
 
-    # vPIC omits some years of a pattern. A guess counts only if the trim table confirms it.
-    guesses = [find_pattern_attributes(vin, year + offset) for offset in ADJACENT_YEAR_OFFSETS]
-    for guess in [*filter(None, guesses), VinAttributes()]:
-        decoded_vin = _identify_vehicle(year, make, apply_corrections(guess, vin, year))
+    # vPIC omits some years of a pattern. A candidate counts only if the trim table confirms it.
+    candidates = [find_pattern_attributes(vin, year + offset) for offset in ADJACENT_YEAR_OFFSETS]
+    for candidate in [*filter(None, candidates), VinAttributes()]:
+        decoded_vin = _identify_vehicle(year, make, apply_corrections(candidate, vin, year))
         if decoded_vin.trims:
             return decoded_vin
     raise VinNotDecodedError(f"no pattern matches make={make} year={year}")

@@ -15,7 +15,7 @@ from rennbuch.pages.forms import Form, SubmittedForm
 from rennbuch.pages.page import CurrentPage, Page
 from rennbuch.sync.records import BodyStyle, Make, RecordId, VehicleData
 from rennbuch.sync.service import find_record, save_record
-from rennbuch.web_garage.build import format_vehicle_name
+from rennbuch.vehicles.build import format_vehicle_name
 from rennbuch.web_garage.variants import (
     CUSTOM_VARIANT,
     VariantQuery,

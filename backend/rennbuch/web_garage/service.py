@@ -1,3 +1,4 @@
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -6,7 +7,13 @@ from rennbuch.attachments.service import find_missing_attachment_ids
 from rennbuch.errors import NotFoundError
 from rennbuch.sync.records import BuildPartData, VehicleData
 from rennbuch.sync.service import Record, find_record, list_records
-from rennbuch.web_garage.build import Build
+from rennbuch.vehicles.build import Build
+
+
+@dataclass(frozen=True)
+class DisplayedBuild(Build):
+    vehicle_id: str
+    has_photo: bool
 
 
 async def get_vehicle(session: AsyncSession, user_id: UUID, vehicle_id: str) -> Record[VehicleData]:
@@ -18,17 +25,17 @@ async def get_vehicle(session: AsyncSession, user_id: UUID, vehicle_id: str) -> 
 
 async def load_builds(
     session: AsyncSession, user_id: UUID, vehicles: list[Record[VehicleData]]
-) -> list[Build]:
+) -> list[DisplayedBuild]:
     vehicle_id = vehicles[0].id if len(vehicles) == 1 else None
     records = await list_records(session, user_id, BuildPartData, vehicle_id=vehicle_id)
     parts = [record.data for record in records]
     photo_ids = {vehicle.data.photo_uri for vehicle in vehicles if vehicle.data.photo_uri}
     photo_ids.difference_update(await find_missing_attachment_ids(session, user_id, photo_ids))
     return [
-        Build(
-            vehicle.id,
+        DisplayedBuild(
             vehicle.data,
             [part for part in parts if part.vehicle_id == vehicle.id],
+            vehicle_id=vehicle.id,
             has_photo=vehicle.data.photo_uri in photo_ids,
         )
         for vehicle in vehicles

@@ -79,7 +79,7 @@ def apply_vehicle_form(form: Form, fields: dict[str, Any]) -> VehicleData | None
     """Returns `fields` with the form's edits, or None after filling `form.errors`.
 
     A field that the user left alone keeps its stored value: no unit conversion rounds it, and a
-    change that a phone made while the form was open survives.
+    change that a phone made while the form was open is kept.
     """
     parsed_form = form.validate(VehicleForm)
     if parsed_form is None:

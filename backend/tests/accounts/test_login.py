@@ -64,7 +64,7 @@ async def test_unknown_email_and_wrong_password_get_the_same_answer(anonymous_cl
 
 
 @pytest.mark.parametrize("email", ["owner@example.com", "nobody@example.com"])
-async def test_parallel_guesses_stop_at_the_limit(anonymous_client, user, settings, email):
+async def test_concurrent_login_attempts_stop_at_the_limit(anonymous_client, user, settings, email):
     attempt_count = settings.login_limit_per_email + 3
 
     responses = await asyncio.gather(

@@ -126,7 +126,7 @@ async def test_deleting_a_vehicle_removes_its_photo_and_bills(client, session, s
     assert list_stored_files(settings) == []
 
 
-async def test_file_that_another_record_names_survives_a_deletion(client):
+async def test_file_that_another_record_names_is_kept_after_a_deletion(client):
     vehicle = create_vehicle(photoUri="car.jpg")
     await push_records(client, vehicle)
     await upload_file(client, "car.jpg")
@@ -146,7 +146,7 @@ async def test_replaced_photo_is_kept_for_the_retention_period(
     await upload_file(client, "old.jpg")
     await upload_file(client, "new.jpg")
 
-    await tasks.delete_abandoned_attachments(session)
+    await tasks.delete_expired_attachments(session)
     await session.commit()
 
     assert await is_downloadable(client, "old.jpg") is is_old_photo_kept

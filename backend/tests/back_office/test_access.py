@@ -25,7 +25,7 @@ async def sign_in(browser, email, password=PASSWORD):
     )
 
 
-async def test_every_route_sends_a_visitor_to_sign_in(anonymous_client):
+async def test_every_route_redirects_an_anonymous_request_to_sign_in(anonymous_client):
     for method, path in list_protected_routes():
         response = await anonymous_client.request(method, path)
 

@@ -46,7 +46,7 @@ def test_overrides_close_and_add_slots_on_their_date_only():
     assert list_utc_times(schedule, MONDAY + timedelta(weeks=1)) == ["14:00"]
 
 
-def test_closure_includes_both_dates_and_beats_an_override():
+def test_closure_includes_both_dates_and_takes_precedence_over_an_override():
     schedule = create_daily_schedule(
         time(9),
         overrides={MONDAY: {time(8): True}},

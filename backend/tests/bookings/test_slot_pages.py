@@ -72,7 +72,7 @@ async def test_extra_slot_is_offered_and_its_week_is_shown(submit_change, list_t
     assert response.headers["Location"].endswith("?week=1")
 
 
-async def test_closure_removes_slots_until_it_is_lifted(submit_change, list_times):
+async def test_closure_removes_slots_until_it_is_deleted(submit_change, list_times):
     await submit_change("closures", {"first_date": MONDAY})
     assert await list_times(MONDAY) == []
 

@@ -62,8 +62,8 @@ async def test_invalid_response_raises_without_quoting_its_body(response):
 async def test_unanswered_request_times_out(monkeypatch):
     monkeypatch.setattr(gateway_module, "GATEWAY_TIMEOUT_SECONDS", 0.01)
 
-    async def wait_forever(request):
+    async def block_indefinitely(request):
         await asyncio.Event().wait()
 
     with pytest.raises(GatewayError, match="TimeoutError"):
-        await charge_payment(wait_forever)
+        await charge_payment(block_indefinitely)

@@ -21,7 +21,7 @@ async def test_saved_records_reach_a_pull_when_the_transaction_commits(client, s
     assert list(await pull_records(client)) == ["first", "second"]
 
 
-async def test_save_beats_a_stored_time_that_is_slightly_ahead(client, session, user):
+async def test_save_supersedes_a_stored_time_that_is_slightly_ahead(client, session, user):
     vehicle = edit_record(create_vehicle(), get_timestamp(seconds=30))
     await push_records(client, vehicle)
 
@@ -39,7 +39,7 @@ async def test_save_refuses_a_part_of_a_deleted_vehicle(client, session, user):
     assert await save_record(session, user.id, "part", part) is False
 
 
-async def test_save_does_not_revive_a_deleted_record(session, user):
+async def test_save_does_not_recreate_a_deleted_record(session, user):
     await save_record(session, user.id, "track", TrackData(name="Calabogie"))
     await delete_record(session, user.id, TrackData, "track")
 

@@ -58,14 +58,14 @@ async def subscribe(socket_url, client):
     ],
     ids=["push", "upload", "erasure"],
 )
-async def test_change_is_announced(socket_url, client, make_change):
+async def test_change_sends_a_notification(socket_url, client, make_change):
     async with subscribe(socket_url, client) as connection:
         await make_change(client)
 
         assert await receive_type(connection) == "changed"
 
 
-async def test_another_users_change_is_not_announced(socket_url, client, other_client):
+async def test_another_users_change_sends_no_notification(socket_url, client, other_client):
     async with (
         subscribe(socket_url, client) as connection,
         subscribe(socket_url, other_client) as other_connection,
@@ -85,7 +85,7 @@ async def test_bad_first_message_closes_the_socket(socket_url, message):
         assert await receive_close_code(connection) == 4401
 
 
-async def test_silent_client_is_disconnected(socket_url, monkeypatch):
+async def test_client_without_a_first_message_times_out(socket_url, monkeypatch):
     monkeypatch.setattr(websocket, "AUTHENTICATION_TIMEOUT_SECONDS", 0.01)
 
     async with connect(socket_url, proxy=None) as connection:

@@ -97,7 +97,7 @@ async def test_unedited_power_keeps_its_exact_value(browser, client, vehicle):
     assert (await pull_vehicle_data(client))["stockPowerKw"] == 214.77
 
 
-async def test_phone_edit_made_while_the_form_is_open_survives(browser, client, vehicle):
+async def test_phone_edit_made_while_the_form_is_open_is_kept(browser, client, vehicle):
     values = await read_form_values(browser, get_edit_path(vehicle))
     await push_records(client, edit_record(vehicle, odometerKm=90_000))
 
@@ -133,7 +133,7 @@ async def test_invalid_value_is_shown_with_its_error(
     assert re.search(f'name="{name}"[^>]* value="{text}"', response.text)
 
 
-async def test_car_deleted_on_the_phone_is_not_revived(browser, client, vehicle):
+async def test_car_deleted_on_the_phone_is_not_recreated(browser, client, vehicle):
     path = f"{get_edit_path(vehicle)}?variant=custom"
     values = await read_form_values(browser, path)
     await push_records(client, create_tombstone(vehicle))

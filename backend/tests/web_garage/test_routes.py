@@ -25,7 +25,7 @@ async def read_text(browser, path):
     return " ".join(re.sub(r"<[^>]+>|&nbsp;", " ", html).split())
 
 
-async def test_visitor_is_sent_to_sign_in(anonymous_client):
+async def test_anonymous_request_is_redirected_to_sign_in(anonymous_client):
     assert (await anonymous_client.get("/garage")).headers["Location"] == "/garage/sign-in"
 
 

@@ -41,7 +41,7 @@ def test_excel_encodings_and_delimiters(read_file, encoding, delimiter):
 
 
 @given(st.text("aeÉéàçœ’−°«» ", min_size=1, max_size=20), st.sampled_from(["utf-8", "cp1252"]))
-def test_accents_survive_decoding(tmp_path_factory, text, encoding):
+def test_decoding_preserves_accents(tmp_path_factory, text, encoding):
     # In Windows-1252, "é " is not valid UTF-8, so the bytes have only one reading.
     description = f"é {text}.".encode(encoding, errors="ignore").decode(encoding)
     path = tmp_path_factory.getbasetemp() / "accents.csv"
@@ -71,7 +71,7 @@ def test_accent_after_a_long_ascii_beginning(read_file, monkeypatch):
     ],
     ids=["title rows", "empty rows", "header spelling", "letter case", "carriage returns"],
 )
-def test_untidy_file_reads_like_the_clean_one(read_file, content):
+def test_irregular_file_is_parsed_like_the_canonical_one(read_file, content):
     assert read_file(content)[0] == read_file(CLEAN_CSV)[0]
 
 
