@@ -92,7 +92,7 @@ test('an exported service history imports into another garage once', async ({ la
   await phone.press('Import 1 service entry')
   await phone.press('Done')
   await expect(phone.getByText('$489.95').last()).toBeVisible()
-  await phone.press(/Import service history/)
+  await phone.press('Import from another app')
   await phone.pickFile(/Choose a file/, createCsvFile(name, text))
 
   await expect(phone.getByText('Already in your log')).toBeVisible()

@@ -19,6 +19,7 @@ interface IconButtonProps {
 
 const IconButton = ({ icon, label, onPress, color, container, isDisabled }: IconButtonProps) => {
   const { colors } = useTheme()
+  const containerColor = container && isDisabled ? 'surfaceVariant' : container
 
   return (
     <Touchable
@@ -27,11 +28,11 @@ const IconButton = ({ icon, label, onPress, color, container, isDisabled }: Icon
       onPress={() => onPress()}
       style={[
         styles.button,
-        container && { backgroundColor: colors[container] },
+        containerColor && { backgroundColor: colors[containerColor] },
         isDisabled && styles.disabled,
       ]}
     >
-      <Icon name={icon} color={container === 'accent' ? 'onAccent' : color} />
+      <Icon name={icon} color={containerColor === 'accent' ? 'onAccent' : color} />
     </Touchable>
   )
 }
@@ -44,7 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.45 },
 })
 
 export default IconButton

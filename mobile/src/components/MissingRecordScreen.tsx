@@ -12,7 +12,7 @@ const MissingRecordScreen = () => {
   return (
     <Screen title="">
       <EmptyState
-        icon="delete-outline"
+        icon="trash-can-outline"
         title={translate('garage.missingRecordTitle')}
         message={translate('garage.missingRecordMessage')}
         action={{ label: translate('common.close'), onPress: () => navigation.goBack() }}

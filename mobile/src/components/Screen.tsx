@@ -3,8 +3,10 @@ import {
   KeyboardAvoidingView,
   ScrollView,
   type ScrollViewProps,
+  type StyleProp,
   StyleSheet,
   View,
+  type ViewStyle,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -14,7 +16,8 @@ import { PAGE_MARGIN, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 export interface ScreenProps extends ScreenHeaderProps {
-  /** Set to false when `children` is a list; give that list `screenStyles.listContent`. */
+  /** Set to false when `children` is a list; give that list `screenStyles.listContent`, or
+   * `useListContentStyle()` when no footer or tab bar is below it. */
   isScrollable?: boolean
   refreshControl?: ScrollViewProps['refreshControl']
   /** Stays above the keyboard and the home bar. */
@@ -32,7 +35,9 @@ const Screen = ({
 }: ScreenProps) => {
   const { colors } = useTheme()
   const paddingTop = useSafeAreaInsets().top
-  const paddingBottom = useBottomInset()
+  const bottomInset = useBottomInset()
+  const listContentStyle = useListContentStyle()
+  const paddingBottom = footer ? bottomInset : 0
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.background, paddingBottom }]}>
@@ -42,14 +47,27 @@ const Screen = ({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[screenStyles.listContent, styles.scrollContent]}
+            contentContainerStyle={[
+              footer ? screenStyles.listContent : listContentStyle,
+              styles.scrollContent,
+            ]}
           >
             {children}
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            style={[
+              styles.footer,
+              !headerProps.isTabRoot && styles.separatedFooter,
+              { borderColor: colors.outline },
+            ]}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   )
@@ -59,10 +77,17 @@ export const screenStyles = StyleSheet.create({
   listContent: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.lg },
 })
 
+/** Lets content without a footer scroll under the home bar, and end above it. */
+export const useListContentStyle = (): StyleProp<ViewStyle> => [
+  screenStyles.listContent,
+  { paddingBottom: useBottomInset() + spacing.lg },
+]
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   scrollContent: { gap: spacing.md },
   footer: { gap: spacing.sm, paddingHorizontal: PAGE_MARGIN, paddingVertical: spacing.sm },
+  separatedFooter: { paddingTop: spacing.md, borderTopWidth: StyleSheet.hairlineWidth },
 })
 
 export default Screen

@@ -10,6 +10,13 @@ import type { Vehicle } from '@/domain/records'
 import { useAttachmentUri } from '@/sync/syncHooks'
 import { HERO_GRADIENT } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
+import { darkTheme, ThemeContext } from '@/theme/theme'
+
+/** Grey text is not legible on a photo. */
+const PHOTO_THEME = {
+  ...darkTheme,
+  colors: { ...darkTheme.colors, textSecondary: darkTheme.colors.text },
+}
 
 interface PhotoProps {
   uri: string
@@ -34,9 +41,9 @@ const Photo = ({ uri, hasFooter }: PhotoProps) => {
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={color} stopOpacity={0.85} />
-              <Stop offset="0.28" stopColor={color} stopOpacity={0.6} />
+              <Stop offset="0.28" stopColor={color} stopOpacity={0.65} />
               <Stop offset="0.48" stopColor={color} stopOpacity={0} />
-              <Stop offset="0.7" stopColor={color} stopOpacity={hasFooter ? 0.75 : 0} />
+              <Stop offset="0.64" stopColor={color} stopOpacity={hasFooter ? 0.75 : 0} />
               <Stop offset="1" stopColor={color} stopOpacity={hasFooter ? 0.95 : 0} />
             </LinearGradient>
           </Defs>
@@ -61,11 +68,13 @@ const VehicleHero = ({ vehicle, header, footer, style }: VehicleHeroProps) => {
   return (
     <HeroPanel style={style}>
       {photoUri ? <Photo uri={photoUri} hasFooter={Boolean(footer)} /> : null}
-      {header}
-      <View style={[styles.illustration, photoUri ? styles.hidden : null]}>
-        <VehicleIllustration bodyStyle={vehicle.bodyStyle} paintColor={vehicle.paintColor} />
-      </View>
-      {footer}
+      <ThemeContext value={photoUri ? PHOTO_THEME : darkTheme}>
+        {header}
+        <View style={[styles.illustration, photoUri ? styles.hidden : null]}>
+          <VehicleIllustration bodyStyle={vehicle.bodyStyle} paintColor={vehicle.paintColor} />
+        </View>
+        {footer}
+      </ThemeContext>
     </HeroPanel>
   )
 }

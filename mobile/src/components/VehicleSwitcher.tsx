@@ -1,25 +1,31 @@
 import { useState } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import Chip from '@/components/Chip'
 import OptionSheet from '@/components/OptionSheet'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { useSelectedVehicle } from '@/context/useSelectedVehicle'
-import { getVehicleTitle } from '@/domain/vehicle'
+import { getVehicleName, getVehicleTitle } from '@/domain/vehicle'
+
+/** In a narrower window the chip leaves out the year. */
+const MIN_WIDTH_FOR_YEAR = 360
 
 const VehicleSwitcher = () => {
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const { vehicles, selectedVehicle, selectVehicle } = useSelectedVehicle()
+  const { width } = useWindowDimensions()
   const [isOpen, setIsOpen] = useState(false)
 
   if (!selectedVehicle) {
     return null
   }
-  const name = getVehicleTitle(selectedVehicle)
+  const name = getVehicleTitle(selectedVehicle, locale)
 
   return (
     <>
       <Chip
-        label={name}
+        label={width < MIN_WIDTH_FOR_YEAR ? getVehicleName(selectedVehicle) : name}
         aria-label={translate('garage.selectedCar', { name })}
         trailingIcon="chevron-down"
         maxFontScale={1.2}
@@ -30,7 +36,7 @@ const VehicleSwitcher = () => {
           label={translate('garage.switchCar')}
           options={vehicles.map((vehicle) => ({
             value: vehicle.id,
-            label: getVehicleTitle(vehicle),
+            label: getVehicleTitle(vehicle, locale),
             description: vehicle.make,
           }))}
           value={selectedVehicle.id}

@@ -1,4 +1,5 @@
 import type { Vehicle } from '@/domain/records'
+import type { Locale } from '@/domain/settings'
 
 export const BASE_TRIM = 'Base'
 
@@ -12,6 +13,11 @@ export const getVehicleName = ({ model, trim }: Pick<Vehicle, 'model' | 'trim'>)
   return MODEL_FAMILY.test(model) ? trim : `${model} ${trim}`
 }
 
-/** Returns a text such as `2019 Golf R`. */
-export const getVehicleTitle = (vehicle: Pick<Vehicle, 'year' | 'model' | 'trim'>): string =>
-  `${vehicle.year} ${getVehicleName(vehicle)}`
+/** Returns a text such as `2019 Golf R`, or `Golf R 2019` in French. */
+export const getVehicleTitle = (
+  vehicle: Pick<Vehicle, 'year' | 'model' | 'trim'>,
+  locale: Locale = 'en',
+): string =>
+  locale === 'fr'
+    ? `${getVehicleName(vehicle)} ${vehicle.year}`
+    : `${vehicle.year} ${getVehicleName(vehicle)}`

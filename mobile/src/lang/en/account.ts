@@ -12,7 +12,7 @@ export const account = {
   intro: {
     title: 'Your garage, everywhere',
     backup: 'Backed up, and restored on any phone',
-    web: 'In step with your garage on the web',
+    web: 'Synced with your garage on the web',
     shop: 'Order parts and book a service',
   },
   upload: {

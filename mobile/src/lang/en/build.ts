@@ -43,7 +43,7 @@ export const build = {
     'The car takes only one part of this type. The previous one is marked removed and stays in your history.',
   replace: 'Replace',
   replaces: 'Replaces %{names}.',
-  requires: 'Works best with parts that are not installed yet: %{groups}.',
+  requires: 'Supporting upgrades not yet installed: %{groups}.',
   name: 'Name',
   namePlaceholder: 'For example, Stage 1 tune',
   system: 'System',

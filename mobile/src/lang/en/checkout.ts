@@ -11,7 +11,7 @@ export const checkout = {
     emptyMessage: 'Find parts that fit your %{vehicle} and see what they would add.',
     browse: 'Browse the catalog',
     forVehicle: 'For your %{vehicle}',
-    otherCarts: 'Carts of your other cars',
+    otherCarts: 'Carts for your other cars',
     unitPrice: '%{price} each',
     quantity: 'Quantity: %{quantity}',
     increase: 'Add one %{name}',

@@ -9,7 +9,6 @@ export const service = {
     one: '%{count} entry',
     other: '%{count} entries',
   },
-  importHistory: 'Import service history',
   importFromApp: 'Import from another app',
   emptyTitle: 'No service history yet',
   emptyMessage: 'Log your last oil change, and Rennbuch tells you when the next one is due.',

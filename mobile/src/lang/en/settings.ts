@@ -1,5 +1,6 @@
 export const settings = {
   title: 'Settings',
+  preferences: 'Preferences',
   language: 'Language',
   units: 'Units',
   unitSystems: {

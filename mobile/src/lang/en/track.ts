@@ -18,7 +18,7 @@ export const track = {
   bestTime: 'Best %{time}',
   average: 'Average',
   laps: 'Laps',
-  gapToBest: '%{gap} to your best',
+  gapToBest: '%{gap} vs. your best',
   order: 'Lap order',
   orders: {
     fastest: 'Fastest first',
@@ -40,11 +40,6 @@ export const track = {
   },
   build: {
     title: 'The car that day',
-    stock: 'Stock',
-    partCount: {
-      one: '%{count} part',
-      other: '%{count} parts',
-    },
     today: '%{value} today',
     changedSince: 'Changed since',
     added: 'Added',
@@ -73,7 +68,7 @@ export const track = {
   pressureLegend: 'Pressures in %{unit}, left / right',
   saveAndAddAnother: 'Save and add another',
   lapSaved: 'Lap saved: %{time}',
-  newBestLap: 'New best lap! %{time} is %{difference} faster.',
+  newBestLap: 'New best lap! %{time} is %{difference}\u00A0s faster.',
   lapDeleted: 'Lap deleted',
   trackName: 'Track name',
   trackNameHint: 'Give each layout its own name.',

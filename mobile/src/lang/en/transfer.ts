@@ -135,7 +135,7 @@ export const transfer = {
       namedTrack: 'Track for “%{name}”',
       newTrack: 'Will be added as a new track.',
       timestampDate: 'Read in this phone’s time zone. Change it if the day is wrong.',
-      fallbackType: 'Type for entries that name none',
+      fallbackType: 'Type for entries without one',
       currency: 'Costs are imported as Canadian dollars, without conversion.',
     },
     required: {

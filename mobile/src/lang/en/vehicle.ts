@@ -3,7 +3,12 @@ export const vehicle = {
   manualTab: 'Year, make, model',
   vin: 'Vehicle identification number',
   paste: 'Paste',
-  vinHint: 'Find it on your registration, or at the base of the windshield on the driver’s side.',
+  vinLocations: {
+    title: 'Where to find it',
+    registration: { name: 'Your papers', detail: 'On the registration or the insurance card' },
+    windshield: { name: 'Windshield', detail: 'At its base, on the driver’s side' },
+    door: { name: 'Driver’s door', detail: 'On the label in the door frame' },
+  },
   vinProblems: {
     length: 'A VIN has 17 characters.',
     alphabet: 'A VIN has only letters and digits, and no I, O or Q.',

@@ -133,7 +133,7 @@ export const account: typeof english = {
         'Les données de votre compte ont été supprimées avant la sauvegarde de cette modification.',
       invalid_data: 'Une de ses valeurs a été refusée.',
       attachment_rejected:
-        'Son fichier a été refusé. Il faut une photo ou un PDF de moins de 10 Mo.',
+        'Son fichier a été refusé. Il faut une photo ou un PDF de moins de 10\u00A0Mo.',
       attachment_missing:
         'Sa photo ou sa facture n’est plus sur ce téléphone et n’a donc pas été sauvegardée.',
       attachment_quota_exceeded:

@@ -18,7 +18,7 @@ export const booking: typeof english = {
   noSlotsHint:
     'Aucune plage n’est libre dans les prochaines semaines. Vous pouvez appeler au %{phone}.',
   slotHint:
-    'Touchez une heure (heure locale, %{city}) pour envoyer votre demande. Le garage verra votre courriel, votre voiture et ses pièces installées.',
+    'Touchez une plage (heure locale, %{city}) pour envoyer votre demande. Le garage verra votre courriel, votre voiture et ses pièces installées.',
   laterDates: 'Voir les dates suivantes',
   detailTitle: 'Rendez-vous',
   localTime: 'Heure locale, %{city}',

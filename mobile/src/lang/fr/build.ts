@@ -46,7 +46,7 @@ export const build: typeof english = {
     'La voiture n’accepte qu’une pièce de ce type. La précédente sera marquée retirée et restera dans l’historique.',
   replace: 'Remplacer',
   replaces: 'Remplace : %{names}.',
-  requires: 'Demande des pièces qui ne sont pas encore installées : %{groups}.',
+  requires: 'Améliorations requises, pas encore installées : %{groups}.',
   name: 'Nom',
   namePlaceholder: 'Par exemple, admission d’air',
   system: 'Système',

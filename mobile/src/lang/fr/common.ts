@@ -47,7 +47,7 @@ export const common: typeof english = {
     permissionTitle: 'Aucun accès à l’appareil photo ou aux photos',
     permissionMessage:
       'Autorisez-le dans les réglages du téléphone, ou choisissez plutôt un fichier.',
-    tooLarge: 'Ce fichier dépasse 10 Mo. Choisissez-en un plus petit.',
+    tooLarge: 'Ce fichier dépasse 10\u00A0Mo. Choisissez-en un plus petit.',
     failed: 'Impossible d’ajouter ce fichier. Essayez-en un autre.',
   },
   tabs: {

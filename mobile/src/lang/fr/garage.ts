@@ -5,7 +5,7 @@ export const garage: typeof english = {
   addFirstCar: 'Ajouter ma première voiture',
   emptyTitle: 'Votre garage est vide',
   emptyMessage:
-    'Ajoutez une voiture par NIV, ou par année, marque et modèle : ses valeurs d’origine s’inscrivent d’elles-mêmes.',
+    'Ajoutez une voiture par NIV, ou par année, marque et modèle : nous remplissons ses valeurs d’origine.',
   noCarTitle: 'Aucune voiture',
   switchCar: 'Choisir une voiture',
   selectedCar: '%{name}. Choisir une autre voiture',
@@ -31,7 +31,7 @@ export const garage: typeof english = {
   addFirstPart: 'Ajouter une pièce',
   askAnything: 'Vos questions',
   exportPdf: 'Exporter en PDF',
-  buildSheet: 'Fiche du projet',
+  buildSheet: 'Fiche du véhicule',
   editCar: 'Modifier la voiture',
   deleteCar: 'Supprimer la voiture',
   deleteTitle: 'Supprimer la %{name}?',

@@ -11,7 +11,6 @@ export const service: typeof english = {
     one: '%{count} entretien',
     other: '%{count} entretiens',
   },
-  importHistory: 'Importer l’historique d’entretien',
   importFromApp: 'Importer d’une autre appli',
   emptyTitle: 'Aucun entretien pour l’instant',
   emptyMessage:
@@ -50,7 +49,7 @@ export const service: typeof english = {
   currentOdometerHint: 'Mettez-le à jour de temps en temps pour des rappels justes.',
   intervals: 'Intervalles',
   intervalsHint:
-    'Comptés depuis le dernier entretien de chaque type, à la première limite atteinte. Videz un champ pour le désactiver. Le manuel du propriétaire donne les intervalles de votre auto.',
+    'Comptés depuis le dernier entretien de chaque type, selon la première limite atteinte. Videz un champ pour le désactiver. Le manuel du propriétaire donne les intervalles de votre voiture.',
   limits: {
     distanceKm: 'Distance',
     months: 'Mois',

@@ -2,6 +2,7 @@ import type { settings as english } from '@/lang/en/settings'
 
 export const settings: typeof english = {
   title: 'Réglages',
+  preferences: 'Préférences',
   language: 'Langue',
   units: 'Unités',
   unitSystems: {

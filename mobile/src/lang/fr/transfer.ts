@@ -40,7 +40,7 @@ export const transfer: typeof english = {
     stock: 'Origine %{value}',
     vin: 'NIV',
     lastService: 'Dernier entretien',
-    scores: 'Cotes par système',
+    scores: 'Notes par système',
     scoreScale: 'Sur 100. Une voiture d’origine obtient 50.',
     disclaimer:
       'Données saisies par le propriétaire. La puissance et le couple sont les valeurs d’origine plus les gains annoncés, non des mesures au dynamomètre.',

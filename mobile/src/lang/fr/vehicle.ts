@@ -3,10 +3,17 @@ import type { vehicle as english } from '@/lang/en/vehicle'
 export const vehicle: typeof english = {
   vinTab: 'NIV',
   manualTab: 'Année et modèle',
-  vin: 'Numéro d’identification (NIV)',
+  vin: 'Numéro de série (NIV)',
   paste: 'Coller',
-  vinHint:
-    'Il figure sur votre certificat d’immatriculation et au bas du pare-brise, côté conducteur.',
+  vinLocations: {
+    title: 'Où le trouver',
+    registration: {
+      name: 'Vos papiers',
+      detail: 'Sur le certificat d’immatriculation ou d’assurance',
+    },
+    windshield: { name: 'Pare-brise', detail: 'Au bas, du côté conducteur' },
+    door: { name: 'Portière du conducteur', detail: 'Sur l’étiquette du cadre de porte' },
+  },
   vinProblems: {
     length: 'Un NIV compte 17 caractères.',
     alphabet: 'Un NIV ne contient que des lettres et des chiffres, sans I, O ni Q.',
@@ -47,7 +54,7 @@ export const vehicle: typeof english = {
     suv_coupe: 'VUS coupé',
     van: 'Fourgonnette',
   },
-  changeModel: 'Changer l’année, le modèle ou la version',
+  changeModel: 'Changer le modèle ou la version',
   driveTypes: {
     FWD: 'Traction',
     RWD: 'Propulsion',

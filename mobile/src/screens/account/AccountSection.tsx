@@ -98,7 +98,7 @@ const AccountSection = () => {
         />
         {account && (
           <ListRow
-            icon="package-variant-closed"
+            icon="receipt-text-outline"
             title={translate('account.section.orders')}
             hasChevron
             onPress={() => navigation.navigate('Orders')}
@@ -114,7 +114,7 @@ const AccountSection = () => {
         )}
         {account && (
           <ListRow
-            icon="delete-outline"
+            icon="trash-can-outline"
             color={isOnline ? 'error' : 'textSecondary'}
             title={translate('account.deleteData.action')}
             subtitle={isOnline ? undefined : translate('account.deleteData.offline')}

@@ -69,14 +69,17 @@ const RejectedRecordCard = ({ stored }: RejectedRecordCardProps) => {
       <AttentionCard
         type={stored.type}
         title={describeRecord(translate, formatter, draft)}
-        subtitle={joinLabels([typeLabel, vehicle && getVehicleTitle(vehicle)])}
+        subtitle={joinLabels([typeLabel, vehicle && getVehicleTitle(vehicle, formatter.locale)])}
         cause={canBeCopied ? cause : `${cause} ${translate('account.attention.needsVehicle')}`}
         actions={[...getKeepActions(), discard]}
       />
       {isChoosingVehicle && (
         <OptionSheet
           label={translate('account.attention.chooseVehicle')}
-          options={vehicles.map((option) => ({ value: option.id, label: getVehicleTitle(option) }))}
+          options={vehicles.map((option) => ({
+            value: option.id,
+            label: getVehicleTitle(option, formatter.locale),
+          }))}
           value={undefined}
           onChange={saveCopy}
           onClose={() => setIsChoosingVehicle(false)}

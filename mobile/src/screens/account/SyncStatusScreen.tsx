@@ -1,6 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native'
 
-import Screen, { screenStyles } from '@/components/Screen'
+import Screen, { useListContentStyle } from '@/components/Screen'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import { useTranslate } from '@/context/SettingsContext'
 import RejectedRecordCard from '@/screens/account/RejectedRecordCard'
@@ -15,6 +15,7 @@ import { spacing } from '@/theme/metrics'
 
 const SyncStatusScreen = () => {
   const translate = useTranslate()
+  const listContentStyle = useListContentStyle()
   const refreshControl = useRefreshControl(useSyncNow())
   const rejected = useRecordSelector(({ database }) => database.cache.getStoredGroup('rejected'))
   const unreadable = useRecordSelector(({ database }) => database.unreadableRecords)
@@ -41,7 +42,7 @@ const SyncStatusScreen = () => {
         ListHeaderComponent={SyncSummary}
         ListFooterComponent={SyncDetails}
         refreshControl={refreshControl}
-        contentContainerStyle={[screenStyles.listContent, styles.list]}
+        contentContainerStyle={[listContentStyle, styles.list]}
       />
     </Screen>
   )

@@ -27,7 +27,7 @@ export const describeRecord = (
 ): string => {
   switch (type) {
     case 'vehicle':
-      return getVehicleTitle(record)
+      return getVehicleTitle(record, locale)
     case 'buildPart':
       return getPartName(record, locale)
     case 'track':

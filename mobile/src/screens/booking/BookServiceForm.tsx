@@ -3,13 +3,13 @@ import { useEffect, useState } from 'react'
 import { FlatList, StyleSheet } from 'react-native'
 
 import Banner from '@/components/Banner'
-import Screen, { screenStyles } from '@/components/Screen'
+import Screen, { useListContentStyle } from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
 import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import { useAccount } from '@/context/AccountContext'
 import { usePlatform } from '@/context/PlatformContext'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { sortGaragesByLastRequest } from '@/domain/bookings'
 import type { ServiceType, Vehicle } from '@/domain/records'
 import { isReminderDue } from '@/domain/reminders'
@@ -42,6 +42,8 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
   const navigation = useNavigation()
   const isFocused = useIsFocused()
   const translate = useTranslate()
+  const { locale } = useFormatter()
+  const listContentStyle = useListContentStyle()
   const getErrorMessage = useErrorMessage()
   const { haptics } = usePlatform()
   const isOnline = useIsOnline()
@@ -100,11 +102,11 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
         data={garages}
         keyExtractor={({ id }) => id}
         refreshControl={refreshControl}
-        contentContainerStyle={[screenStyles.listContent, styles.list]}
+        contentContainerStyle={[listContentStyle, styles.list]}
         ListHeaderComponent={
           <Stack gap="xs">
             <ServiceTypePicker
-              vehicleTitle={getVehicleTitle(vehicle)}
+              vehicleTitle={getVehicleTitle(vehicle, locale)}
               dueTypes={dueTypes}
               value={serviceType}
               onChange={setChosenServiceType}

@@ -10,7 +10,7 @@ import Screen from '@/components/Screen'
 import Text from '@/components/Text'
 import { showToast } from '@/components/toast'
 import { useRefreshControl } from '@/components/useRefreshControl'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { getBookingPhase, isBookingCancellable } from '@/domain/bookings'
 import { getVehicleTitle } from '@/domain/vehicle'
 import type { RouteProps } from '@/navigation/types'
@@ -25,6 +25,7 @@ import { useSyncNow } from '@/sync/syncHooks'
 const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
   const navigation = useNavigation()
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const nowMs = useCurrentTime()
   const refreshControl = useRefreshControl(useSyncNow())
   const booking = useRecord('booking', route.params.bookingId)
@@ -45,10 +46,7 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
 
   const footer =
     phase === 'requested' || phase === 'confirmed' ? (
-      <>
-        {isBookingCancellable(booking, nowMs) && <CancelBookingButton booking={booking} />}
-        <Button label={translate('common.done')} onPress={navigation.goBack} />
-      </>
+      <Button label={translate('common.done')} onPress={navigation.goBack} />
     ) : (
       <Button label={translate('booking.bookAgain')} onPress={bookAgain} />
     )
@@ -70,7 +68,7 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
         <ListRow
           icon={SERVICE_TYPE_ICONS[serviceType]}
           title={translate(`common.serviceTypes.${serviceType}`)}
-          subtitle={getVehicleTitle(vehicle)}
+          subtitle={getVehicleTitle(vehicle, locale)}
         />
         <ListRow
           icon="map-marker-outline"
@@ -85,6 +83,7 @@ const BookingScreen = ({ route }: RouteProps<'Booking'>) => {
           onPress={callGarage}
         />
       </ListGroup>
+      {isBookingCancellable(booking, nowMs) && <CancelBookingButton booking={booking} />}
     </Screen>
   )
 }

@@ -7,7 +7,7 @@ import ChipGroup from '@/components/ChipGroup'
 import EmptyState from '@/components/EmptyState'
 import IconButton from '@/components/IconButton'
 import MissingRecordScreen from '@/components/MissingRecordScreen'
-import Screen, { screenStyles } from '@/components/Screen'
+import Screen, { useListContentStyle } from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
 import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
@@ -32,6 +32,7 @@ const BuildListScreen = ({ route }: RouteProps<'BuildList'>) => {
   const { vehicleId } = route.params
   const navigation = useNavigation()
   const translate = useTranslate()
+  const listContentStyle = useListContentStyle()
   const openTab = useOpenTab(vehicleId)
   const vehicle = useRecord('vehicle', vehicleId)
   const parts = useVehicleRecords('buildPart', vehicleId)
@@ -99,7 +100,7 @@ const BuildListScreen = ({ route }: RouteProps<'BuildList'>) => {
         scrollEnabled={isScrollEnabled}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
-        contentContainerStyle={screenStyles.listContent}
+        contentContainerStyle={listContentStyle}
         ListHeaderComponent={parts.length > 0 ? header : null}
         ListEmptyComponent={
           <EmptyState

@@ -51,7 +51,7 @@ export const usePartActions = (part: BuildPart): PartActions => {
     stateAction: getStateAction(),
     deleteAction: {
       label: translate('common.delete'),
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       isDestructive: true,
       onPress: () =>
         deleteWithUndo(

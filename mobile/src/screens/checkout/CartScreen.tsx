@@ -33,7 +33,7 @@ interface CartProps {
 const Cart = ({ vehicle }: CartProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
-  const { formatMoney } = useFormatter()
+  const { formatMoney, locale } = useFormatter()
   const openTab = useOpenTab(vehicle.id)
   const isLoaded = useIsHistoryLoaded()
   const { quote, review, blocker, refetch } = useCartQuote(vehicle)
@@ -43,7 +43,7 @@ const Cart = ({ vehicle }: CartProps) => {
   )
   const refreshControl = useRefreshControl(refetch)
 
-  const vehicleTitle = getVehicleTitle(vehicle)
+  const vehicleTitle = getVehicleTitle(vehicle, locale)
   const count = countCartUnits(review.lines.map(({ item }) => item))
   const freeShippingGapCents = quote && quote.freeShippingMinimumCents - review.subtotalCents
 

@@ -124,7 +124,7 @@ const Checkout = ({ vehicle, shippingAddress }: CheckoutProps) => {
         address={shippingAddress}
         onEdit={activeMethod || openAttempt ? undefined : editAddress}
       />
-      <ItemList vehicleName={getVehicleTitle(vehicle)} items={items} />
+      <ItemList vehicleName={getVehicleTitle(vehicle, locale)} items={items} />
       {totals && <TotalsCard totals={totals} hasTotal={false} />}
       {!totals && blocker === 'checkingPrices' && <Skeleton heights={[144]} />}
       <Text variant="caption" align="center">

@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query'
 import { FlatList, StyleSheet } from 'react-native'
 
 import EmptyState from '@/components/EmptyState'
-import Screen, { screenStyles } from '@/components/Screen'
+import Screen, { useListContentStyle } from '@/components/Screen'
 import Skeleton from '@/components/Skeleton'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import { useAccount } from '@/context/AccountContext'
@@ -21,6 +21,7 @@ const CARD_HEIGHT = 168
 const OrdersScreen = () => {
   const navigation = useNavigation()
   const translate = useTranslate()
+  const listContentStyle = useListContentStyle()
   const client = useApiClient()
   const { account } = useAccount()
   const query = useInfiniteQuery({
@@ -57,7 +58,7 @@ const OrdersScreen = () => {
         renderItem={({ item }) => <OrderCard order={item} />}
         refreshControl={refreshControl}
         onEndReached={loadNextPage}
-        contentContainerStyle={[screenStyles.listContent, styles.list]}
+        contentContainerStyle={[listContentStyle, styles.list]}
         ListHeaderComponent={
           <StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />
         }

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import ListGroup from '@/components/ListGroup'
 import ListRow from '@/components/ListRow'
 import SectionHeader from '@/components/SectionHeader'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { countCartUnits } from '@/domain/cart'
 import { getVehicleTitle } from '@/domain/vehicle'
 import { useRecords } from '@/store/recordHooks'
@@ -16,6 +16,7 @@ interface OtherCartsProps {
 const OtherCarts = ({ currentVehicleId }: OtherCartsProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const items = useRecords('cartItem')
   const carts = useRecords('vehicle')
     .map((vehicle) => ({
@@ -35,7 +36,7 @@ const OtherCarts = ({ currentVehicleId }: OtherCartsProps) => {
           <ListRow
             key={vehicle.id}
             icon="cart-outline"
-            title={getVehicleTitle(vehicle)}
+            title={getVehicleTitle(vehicle, locale)}
             subtitle={translate('checkout.itemCount', { count })}
             hasChevron
             onPress={() => navigation.navigate('Cart', { vehicleId: vehicle.id })}

@@ -10,7 +10,7 @@ import ScreenHeader from '@/components/ScreenHeader'
 import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import VehicleHero from '@/components/VehicleHero'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { getVehicleTitle } from '@/domain/vehicle'
 import type { RouteProps } from '@/navigation/types'
 import PowerFigures from '@/screens/garage/PowerFigures'
@@ -26,6 +26,7 @@ const DashboardScreen = ({ route }: RouteProps<'Dashboard'>) => {
   const { vehicleId } = route.params
   const navigation = useNavigation()
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const insets = useSafeAreaInsets()
   const vehicle = useRecord('vehicle', vehicleId)
   const parts = useVehicleRecords('buildPart', vehicleId)
@@ -40,7 +41,7 @@ const DashboardScreen = ({ route }: RouteProps<'Dashboard'>) => {
   const header = (
     <View style={styles.header}>
       <ScreenHeader
-        title={getVehicleTitle(vehicle)}
+        title={getVehicleTitle(vehicle, locale)}
         actions={
           <>
             <IconButton
@@ -87,12 +88,11 @@ const DashboardScreen = ({ route }: RouteProps<'Dashboard'>) => {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   hero: {
-    paddingHorizontal: spacing.xl,
     borderRadius: 0,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  header: { marginHorizontal: -spacing.xl, marginBottom: -spacing.sm },
+  header: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
   content: { paddingHorizontal: PAGE_MARGIN, paddingVertical: spacing.md },
   statusBarBackground: { position: 'absolute', width: '100%', backgroundColor: HERO_GRADIENT.edge },
 })

@@ -34,7 +34,13 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
   )
 
   return (
-    <Stack gap="none" fill accessible testID={`${quantity}-figure`}>
+    <Stack
+      gap="none"
+      fill={!isLarge}
+      style={isLarge && styles.large}
+      accessible
+      testID={`${quantity}-figure`}
+    >
       <Text variant="label">{translate(`common.${quantity}`)}</Text>
       <Row gap="xs" align="baseline" wrap style={styles.line}>
         <Text variant={isLarge ? 'figureLarge' : 'figureMedium'}>
@@ -62,6 +68,7 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
 }
 
 const styles = StyleSheet.create({
+  large: { flexGrow: 1, flexShrink: 1 },
   line: { rowGap: 0 },
 })
 

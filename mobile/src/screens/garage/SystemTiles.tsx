@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.card,
   },
-  name: { paddingTop: 2 },
+  name: { paddingTop: 2, letterSpacing: -0.2 },
 })
 
 export default SystemTiles

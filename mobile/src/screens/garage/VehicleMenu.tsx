@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native'
 import ActionSheet from '@/components/ActionSheet'
 import { useRecordActions } from '@/components/useRecordActions'
 import { useConfirmation } from '@/context/ConfirmationContext'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { Vehicle } from '@/domain/records'
 import { getVehicleTitle } from '@/domain/vehicle'
 
@@ -15,9 +15,10 @@ interface VehicleMenuProps {
 const VehicleMenu = ({ vehicle, onClose }: VehicleMenuProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const requestConfirmation = useConfirmation()
   const { deleteWithUndo } = useRecordActions()
-  const name = getVehicleTitle(vehicle)
+  const name = getVehicleTitle(vehicle, locale)
 
   const deleteVehicle = async () => {
     const isConfirmed = await requestConfirmation({
@@ -44,7 +45,7 @@ const VehicleMenu = ({ vehicle, onClose }: VehicleMenuProps) => {
         },
         {
           label: translate('garage.deleteCar'),
-          icon: 'delete-outline',
+          icon: 'trash-can-outline',
           isDestructive: true,
           onPress: deleteVehicle,
         },

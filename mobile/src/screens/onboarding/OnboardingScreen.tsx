@@ -29,7 +29,7 @@ const OnboardingScreen = () => {
   return (
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
       <LightStatusBar />
-      <HeroPanel style={[styles.hero, { paddingTop: insets.top + spacing.xl }]}>
+      <HeroPanel style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
         <Stack gap="none">
           <Text variant="figureHero" role="heading" allowFontScaling={false}>
             Rennbuch
@@ -39,9 +39,9 @@ const OnboardingScreen = () => {
           </Text>
         </Stack>
         <VehicleIllustration bodyStyle="sports" paintColor={lightColors.accent} />
-        <Text color="textSecondary">{translate('onboarding.makes')}</Text>
+        <Text variant="secondary">{translate('onboarding.makes')}</Text>
       </HeroPanel>
-      <Stack gap="xl" style={[styles.form, { paddingBottom: insets.bottom + spacing.sm }]}>
+      <Stack gap="lg" style={[styles.form, { paddingBottom: insets.bottom + spacing.sm }]}>
         <Stack>
           <LanguageControl />
           <UnitSystemControl />
@@ -67,13 +67,13 @@ const styles = StyleSheet.create({
   hero: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    gap: spacing.md,
-    padding: spacing.xl,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
     borderRadius: 0,
     borderBottomLeftRadius: radius.sheet,
     borderBottomRightRadius: radius.sheet,
   },
-  form: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.xl },
+  form: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.lg },
 })
 
 export default OnboardingScreen

@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native'
 
 import Button from '@/components/Button'
+import HeroPanel from '@/components/HeroPanel'
 import IconButton from '@/components/IconButton'
 import ListGroup from '@/components/ListGroup'
 import ListRow from '@/components/ListRow'
 import MissingRecordScreen from '@/components/MissingRecordScreen'
+import Row from '@/components/Row'
 import Screen from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
+import Stack from '@/components/Stack'
+import Statistic from '@/components/Statistic'
 import { useRecordActions } from '@/components/useRecordActions'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { RouteProps } from '@/navigation/types'
@@ -50,33 +54,43 @@ const ServiceEntryScreen = ({ route }: RouteProps<'ServiceEntry'>) => {
         </>
       }
     >
-      <ListGroup>
-        <ListRow
-          icon="calendar-blank-outline"
-          title={formatDate(entry.date)}
-          subtitle={translate('common.date')}
-        />
-        {odometerKm !== null && (
-          <ListRow
-            icon="counter"
-            title={formatQuantity('distance', odometerKm)}
-            subtitle={translate('common.odometer')}
+      <HeroPanel>
+        <Stack>
+          <Statistic
+            label={translate('common.date')}
+            value={formatDate(entry.date)}
+            variant="figureLarge"
           />
-        )}
-        {costCents !== null && (
-          <ListRow
-            icon="currency-usd"
-            title={formatMoney(costCents)}
-            subtitle={translate('service.cost')}
-          />
-        )}
-        {shop ? (
-          <ListRow icon="storefront-outline" title={shop} subtitle={translate('service.shop')} />
-        ) : null}
-        {notes ? (
-          <ListRow icon="note-text-outline" title={translate('common.notes')} subtitle={notes} />
-        ) : null}
-      </ListGroup>
+          {(odometerKm !== null || costCents !== null) && (
+            <Row wrap gap="xl">
+              {odometerKm !== null && (
+                <Statistic
+                  label={translate('common.odometer')}
+                  value={formatQuantity('distance', odometerKm)}
+                  variant="figureMedium"
+                />
+              )}
+              {costCents !== null && (
+                <Statistic
+                  label={translate('service.cost')}
+                  value={formatMoney(costCents)}
+                  variant="figureMedium"
+                />
+              )}
+            </Row>
+          )}
+        </Stack>
+      </HeroPanel>
+      {shop || notes ? (
+        <ListGroup>
+          {shop ? (
+            <ListRow icon="storefront-outline" title={shop} subtitle={translate('service.shop')} />
+          ) : null}
+          {notes ? (
+            <ListRow icon="note-text-outline" title={translate('common.notes')} subtitle={notes} />
+          ) : null}
+        </ListGroup>
+      ) : null}
       {attachmentUri ? (
         <>
           <SectionHeader title={translate('service.bill.title')} />

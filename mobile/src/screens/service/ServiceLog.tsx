@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native'
 import { useState } from 'react'
-import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { SectionList, StyleSheet, View } from 'react-native'
 
 import Button from '@/components/Button'
 import ChipGroup from '@/components/ChipGroup'
@@ -26,9 +26,6 @@ import { useSyncNow } from '@/sync/syncHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
 
-/** On a narrower phone, a third header action would leave no room for the vehicle's name. */
-const MIN_IMPORT_ACTION_WIDTH = 375
-
 interface ServiceLogProps {
   vehicle: Vehicle
 }
@@ -38,7 +35,6 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const { formatMoney } = useFormatter()
-  const { width } = useWindowDimensions()
   const refreshControl = useRefreshControl(useSyncNow())
   const isHistoryLoaded = useIsHistoryLoaded()
   const entries = useVehicleRecords('serviceEntry', vehicleId)
@@ -99,13 +95,6 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
       actions={
         <>
           <VehicleSwitcher />
-          {width >= MIN_IMPORT_ACTION_WIDTH && (
-            <IconButton
-              icon="tray-arrow-down"
-              label={translate('service.importHistory')}
-              onPress={openImport}
-            />
-          )}
           <IconButton icon="plus" label={translate('service.addEntry')} onPress={openEntryForm} />
         </>
       }

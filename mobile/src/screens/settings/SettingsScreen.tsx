@@ -1,6 +1,7 @@
 import Card from '@/components/Card'
 import Field from '@/components/form/Field'
 import Screen from '@/components/Screen'
+import SectionHeader from '@/components/SectionHeader'
 import SegmentedControl from '@/components/SegmentedControl'
 import Text from '@/components/Text'
 import { useSettings, useTranslate } from '@/context/SettingsContext'
@@ -17,6 +18,7 @@ const SettingsScreen = () => {
   return (
     <Screen title={translate('settings.title')}>
       <AccountSection />
+      <SectionHeader title={translate('settings.preferences')} />
       <Card>
         <LanguageControl />
         <Field label={translate('settings.appearance')}>

@@ -42,7 +42,7 @@ test('a faster lap is announced as the new best', async () => {
   await fill('Lap time', '145200')
   await press('Save')
 
-  expect(await screen.findByText('New best lap! 1:45.200 is 1.800 faster.')).toBeOnTheScreen()
+  expect(await screen.findByText('New best lap! 1:45.200 is 1.800 s faster.')).toBeOnTheScreen()
 })
 
 test('a lap under 20 seconds is refused', async () => {

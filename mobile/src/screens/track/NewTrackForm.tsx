@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
@@ -18,6 +19,7 @@ interface NewTrackFormProps {
 const NewTrackForm = ({ initialName, onCreated }: NewTrackFormProps) => {
   const translate = useTranslate()
   const { saveRecords } = useRecordActions()
+  const insets = useSafeAreaInsets()
   const [trackId] = useState(createRecordId)
   // The modal covers the toast of a failed write, so the form repeats the message.
   const [hasSaveFailed, setHasSaveFailed] = useState(false)
@@ -35,16 +37,20 @@ const NewTrackForm = ({ initialName, onCreated }: NewTrackFormProps) => {
   })
 
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.sm }]}
+    >
       <TrackFields control={control} trackId={trackId} />
       {hasSaveFailed && <Banner tone="error" message={translate('common.saveFailed')} />}
-      <Button label={translate('track.saveTrack')} onPress={saveTrack} />
+      <Button label={translate('track.saveTrack')} onPress={saveTrack} style={styles.saveButton} />
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: PAGE_MARGIN, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: PAGE_MARGIN },
+  saveButton: { marginTop: 'auto' },
 })
 
 export default NewTrackForm

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native'
 
 import HeroPanel from '@/components/HeroPanel'
 import Row from '@/components/Row'
+import Statistic from '@/components/Statistic'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { LapStatistics } from '@/domain/lapStatistics'
 import { formatLapTime } from '@/domain/lapTime'
 import type { TrackInfo } from '@/domain/tracks'
-import Statistic from '@/screens/track/Statistic'
 import { formatTrackLength } from '@/screens/track/trackLabels'
 import { joinLabels } from '@/utils/joinLabels'
 

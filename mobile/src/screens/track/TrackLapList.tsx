@@ -4,7 +4,7 @@ import { useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import Banner from '@/components/Banner'
-import { screenStyles } from '@/components/Screen'
+import { useListContentStyle } from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
 import SegmentedControl from '@/components/SegmentedControl'
 import Stack from '@/components/Stack'
@@ -44,6 +44,7 @@ interface TrackLapListProps {
 const TrackLapList = ({ vehicleId, track, laps, statistics }: TrackLapListProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
+  const listContentStyle = useListContentStyle()
   const { formatDate } = useFormatter()
   const refreshControl = useRefreshControl(useSyncNow())
   const parts = useVehicleRecords('buildPart', vehicleId)
@@ -95,7 +96,7 @@ const TrackLapList = ({ vehicleId, track, laps, statistics }: TrackLapListProps)
       getItemType={(item) => item.kind}
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      contentContainerStyle={screenStyles.listContent}
+      contentContainerStyle={listContentStyle}
       ListHeaderComponent={
         <Stack style={order === 'fastest' && styles.header}>
           <TrackHero track={track} statistics={statistics} />

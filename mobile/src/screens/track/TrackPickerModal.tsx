@@ -48,7 +48,7 @@ const TrackPickerModal = ({
             label={translate(isCreating ? 'common.back' : 'common.close')}
             onPress={goBack}
           />
-          <Text variant="title" role="heading" style={styles.fill}>
+          <Text variant="title" role="heading" maxFontSizeMultiplier={1.3} style={styles.fill}>
             {translate(isCreating ? 'track.picker.newTrack' : 'track.picker.title')}
           </Text>
         </Row>

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
 import { type UseFormReturn, useWatch } from 'react-hook-form'
 
 import Button from '@/components/Button'
@@ -24,6 +25,8 @@ interface IdentityFieldsProps {
   isIdentified: boolean
   variants: readonly TrimVariant[]
   vinQuery: UseQueryResult<DecodedVin>
+  /** Shown under the model pickers. */
+  trimFields: ReactNode
 }
 
 /** The fields that say which car this is. */
@@ -35,6 +38,7 @@ const IdentityFields = ({
   isIdentified,
   variants,
   vinQuery,
+  trimFields,
 }: IdentityFieldsProps) => {
   const translate = useTranslate()
   const { control, setValue } = form
@@ -72,6 +76,7 @@ const IdentityFields = ({
       {source === 'pickers' && (
         <>
           <ModelPickers control={control} variants={variants} />
+          {trimFields}
           <Button
             variant="text"
             label={translate('vehicle.notListed')}

@@ -74,7 +74,7 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
   })
   const removePhotoAction: SheetAction = {
     label: translate('vehicle.removePhoto'),
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     isDestructive: true,
     onPress: () => setValue('photoUri', null, AS_EDIT),
   }
@@ -128,11 +128,12 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
         isIdentified={identity !== null}
         variants={variants}
         vinQuery={vinQuery}
+        trimFields={trimFields}
       />
       {hasDuplicateVin && !formState.isSubmitting && !formState.isSubmitSuccessful && (
         <Banner tone="warning" message={translate('vehicle.duplicateVin')} />
       )}
-      {source === 'pickers' && trimFields}
+
       {identity && (
         <>
           <VehicleHero

@@ -78,9 +78,6 @@ const VinField = ({ control, isOptional, isConfirmed, onVinChange }: VinFieldPro
       isConfirmed={isConfirmed}
       trailing={isConfirmed ? <Icon name="check-circle" color="success" /> : pasteButton}
       error={problem && !isStillTyping ? translate(`vehicle.vinProblems.${problem}`) : undefined}
-      hint={
-        isOptional || (problem === null && vin !== '') ? undefined : translate('vehicle.vinHint')
-      }
     />
   )
 }

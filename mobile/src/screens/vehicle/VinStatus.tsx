@@ -6,6 +6,7 @@ import Skeleton from '@/components/Skeleton'
 import { useTranslate } from '@/context/SettingsContext'
 import { findVinProblem } from '@/domain/vin'
 import { useErrorMessage } from '@/lang/useErrorMessage'
+import VinLocations from '@/screens/vehicle/VinLocations'
 import { getErrorCode } from '@/services/apiError'
 import type { DecodedVin } from '@/services/vehicleService'
 
@@ -30,6 +31,10 @@ const VinStatus = ({ vin, vinQuery, onOpenPickers }: VinStatusProps) => {
   const retryAction = { label: translate('common.retry'), onPress: refetch }
   const hasFailed = isPaused || error || data || findVinProblem(vin) === 'checkDigit'
 
+  if (!hasFailed) {
+    return <VinLocations />
+  }
+
   return (
     <>
       {isPaused && (
@@ -49,13 +54,11 @@ const VinStatus = ({ vin, vinQuery, onOpenPickers }: VinStatusProps) => {
           })}
         />
       )}
-      {hasFailed && (
-        <Button
-          variant="secondary"
-          label={translate('vehicle.useManualTab')}
-          onPress={onOpenPickers}
-        />
-      )}
+      <Button
+        variant="secondary"
+        label={translate('vehicle.useManualTab')}
+        onPress={onOpenPickers}
+      />
     </>
   )
 }
