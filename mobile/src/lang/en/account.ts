@@ -20,8 +20,15 @@ export const account = {
     message:
       'The cars, parts, laps and service history on this phone will be backed up to %{email}.',
     confirm: 'Back up and sign in',
-    cancel: 'Stay signed out',
+    decline: 'Don’t back up',
   },
+  replaceGarage: {
+    title: 'Sign in without this garage?',
+    message:
+      'The cars, parts, laps and service history on this phone will be erased for good. You’ll see only what is backed up to %{email}.',
+    confirm: 'Erase and sign in',
+  },
+  staySignedOut: 'Stay signed out',
   switchAccount: {
     title: 'Switch to another garage?',
     message:

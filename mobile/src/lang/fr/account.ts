@@ -22,8 +22,15 @@ export const account: typeof english = {
     message:
       'Les voitures, pièces, tours et entretiens de ce téléphone seront sauvegardés dans le compte %{email}.',
     confirm: 'Sauvegarder et continuer',
-    cancel: 'Ne pas me connecter',
+    decline: 'Ne pas sauvegarder',
   },
+  replaceGarage: {
+    title: 'Continuer sans ce garage?',
+    message:
+      'Les voitures, pièces, tours et entretiens de ce téléphone seront effacés définitivement. Vous ne verrez que ce qui est sauvegardé dans le compte %{email}.',
+    confirm: 'Effacer et continuer',
+  },
+  staySignedOut: 'Ne pas me connecter',
   switchAccount: {
     title: 'Passer à un autre garage?',
     message:

@@ -94,15 +94,30 @@ test("the phone's garage is uploaded after the prompt is accepted", async () => 
   await waitFor(() => expect(server.state.getRecords(TEST_USER_ID)).toHaveLength(1))
 })
 
-test('declining the prompt uploads nothing and stores no token', async () => {
+test('declining both prompts uploads nothing and stores no token', async () => {
   const { server, platform } = await openSignIn(GARAGE)
   await submitCredentials()
 
+  await press('Don’t back up')
   await press('Stay signed out')
 
   await waitFor(() => expect(server.getRequests('POST', '/auth/logout')).toHaveLength(1))
   expect(server.state.getRecords(TEST_USER_ID)).toEqual([])
   expect(platform.tokenStorage.write).not.toHaveBeenCalled()
+})
+
+test("erasing the phone's garage signs in without uploading it", async () => {
+  const { server, platform } = await openSignIn(GARAGE)
+  await submitCredentials()
+
+  await press('Don’t back up')
+  await press('Erase and sign in')
+  await screen.findByText('Your garage is backed up.')
+  await press('Back')
+
+  expect(await screen.findByText('Your garage is empty')).toBeOnTheScreen()
+  expect(server.state.getRecords(TEST_USER_ID)).toEqual([])
+  expect(platform.tokenStorage.write).toHaveBeenCalled()
 })
 
 test('a password reset is requested for the typed email', async () => {

@@ -8,10 +8,10 @@ import type { Formatter } from '@/domain/formatter'
 import AccountBenefits from '@/screens/account/AccountBenefits'
 import { useSyncStatus } from '@/sync/syncHooks'
 
-const formatTimestamp = ({ formatDate, languageTag }: Formatter, timestamp: string): string => {
+const formatTimestamp = ({ formatDate, formatTime }: Formatter, timestamp: string): string => {
   const date = new Date(timestamp)
-  const time = date.toLocaleTimeString(languageTag, { hour: 'numeric', minute: '2-digit' })
-  return `${formatDate(toCalendarDate(date))}, ${time}`
+
+  return `${formatDate(toCalendarDate(date))}, ${formatTime(date)}`
 }
 
 const SyncDetails = () => {

@@ -15,29 +15,54 @@ export const useSignIn = () => {
   const requestConfirmation = useConfirmation()
   const { locale } = useSettings().settings
 
-  const confirmGarageChange = async ({ userId, email }: Session): Promise<boolean> => {
+  const confirmUpload = (email: string, mode: SignInMode) =>
+    requestConfirmation({
+      title: translate('account.upload.title'),
+      message: translate('account.upload.message', { email }),
+      confirmLabel: translate('account.upload.confirm'),
+      cancelLabel: translate(
+        mode === 'signIn' ? 'account.upload.decline' : 'account.staySignedOut',
+      ),
+    })
+
+  const confirmErasure = (email: string) =>
+    requestConfirmation({
+      title: translate('account.replaceGarage.title'),
+      message: translate('account.replaceGarage.message', { email }),
+      confirmLabel: translate('account.replaceGarage.confirm'),
+      cancelLabel: translate('account.staySignedOut'),
+      isDestructive: true,
+    })
+
+  /** Asks what happens to the phone's garage, and erases it when the user chooses that. */
+  const resolveLocalGarage = async (
+    { userId, email }: Session,
+    mode: SignInMode,
+  ): Promise<boolean> => {
     const { garageOwner, recordStore } = client.state.getState()
     await recordStore.database.loadHistory()
     if (recordStore.database.cache.getStoredCount('all') === 0 || garageOwner?.userId === userId) {
       return true
     }
-    return requestConfirmation(
-      garageOwner
-        ? {
-            title: translate('account.switchAccount.title'),
-            message: translate('account.switchAccount.message', {
-              email,
-              previousEmail: garageOwner.email,
-            }),
-            confirmLabel: translate('account.switchAccount.confirm'),
-          }
-        : {
-            title: translate('account.upload.title'),
-            message: translate('account.upload.message', { email }),
-            confirmLabel: translate('account.upload.confirm'),
-            cancelLabel: translate('account.upload.cancel'),
-          },
-    )
+    if (garageOwner) {
+      return requestConfirmation({
+        title: translate('account.switchAccount.title'),
+        message: translate('account.switchAccount.message', {
+          email,
+          previousEmail: garageOwner.email,
+        }),
+        confirmLabel: translate('account.switchAccount.confirm'),
+      })
+    }
+    if (await confirmUpload(email, mode)) {
+      return true
+    }
+    // A new account has no garage to restore in place of the local one.
+    const shouldErase = mode === 'signIn' && (await confirmErasure(email))
+    if (shouldErase) {
+      await recordStore.database.erase()
+    }
+    return shouldErase
   }
 
   return useMutation({
@@ -48,7 +73,7 @@ export const useSignIn = () => {
     mutationFn: async ({ mode, ...credentials }: Credentials & { mode: SignInMode }) => {
       const requestSession = mode === 'signIn' ? logIn : register
       const session = await requestSession(client.anonymousClient, credentials, locale)
-      const isConfirmed = await confirmGarageChange(session)
+      const isConfirmed = await resolveLocalGarage(session, mode)
       if (isConfirmed) {
         await client.signIn(session)
       } else {

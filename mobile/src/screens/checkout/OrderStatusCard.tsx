@@ -37,8 +37,7 @@ const OrderStatusCard = ({ order }: OrderStatusCardProps) => {
       return translate('checkout.order.paidMessage', { email: account?.email ?? '' })
     }
     if (order.approvalUrl) {
-      const options = { hour: 'numeric', minute: '2-digit' } as const
-      const time = new Date(order.expiresAt).toLocaleTimeString(formatter.languageTag, options)
+      const time = formatter.formatTime(new Date(order.expiresAt))
       return translate('checkout.order.approvalMessage', { time })
     }
     return translate('checkout.order.pendingMessage')
