@@ -9,7 +9,7 @@ test('acceptance check 9: two laps give their best and their average', async ({ 
   await phone.openTab('Track')
   await phone.press('Add a lap')
   await phone.openPicker('Track')
-  await phone.fill('Search by name or city', 'ctmp')
+  await phone.page.getByRole('searchbox').fill('ctmp')
   await phone.select(/^Mosport Grand Prix/)
 
   await phone.getField('Lap time').pressSequentially('145200')

@@ -44,7 +44,7 @@ captureScreens('catalog', async ({ launchPhone, capture }) => {
   await capture(phone, 'catalog-part-scrolled')
   await phone.goBack()
 
-  await phone.press(phone.translate('catalog.clearSearch'))
+  await phone.press(phone.translate('common.clearSearch'))
   await phone.setOffline(true)
   await capture(phone, 'catalog-offline')
 })

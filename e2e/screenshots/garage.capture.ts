@@ -1,4 +1,5 @@
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
+import { SAMPLE_LOGS } from '../support/sampleLogs'
 import { captureScreens } from '../support/screenshots'
 
 captureScreens('first launch', async ({ launchPhone, capture }) => {
@@ -12,7 +13,7 @@ captureScreens('first launch', async ({ launchPhone, capture }) => {
 })
 
 captureScreens('garage', async ({ launchPhone, capture }) => {
-  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
   await phone.getByText('Golf R').waitFor()
   await capture(phone, 'garage')
   await phone.press(phone.translate('settings.title'))

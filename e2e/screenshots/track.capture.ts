@@ -46,7 +46,7 @@ captureScreens('first lap', async ({ launchPhone, capture }) => {
   await capture(phone, 'track-add-lap-errors')
   await phone.openPicker(translate('track.track'))
   await capture(phone, 'track-picker')
-  await phone.fill(translate('track.picker.search'), 'Autocross Laval')
+  await phone.page.getByRole('searchbox').fill('Autocross Laval')
   await capture(phone, 'track-picker-no-results')
   await phone.press(translate('track.picker.addCustomTrack'))
   await phone.fill(translate('track.length'), '1,265')

@@ -29,7 +29,7 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
       contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
     >
       <View role="alertdialog" style={styles.content}>
-        <ScrollView bounces={false} contentContainerStyle={styles.texts}>
+        <ScrollView persistentScrollbar bounces={false} contentContainerStyle={styles.texts}>
           <Text variant="title" role="heading">
             {request.title}
           </Text>

@@ -10,7 +10,7 @@ interface SectionHeaderProps {
 }
 
 const SectionHeader = ({ title, detail }: SectionHeaderProps) => (
-  <Row wrap justify="space-between" style={styles.header}>
+  <Row wrap rowGap="none" justify="space-between" style={styles.header}>
     <Text variant="label" role="heading" style={styles.title}>
       {title}
     </Text>
@@ -19,7 +19,7 @@ const SectionHeader = ({ title, detail }: SectionHeaderProps) => (
 )
 
 const styles = StyleSheet.create({
-  header: { rowGap: 0, paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
+  header: { paddingHorizontal: spacing.xs, paddingTop: spacing.sm },
   title: { flexShrink: 1 },
 })
 

@@ -16,7 +16,7 @@ export const getVehicleName = ({ model, trim }: Pick<Vehicle, 'model' | 'trim'>)
 /** Returns a text such as `2019 Golf R`, or `Golf R 2019` in French. */
 export const getVehicleTitle = (
   vehicle: Pick<Vehicle, 'year' | 'model' | 'trim'>,
-  locale: Locale = 'en',
+  locale: Locale,
 ): string =>
   locale === 'fr'
     ? `${getVehicleName(vehicle)} ${vehicle.year}`

@@ -116,6 +116,5 @@ export const ICON_NAMES = [
   'weather-pouring',
   'weather-sunny',
   'web',
-  'wifi-off',
   'wrench-outline',
 ] as const satisfies (keyof typeof MaterialCommunityIcons.glyphMap)[]

@@ -25,7 +25,7 @@ const Field = ({
   children,
 }: FieldProps & { children: ReactNode }) => (
   <Stack gap="xs" style={style}>
-    <Row wrap justify="space-between" style={styles.labels}>
+    <Row wrap justify="space-between" rowGap="none">
       <Text variant="secondary" style={styles.label}>
         {label}
       </Text>
@@ -54,7 +54,6 @@ export const fieldStyles = StyleSheet.create({
 })
 
 const styles = StyleSheet.create({
-  labels: { rowGap: 0 },
   label: { flexShrink: 1 },
 })
 

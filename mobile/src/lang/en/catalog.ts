@@ -1,6 +1,5 @@
 export const catalog = {
   search: 'Search parts that fit',
-  clearSearch: 'Clear the search',
   systemFilter: 'System',
   sortBy: 'Sort by',
   sortedBy: 'Sort by: %{name}',

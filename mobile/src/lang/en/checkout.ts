@@ -9,7 +9,6 @@ export const checkout = {
     view: 'View cart',
     emptyTitle: 'Your cart is empty',
     emptyMessage: 'Find parts that fit your %{vehicle} and see what they would add.',
-    browse: 'Browse the catalog',
     forVehicle: 'For your %{vehicle}',
     otherCarts: 'Carts for your other cars',
     unitPrice: '%{price} each',

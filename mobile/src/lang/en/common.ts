@@ -18,6 +18,7 @@ export const common = {
   torque: 'Torque',
   optional: 'Optional',
   choose: 'Choose',
+  clearSearch: 'Clear the search',
   errorTitle: 'That didn’t load',
   saveFailed: 'Not saved. Free some space on this phone and try again.',
   discard: {

@@ -2,7 +2,6 @@ import type { catalog as english } from '@/lang/en/catalog'
 
 export const catalog: typeof english = {
   search: 'Chercher une pièce compatible',
-  clearSearch: 'Effacer la recherche',
   systemFilter: 'Système',
   sortBy: 'Trier par',
   sortedBy: 'Trier par : %{name}',

@@ -12,7 +12,6 @@ export const checkout: typeof english = {
     emptyTitle: 'Votre panier est vide',
     emptyMessage:
       'Trouvez des pièces compatibles avec votre %{vehicle} et voyez ce qu’elles apporteraient.',
-    browse: 'Parcourir le catalogue',
     forVehicle: 'Pour votre %{vehicle}',
     otherCarts: 'Paniers de vos autres voitures',
     unitPrice: '%{price} l’unité',

@@ -20,6 +20,7 @@ export const common: typeof english = {
   torque: 'Couple',
   optional: 'Facultatif',
   choose: 'Choisir',
+  clearSearch: 'Effacer la recherche',
   errorTitle: 'Le chargement a échoué',
   saveFailed: 'Non enregistré. Libérez de l’espace sur ce téléphone, puis réessayez.',
   discard: {

@@ -5,7 +5,7 @@ import Row from '@/components/Row'
 import Text from '@/components/Text'
 import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useTranslate } from '@/context/SettingsContext'
-import { radius, spacing } from '@/theme/metrics'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { textStyles } from '@/theme/typography'
 
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     maxHeight: MAX_INPUT_HEIGHT,
     paddingHorizontal: 0,
-    paddingVertical: spacing.sm,
+    paddingVertical: (MIN_TOUCH_SIZE - textStyles.body.lineHeight) / 2,
   },
 })
 

@@ -15,17 +15,16 @@ interface StatusBannerProps {
 /** Says why a question cannot be sent, or why the last one failed. */
 const StatusBanner = ({ isOnline, quota, questionLength, error, onRetry }: StatusBannerProps) => {
   const translate = useTranslate()
-  const { languageTag, formatNumber } = useFormatter()
+  const { formatNumber, formatTime } = useFormatter()
   const getErrorMessage = useErrorMessage()
 
   if (!isOnline) {
-    return <Banner tone="warning" icon="wifi-off" message={translate('assistant.offline')} />
+    return (
+      <Banner tone="warning" icon="cloud-off-outline" message={translate('assistant.offline')} />
+    )
   }
   if (quota?.remainingCount === 0) {
-    const time = new Date(quota.resetsAt).toLocaleTimeString(languageTag, {
-      hour: 'numeric',
-      minute: '2-digit',
-    })
+    const time = formatTime(new Date(quota.resetsAt))
     const message = translate('assistant.limitReached', { time })
     return <Banner tone="warning" icon="clock-outline" message={message} />
   }

@@ -5,12 +5,14 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import ChipGroup from '@/components/ChipGroup'
 import { screenStyles } from '@/components/Screen'
+import SearchField from '@/components/SearchField'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import { useRefreshControl } from '@/components/useRefreshControl'
 import { usePlatform } from '@/context/PlatformContext'
 import { useTranslate } from '@/context/SettingsContext'
 import { type CatalogPart, findBuildState } from '@/domain/catalog'
+import { MAX_QUERY_LENGTH } from '@/domain/catalogFilter'
 import type { Vehicle } from '@/domain/records'
 import { VEHICLE_SYSTEMS, type VehicleSystem } from '@/domain/systems'
 import ListingPlaceholder from '@/screens/catalog/ListingPlaceholder'
@@ -18,7 +20,6 @@ import ListingToolbar, { type ListingOptions } from '@/screens/catalog/ListingTo
 import OutdatedBanner from '@/screens/catalog/OutdatedBanner'
 import PartCard from '@/screens/catalog/PartCard'
 import PartPreviewSheet from '@/screens/catalog/PartPreviewSheet'
-import SearchField from '@/screens/catalog/SearchField'
 import { useCatalogListing } from '@/screens/catalog/useCatalogListing'
 import { useDebouncedQuery } from '@/screens/catalog/useDebouncedQuery'
 import { useVehicleRecords } from '@/store/recordHooks'
@@ -84,7 +85,12 @@ const CatalogBrowser = ({ vehicle, fitmentKey, system, onSystemChange }: Catalog
   return (
     <>
       <Stack gap="xs" style={styles.controls}>
-        <SearchField value={searchText} onChange={setSearchText} />
+        <SearchField
+          label={translate('catalog.search')}
+          maxLength={MAX_QUERY_LENGTH}
+          value={searchText}
+          onChange={setSearchText}
+        />
         <ChipGroup
           layout="scroll"
           label={translate('catalog.systemFilter')}

@@ -25,23 +25,25 @@ const ListingToolbar = ({ partCount, options, onChange }: ListingToolbarProps) =
   const sortName = translate(`catalog.sorts.${options.sort}`)
 
   return (
-    <Row wrap gap="sm" style={styles.toolbar}>
-      <Text variant="label" aria-live="polite" style={styles.count}>
+    <Row wrap gap="sm" rowGap="none" justify="space-between" style={styles.toolbar}>
+      <Text variant="label" aria-live="polite">
         {partCount !== null &&
           translate('catalog.partCount', { count: partCount, number: formatNumber(partCount) })}
       </Text>
-      <Chip
-        role="checkbox"
-        label={translate('catalog.stock.inStock')}
-        isSelected={options.isInStockOnly}
-        onPress={() => onChange({ ...options, isInStockOnly: !options.isInStockOnly })}
-      />
-      <Chip
-        icon="swap-vertical"
-        label={sortName}
-        aria-label={translate('catalog.sortedBy', { name: sortName })}
-        onPress={() => setIsSortOpen(true)}
-      />
+      <Row wrap gap="sm" rowGap="none" style={styles.chips}>
+        <Chip
+          role="checkbox"
+          label={translate('catalog.stock.inStock')}
+          isSelected={options.isInStockOnly}
+          onPress={() => onChange({ ...options, isInStockOnly: !options.isInStockOnly })}
+        />
+        <Chip
+          icon="swap-vertical"
+          label={sortName}
+          aria-label={translate('catalog.sortedBy', { name: sortName })}
+          onPress={() => setIsSortOpen(true)}
+        />
+      </Row>
       {isSortOpen && (
         <OptionSheet
           label={translate('catalog.sortBy')}
@@ -59,8 +61,8 @@ const ListingToolbar = ({ partCount, options, onChange }: ListingToolbarProps) =
 }
 
 const styles = StyleSheet.create({
-  toolbar: { rowGap: 0, paddingBottom: spacing.xs },
-  count: { flexGrow: 1 },
+  toolbar: { paddingBottom: spacing.xs },
+  chips: { flexShrink: 1 },
 })
 
 export default ListingToolbar

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import Button from '@/components/Button'
 import Row from '@/components/Row'
@@ -9,6 +9,8 @@ import { useTranslate } from '@/context/SettingsContext'
 import type { PartImpact } from '@/domain/catalog'
 import type { PartActions } from '@/screens/catalog/usePartActions'
 
+const MIN_WIDTH_FOR_CART_ICON = 360
+
 interface PartActionButtonsProps {
   actions: PartActions
   buildState: PartImpact['buildState']
@@ -17,6 +19,7 @@ interface PartActionButtonsProps {
 
 const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButtonsProps) => {
   const translate = useTranslate()
+  const { width } = useWindowDimensions()
   const buttonStyle = useIsTextLarge() ? styles.fullWidthButton : styles.button
 
   return (
@@ -36,7 +39,7 @@ const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButt
           style={buttonStyle}
         />
         <Button
-          icon="cart-plus"
+          icon={width < MIN_WIDTH_FOR_CART_ICON ? undefined : 'cart-plus'}
           label={translate('catalog.addToCart')}
           isDisabled={isOutOfStock || actions.isSaving}
           onPress={actions.addToCart}
@@ -48,7 +51,7 @@ const PartActionButtons = ({ actions, buildState, isOutOfStock }: PartActionButt
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1 },
+  button: { flexGrow: 1 },
   fullWidthButton: { width: '100%' },
 })
 

@@ -5,6 +5,7 @@ import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { type CatalogPart, getCatalogPartName, type PartImpact } from '@/domain/catalog'
 import PartImage from '@/screens/catalog/PartImage'
@@ -30,6 +31,7 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
   const { colors } = useTheme()
   const translate = useTranslate()
   const formatter = useFormatter()
+  const isTextLarge = useIsTextLarge()
 
   return (
     <Touchable
@@ -39,12 +41,12 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
         onPreview && [{ name: 'longpress', label: translate('catalog.preview') }]
       }
       onAccessibilityAction={onPreview}
-      style={[styles.card, { backgroundColor: colors.surface }]}
+      style={[styles.card, !isTextLarge && styles.row, { backgroundColor: colors.surface }]}
     >
-      <PartImage part={part} size={IMAGE_SIZE} />
-      <Stack fill gap="none">
-        <Row gap="sm">
-          <Text variant="label" numberOfLines={1} style={styles.caption}>
+      <PartImage part={part} size={IMAGE_SIZE} width={isTextLarge ? '100%' : undefined} />
+      <Stack fill={!isTextLarge} gap="none">
+        <Row wrap gap="sm" rowGap="none">
+          <Text variant="label" style={styles.caption}>
             {caption ?? joinLabels([translate(`parts.systems.${part.system}`), part.brand])}
           </Text>
           {caption === undefined && part.powerDeltaKw !== 0 && (
@@ -53,9 +55,7 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
             </Text>
           )}
         </Row>
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {getCatalogPartName(part, formatter.locale)}
-        </Text>
+        <Text variant="bodyStrong">{getCatalogPartName(part, formatter.locale)}</Text>
         <Row wrap gap="xs" style={styles.offer}>
           <Text variant="figure" style={styles.price}>
             {formatter.formatMoney(part.priceCents)}
@@ -71,14 +71,9 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: 10,
-    borderRadius: radius.card,
-  },
-  caption: { flex: 1 },
+  card: { gap: spacing.md, padding: 10, borderRadius: radius.card },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  caption: { flexGrow: 1, flexShrink: 1 },
   badges: { flexShrink: 1 },
   offer: { marginTop: spacing.xs },
   price: { flexGrow: 1 },

@@ -74,6 +74,7 @@ const PartDetail = ({ vehicle, loadedPart, onRefresh }: PartDetailProps) => {
                 <ListRow
                   key={group}
                   icon={isMissing ? 'alert-outline' : 'check'}
+                  color={isMissing ? 'warning' : undefined}
                   title={getPartGroupLabel(translate, group)}
                   subtitle={translate(
                     isMissing ? 'catalog.upgradeMissing' : 'catalog.upgradeInstalled',

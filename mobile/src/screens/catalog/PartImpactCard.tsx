@@ -5,8 +5,10 @@ import Gauge from '@/components/Gauge'
 import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { CatalogPart, PartImpact, ScoreChange } from '@/domain/catalog'
+import { convertFromMetric } from '@/domain/units'
 import { getAttributeDeltaLabels } from '@/lang/partLabels'
 import { type ColorName, getDeltaColor } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
@@ -24,36 +26,45 @@ const PartImpactCard = ({ part, impact, background }: PartImpactCardProps) => {
   const { colors } = useTheme()
   const translate = useTranslate()
   const formatter = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const { powerBefore, powerAfter, scoreChange, otherScoreChanges } = impact
 
   const attributeLabels = getAttributeDeltaLabels(translate, formatter, part.attributeDeltas).map(
     (label) => label.replaceAll(' ', '\u00A0'),
   )
 
-  const formatScoreChange = ({ system, before, after }: ScoreChange) =>
-    `${translate(`parts.systems.${system}`)}\u00A0${before}\u00A0→\u00A0${after}`
+  const formatScoreChange = ({ system, before, after }: ScoreChange) => {
+    const scores = before === after ? [after] : [before, '→', after]
+    return [translate(`parts.systems.${system}`), ...scores].join('\u00A0')
+  }
 
-  const renderFigure = (quantity: 'power' | 'torque', before: number, after: number) => (
-    <Stack accessible gap="none" style={styles.figure}>
-      <Text variant="label">{translate(`common.${quantity}`)}</Text>
-      <Text variant="figureSmall">
-        {before === after ? '' : `${formatter.formatValue(quantity, before)} → `}
-        {formatter.formatQuantity(quantity, after)}
-      </Text>
-      {before === after ? (
-        <Text variant="caption">{translate('catalog.noChange')}</Text>
-      ) : (
-        <Text variant="captionStrong" color={getDeltaColor(after - before)}>
-          {formatter.formatQuantityDelta(quantity, after - before)}
+  const renderFigure = (quantity: 'power' | 'torque', before: number, after: number) => {
+    const unit = formatter.units[quantity]
+    // The difference of the rounded values, so that the three displayed numbers add up.
+    const delta =
+      Math.round(convertFromMetric(after, unit)) - Math.round(convertFromMetric(before, unit))
+    return (
+      <Stack accessible gap="none" style={styles.figure}>
+        <Text variant="label">{translate(`common.${quantity}`)}</Text>
+        <Text variant="figureSmall">
+          {delta === 0 ? '' : `${formatter.formatValue(quantity, before)} → `}
+          {formatter.formatQuantity(quantity, after)}
         </Text>
-      )}
-    </Stack>
-  )
+        {delta === 0 ? (
+          <Text variant="caption">{translate('catalog.noChange')}</Text>
+        ) : (
+          <Text variant="captionStrong" color={getDeltaColor(delta)}>
+            {`${formatter.formatSignedNumber(delta)}\u00A0${formatter.getUnitSymbol(unit)}`}
+          </Text>
+        )}
+      </Stack>
+    )
+  }
 
   return (
     <Card style={[styles.card, { backgroundColor: colors[background] }]}>
       <Row accessible>
-        <Gauge score={scoreChange.after} />
+        {!isTextLarge && <Gauge score={scoreChange.after} />}
         <Stack fill gap="none">
           <Text variant="bodyStrong">{formatScoreChange(scoreChange)}</Text>
           <Text variant="secondary">{joinLabels(attributeLabels)}</Text>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import Icon, { type IconName } from '@/components/Icon'
 import Row from '@/components/Row'
@@ -12,6 +12,8 @@ import { getVehicleTitle } from '@/domain/vehicle'
 import { getPartGroupLabel } from '@/lang/partLabels'
 import type { ColorName } from '@/theme/colors'
 
+const MAX_ICON_SCALE = 1.6
+
 interface PartNoticesProps {
   vehicle: Vehicle
   fitsVehicle: boolean
@@ -22,7 +24,8 @@ interface PartNoticesProps {
 const PartNotices = ({ vehicle, fitsVehicle, impact }: PartNoticesProps) => {
   const translate = useTranslate()
   const { locale } = useFormatter()
-  const name = getVehicleTitle(vehicle)
+  const { fontScale } = useWindowDimensions()
+  const name = getVehicleTitle(vehicle, locale)
   const replacedNames = impact.replacedParts.map((part) => getPartName(part, locale)).join(', ')
   const missingNames = impact.missingGroups
     .map((group) => getPartGroupLabel(translate, group))
@@ -30,7 +33,7 @@ const PartNotices = ({ vehicle, fitsVehicle, impact }: PartNoticesProps) => {
 
   const renderNotice = (icon: IconName, color: ColorName, message: string) => (
     <Row gap="sm" align="flex-start">
-      <Icon name={icon} size={19} color={color} />
+      <Icon name={icon} size={19 * Math.min(fontScale, MAX_ICON_SCALE)} color={color} />
       <Text variant="secondaryMedium" color={color} style={styles.message}>
         {message}
       </Text>

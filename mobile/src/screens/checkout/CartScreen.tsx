@@ -67,7 +67,7 @@ const Cart = ({ vehicle }: CartProps) => {
           icon="cart-outline"
           title={translate('checkout.cart.emptyTitle')}
           message={translate('checkout.cart.emptyMessage', { vehicle: vehicleTitle })}
-          action={{ label: translate('checkout.cart.browse'), onPress: () => openTab('Catalog') }}
+          action={{ label: translate('catalog.openCatalog'), onPress: () => openTab('Catalog') }}
         />
       )}
       {count > 0 && (

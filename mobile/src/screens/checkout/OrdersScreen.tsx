@@ -68,7 +68,7 @@ const OrdersScreen = () => {
             icon="receipt-text-outline"
             title={translate('checkout.history.emptyTitle')}
             message={translate('checkout.history.emptyMessage')}
-            action={{ label: translate('checkout.cart.browse'), onPress: openCatalog }}
+            action={{ label: translate('catalog.openCatalog'), onPress: openCatalog }}
           />
         }
       />

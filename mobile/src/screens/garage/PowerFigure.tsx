@@ -42,7 +42,7 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
       testID={`${quantity}-figure`}
     >
       <Text variant="label">{translate(`common.${quantity}`)}</Text>
-      <Row gap="xs" align="baseline" wrap style={styles.line}>
+      <Row gap="xs" align="baseline" wrap rowGap="none">
         <Text variant={isLarge ? 'figureLarge' : 'figureMedium'}>
           {formatter.formatValue(quantity, animatedValue)}
         </Text>
@@ -54,7 +54,7 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
       </Row>
       {isDeltaOnOwnLine && deltaText}
       {isLarge && (
-        <Row gap="xs" wrap style={styles.line}>
+        <Row gap="xs" wrap rowGap="none">
           <Text variant="secondary">
             {translate('garage.stockFigure', {
               value: formatter.formatValue(quantity, stockValue),
@@ -69,7 +69,6 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
 
 const styles = StyleSheet.create({
   large: { flexGrow: 1, flexShrink: 1 },
-  line: { rowGap: 0 },
 })
 
 export default PowerFigure

@@ -7,6 +7,7 @@ import Screen from '@/components/Screen'
 import Skeleton from '@/components/Skeleton'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useTranslate } from '@/context/SettingsContext'
 
 interface ReadingStepProps {
@@ -18,6 +19,7 @@ interface ReadingStepProps {
 
 const ReadingStep = ({ title, fileName, fraction, onCancel }: ReadingStepProps) => {
   const translate = useTranslate()
+  const isTextLarge = useIsTextLarge()
 
   return (
     <Screen
@@ -26,7 +28,7 @@ const ReadingStep = ({ title, fileName, fraction, onCancel }: ReadingStepProps) 
     >
       <Card>
         <Row>
-          <IconTile icon="file-document-outline" />
+          {!isTextLarge && <IconTile icon="file-document-outline" />}
           <Stack gap="none" fill>
             <Text variant="bodyStrong" numberOfLines={1} ellipsizeMode="middle">
               {fileName}

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react'
-import { StyleSheet } from 'react-native'
 
 import Chip from '@/components/Chip'
 import type { SelectionProps } from '@/components/option'
@@ -39,7 +38,7 @@ const LapFilterBar = ({ laps, filter, onChange }: LapFilterBarProps) => {
   const tires = useMemo(() => listTires(laps), [laps])
 
   return (
-    <Row wrap gap="sm" style={styles.filters}>
+    <Row wrap gap="sm" rowGap="none">
       <FilterChip
         label={translate('track.conditions')}
         options={[
@@ -67,9 +66,5 @@ const LapFilterBar = ({ laps, filter, onChange }: LapFilterBarProps) => {
     </Row>
   )
 }
-
-const styles = StyleSheet.create({
-  filters: { rowGap: 0 },
-})
 
 export default LapFilterBar

@@ -3,10 +3,10 @@ import { SectionList, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Button from '@/components/Button'
-import TextField from '@/components/form/TextField'
 import Icon from '@/components/Icon'
 import ListItem from '@/components/ListItem'
 import ListRow from '@/components/ListRow'
+import SearchField from '@/components/SearchField'
 import SectionHeader from '@/components/SectionHeader'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
@@ -36,15 +36,11 @@ const TrackSearch = ({ selectedTrackId, onSelect, onCreate }: TrackSearchProps) 
   return (
     <>
       <Stack gap="xs" style={styles.search}>
-        <TextField
+        <SearchField
           label={translate('track.picker.search')}
-          value={query}
-          onChangeText={setQuery}
           maxLength={MAX_LENGTHS.trackName}
-          autoCorrect={false}
-          autoCapitalize="words"
-          returnKeyType="search"
-          trailing={<Icon name="magnify" size={22} color="textSecondary" />}
+          value={query}
+          onChange={setQuery}
         />
         <Button
           variant="text"

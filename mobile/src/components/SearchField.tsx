@@ -4,20 +4,21 @@ import Icon from '@/components/Icon'
 import IconButton from '@/components/IconButton'
 import Row from '@/components/Row'
 import { useTranslate } from '@/context/SettingsContext'
-import { MAX_QUERY_LENGTH } from '@/domain/catalogFilter'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { textStyles } from '@/theme/typography'
 
 interface SearchFieldProps {
+  /** The placeholder, and the name for screen readers. */
+  label: string
+  maxLength: number
   value: string
   onChange: (value: string) => void
 }
 
-const SearchField = ({ value, onChange }: SearchFieldProps) => {
-  const { colors } = useTheme()
+const SearchField = ({ label, maxLength, value, onChange }: SearchFieldProps) => {
+  const { colors, isDark } = useTheme()
   const translate = useTranslate()
-  const label = translate('catalog.search')
 
   return (
     <Row gap="sm" style={[styles.field, { backgroundColor: colors.surface }]}>
@@ -29,8 +30,10 @@ const SearchField = ({ value, onChange }: SearchFieldProps) => {
         placeholderTextColor={colors.textSecondary}
         value={value}
         onChangeText={onChange}
-        maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
+        maxLength={maxLength}
+        maxFontSizeMultiplier={1.4}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        cursorColor={colors.accent}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
@@ -40,7 +43,7 @@ const SearchField = ({ value, onChange }: SearchFieldProps) => {
         <IconButton
           icon="close-circle"
           color="textSecondary"
-          label={translate('catalog.clearSearch')}
+          label={translate('common.clearSearch')}
           onPress={() => onChange('')}
         />
       )}
