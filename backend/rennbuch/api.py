@@ -19,6 +19,7 @@ from rennbuch.cache_control import NoStoreMiddleware
 from rennbuch.catalog.routes import router as catalog_router
 from rennbuch.database import DatabaseSession
 from rennbuch.error_handlers import register_error_handlers
+from rennbuch.json_limit import JsonLimitMiddleware
 from rennbuch.orders.routes import router as orders_router
 from rennbuch.pages.routes import STATIC_DIRECTORY
 from rennbuch.pages.routes import router as pages_router
@@ -61,6 +62,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         },
         lifespan=lifespan,
     )
+    app.add_middleware(JsonLimitMiddleware)
     app.add_middleware(NoStoreMiddleware)
     register_error_handlers(app)
     for router in (

@@ -33,7 +33,7 @@ def convert_to_domain_error(error: Exception) -> DomainError:
         return InvalidRequestError("; ".join(field_errors))
     if isinstance(error, HTTPException):
         if error.status_code == PayloadTooLargeError.status_code:
-            return PayloadTooLargeError("request body exceeds the route's max_body_size")
+            return PayloadTooLargeError(error.detail)
         http_error = DomainError(error.detail, headers=error.headers)
         http_error.status_code = error.status_code
         http_error.code = HTTPStatus(error.status_code).name.lower()
