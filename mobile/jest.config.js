@@ -36,4 +36,5 @@ module.exports = {
     createProject('android', ['**/*.test.tsx']),
   ],
   testTimeout: 120_000,
+  maxWorkers: 2,
 }
