@@ -23,7 +23,7 @@ captureScreens('add by VIN', async ({ launchPhone, capture }) => {
   await phone.pickOption(translate('vehicle.year'), '2011')
   await phone.openPicker(translate('vehicle.model'))
   await capture(phone, 'vehicle-manual-models')
-  await phone.select('3 Series')
+  await phone.select(/^(3 Series|Série 3)$/)
   await capture(phone, 'vehicle-manual')
   await phone.press(translate('vehicle.notListed'))
   await capture(phone, 'vehicle-typed')

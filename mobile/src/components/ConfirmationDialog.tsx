@@ -26,7 +26,10 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
       theme={MODAL_THEME}
       onDismiss={() => onAnswer(false)}
       overlayAccessibilityLabel={translate('common.close')}
-      contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      contentContainerStyle={[
+        styles.dialog,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
     >
       <View role="alertdialog" style={styles.content}>
         <ScrollView persistentScrollbar bounces={false} contentContainerStyle={styles.texts}>
@@ -53,7 +56,12 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', marginHorizontal: spacing.xl, borderRadius: radius.sheet },
+  dialog: {
+    maxHeight: '90%',
+    marginHorizontal: spacing.xl,
+    borderWidth: 1,
+    borderRadius: radius.sheet,
+  },
   content: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
   texts: { gap: spacing.sm },
 })

@@ -13,6 +13,12 @@ export const getVehicleName = ({ model, trim }: Pick<Vehicle, 'model' | 'trim'>)
   return MODEL_FAMILY.test(model) ? trim : `${model} ${trim}`
 }
 
+/** The French names of `3 Series` and `C-Class` are `Série 3` and `Classe C`. */
+export const getModelLabel = (model: string, locale: Locale): string =>
+  locale === 'fr'
+    ? model.replace(/^(.+) Series$/, 'Série $1').replace(/^(.+)-Class$/, 'Classe $1')
+    : model
+
 /** Returns a text such as `2019 Golf R`, or `Golf R 2019` in French. */
 export const getVehicleTitle = (
   vehicle: Pick<Vehicle, 'year' | 'model' | 'trim'>,

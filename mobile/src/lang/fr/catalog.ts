@@ -16,8 +16,8 @@ export const catalog: typeof english = {
     other: '%{number} pièces',
   },
   fittingCount: {
-    one: '%{number} pièce compatible',
-    other: '%{number} pièces compatibles',
+    one: '%{number} compatible',
+    other: '%{number} compatibles',
   },
   browseCaption: 'Pièces compatibles',
   noFitmentCaption: 'Compatibilité inconnue',

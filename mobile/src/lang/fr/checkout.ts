@@ -156,7 +156,7 @@ export const checkout: typeof english = {
     statuses: {
       pending: 'En attente',
       paid: 'Payée',
-      failed: 'Échouée',
+      failed: 'Non payée',
       cancelled: 'Annulée',
       refunding: 'Remboursement en cours',
       refunded: 'Remboursée',
@@ -176,7 +176,7 @@ export const checkout: typeof english = {
     pendingMessage:
       'Nous attendons la réponse du service de paiement. Inutile de payer de nouveau.',
     refundMessage:
-      '%{total} vous revient sur votre mode de paiement d’origine. Cela peut prendre quelques jours ouvrables.',
+      'Le montant de %{total} est remboursé sur votre mode de paiement d’origine. Cela peut prendre quelques jours ouvrables.',
     viewBuild: 'Voir le projet',
     backToCart: 'Retour au panier',
     openApproval: 'Ouvrir la page d’approbation',

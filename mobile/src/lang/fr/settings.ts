@@ -13,7 +13,7 @@ export const settings: typeof english = {
     distance: 'Distance',
     power: 'Puissance',
     torque: 'Couple',
-    pressure: 'Pression des pneus',
+    pressure: 'Pression',
   },
   appearance: 'Apparence',
   appearances: {

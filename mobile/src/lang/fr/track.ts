@@ -31,7 +31,7 @@ export const track: typeof english = {
   clearFilters: 'Effacer',
   filterSummary: {
     one: '%{count} tour · %{best}',
-    other: '%{count} tours · meilleur %{best} · moyenne %{average}',
+    other: '%{count} tours · meilleur\u00A0%{best} · moyenne\u00A0%{average}',
   },
   noMatchingLaps: 'Aucun tour ne correspond à ces filtres.',
   chart: {

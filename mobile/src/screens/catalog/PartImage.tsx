@@ -5,6 +5,7 @@ import { type DimensionValue, StyleSheet, View } from 'react-native'
 import Icon from '@/components/Icon'
 import type { CatalogPart } from '@/domain/catalog'
 import { useApiClient } from '@/services/apiClient'
+import { lightColors } from '@/theme/colors'
 import { SYSTEM_ICONS } from '@/theme/icons'
 import { radius } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
@@ -23,13 +24,13 @@ const PartImage = ({ part, size, width = size }: PartImageProps) => {
   // A list reuses this component for other parts, so a boolean would hide their images.
   const [failedUrl, setFailedUrl] = useState<string | null>(null)
   const { imageUrl } = part
+  const hasImage = imageUrl && imageUrl !== failedUrl
+  // A black part with a transparent background would not show on the dark theme's tile.
+  const backgroundColor = (hasImage ? lightColors : colors).surfaceVariant
 
   return (
-    <View
-      aria-hidden
-      style={[styles.frame, { width, height: size, backgroundColor: colors.surfaceVariant }]}
-    >
-      {imageUrl && imageUrl !== failedUrl ? (
+    <View aria-hidden style={[styles.frame, { width, height: size, backgroundColor }]}>
+      {hasImage ? (
         <Image
           source={{ uri: client.getUri({ url: imageUrl }) }}
           recyclingKey={imageUrl}

@@ -88,7 +88,7 @@ const OrderActions = ({ order }: OrderActionsProps) => {
     const openCart = () => navigation.dispatch(StackActions.popTo('Cart', { vehicleId }))
     return <Button label={translate('checkout.order.backToCart')} onPress={openCart} />
   }
-  return null
+  return <Button variant="secondary" label={translate('common.done')} onPress={navigation.goBack} />
 }
 
 export default OrderActions

@@ -10,6 +10,7 @@ import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { getCatalogPartName } from '@/domain/catalog'
 import PartImage from '@/screens/catalog/PartImage'
 import { formatOrderDate, getOrderPhase, ORDER_PHASE_STYLES } from '@/screens/checkout/orderText'
+import { useOrderVehicleTitle } from '@/screens/checkout/useOrderVehicleTitle'
 import type { Order } from '@/services/orderService'
 import { joinLabels } from '@/utils/joinLabels'
 
@@ -23,6 +24,7 @@ const OrderCard = ({ order }: OrderCardProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const formatter = useFormatter()
+  const vehicleTitle = useOrderVehicleTitle(order)
   const phase = getOrderPhase(order)
 
   return (
@@ -39,7 +41,7 @@ const OrderCard = ({ order }: OrderCardProps) => {
             />
           </Row>
           <Text variant="secondary">
-            {joinLabels([formatOrderDate(order, formatter), order.vehicleName])}
+            {joinLabels([formatOrderDate(order, formatter), vehicleTitle])}
           </Text>
         </Stack>
         <Text numberOfLines={2}>

@@ -13,6 +13,7 @@ import { getOrderKey, PENDING_ORDER_POLL_MS } from '@/screens/checkout/queryKeys
 import QueryPlaceholder from '@/screens/checkout/QueryPlaceholder'
 import StaleBanner from '@/screens/checkout/StaleBanner'
 import TotalsCard from '@/screens/checkout/TotalsCard'
+import { useOrderVehicleTitle } from '@/screens/checkout/useOrderVehicleTitle'
 import { useReceiveOrder } from '@/screens/checkout/useReceiveOrder'
 import { useApiClient } from '@/services/apiClient'
 import { getOrder } from '@/services/orderService'
@@ -32,6 +33,7 @@ const OrderDetailScreen = ({ route }: RouteProps<'OrderDetail'>) => {
   })
   const refreshControl = useRefreshControl(query.refetch)
   const order = query.data
+  const vehicleTitle = useOrderVehicleTitle(order)
 
   if (!order) {
     return (
@@ -48,7 +50,7 @@ const OrderDetailScreen = ({ route }: RouteProps<'OrderDetail'>) => {
     >
       <StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />
       <OrderStatusCard order={order} />
-      <ItemList vehicleName={order.vehicleName} items={order.items} />
+      <ItemList vehicleName={vehicleTitle} items={order.items} />
       <TotalsCard totals={order} />
       <AddressCard address={order.shippingAddress} />
     </Screen>

@@ -2,12 +2,11 @@ import { type Control, useController, useWatch } from 'react-hook-form'
 
 import FieldRow from '@/components/form/FieldRow'
 import SelectField from '@/components/form/SelectField'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { filterByYearAndMake, listModels, listYears, type TrimVariant } from '@/domain/trims'
+import { getModelLabel } from '@/domain/vehicle'
 import MakeField from '@/screens/vehicle/MakeField'
 import type { VehicleFormValues } from '@/screens/vehicle/vehicleFormValues'
-
-const toOption = <Value extends string | number>(value: Value) => ({ value, label: String(value) })
 
 interface ModelPickersProps {
   control: Control<VehicleFormValues>
@@ -16,6 +15,7 @@ interface ModelPickersProps {
 
 const ModelPickers = ({ control, variants }: ModelPickersProps) => {
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const { field: year } = useController({ control, name: 'year' })
   const { field: model } = useController({ control, name: 'model' })
   const make = useWatch({ control, name: 'make' })
@@ -25,7 +25,7 @@ const ModelPickers = ({ control, variants }: ModelPickersProps) => {
       <FieldRow weights={[2, 3]}>
         <SelectField
           label={translate('vehicle.year')}
-          options={listYears(variants).map(toOption)}
+          options={listYears(variants).map((value) => ({ value, label: String(value) }))}
           value={year.value}
           onChange={year.onChange}
         />
@@ -33,7 +33,10 @@ const ModelPickers = ({ control, variants }: ModelPickersProps) => {
       </FieldRow>
       <SelectField
         label={translate('vehicle.model')}
-        options={listModels(filterByYearAndMake(variants, year.value, make)).map(toOption)}
+        options={listModels(filterByYearAndMake(variants, year.value, make)).map((value) => ({
+          value,
+          label: getModelLabel(value, locale),
+        }))}
         value={model.value}
         onChange={model.onChange}
       />
