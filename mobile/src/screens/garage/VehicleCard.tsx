@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native'
 import Icon from '@/components/Icon'
 import Row from '@/components/Row'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import VehicleHeading from '@/components/VehicleHeading'
 import VehicleHero from '@/components/VehicleHero'
 import type { Vehicle } from '@/domain/records'
 import PowerFigures from '@/screens/garage/PowerFigures'
 import ReminderBadge from '@/screens/service/ReminderBadge'
 import { radius, spacing } from '@/theme/metrics'
-import { useTheme } from '@/theme/theme'
+import { lightTheme, ThemeContext, useTheme } from '@/theme/theme'
 
 interface VehicleCardProps {
   vehicle: Vehicle
@@ -19,6 +20,7 @@ interface VehicleCardProps {
 
 const VehicleCard = ({ vehicle, onPress }: VehicleCardProps) => {
   const { colors } = useTheme()
+  const isTextLarge = useIsTextLarge()
 
   return (
     <Touchable
@@ -29,10 +31,12 @@ const VehicleCard = ({ vehicle, onPress }: VehicleCardProps) => {
         vehicle={vehicle}
         style={styles.hero}
         header={
-          <Row align="flex-start">
+          <Row align="flex-start" wrap={isTextLarge} rowGap="none">
             <VehicleHeading vehicle={vehicle} />
-            <Row style={styles.reminder}>
-              <ReminderBadge vehicle={vehicle} />
+            <Row style={isTextLarge ? styles.stackedReminder : styles.reminder}>
+              <ThemeContext value={lightTheme}>
+                <ReminderBadge vehicle={vehicle} />
+              </ThemeContext>
             </Row>
           </Row>
         }
@@ -49,6 +53,7 @@ const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radius.card },
   hero: { borderRadius: 0, paddingBottom: spacing.sm },
   reminder: { maxWidth: '48%' },
+  stackedReminder: { width: '100%' },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.sm },
   figures: { flex: 1 },
 })

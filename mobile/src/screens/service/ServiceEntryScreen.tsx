@@ -62,7 +62,7 @@ const ServiceEntryScreen = ({ route }: RouteProps<'ServiceEntry'>) => {
             variant="figureLarge"
           />
           {(odometerKm !== null || costCents !== null) && (
-            <Row wrap gap="xl">
+            <Row wrap gap="xl" rowGap="md">
               {odometerKm !== null && (
                 <Statistic
                   label={translate('common.odometer')}
