@@ -60,3 +60,10 @@ describe('where Intl rounds a half to the even digit, as on iOS', () => {
     expect(createFormatter('en', SYSTEM_UNITS.metric).formatRoundedMoney(125_050)).toBe('$1,251')
   })
 })
+
+test.each([
+  ['2026-06-01', '1er juin 2026'],
+  ['2026-06-21', '21 juin 2026'],
+])('%s is %s in French', (date, expectedText) => {
+  expect(french.formatDate(date)).toBe(expectedText)
+})

@@ -117,6 +117,15 @@ export const createFormatter = (locale: Locale, units: Units): Formatter => {
   const formatValueDelta = (quantity: Quantity, metricDelta: number) =>
     formatSignedNumber(convertFromMetric(metricDelta, units[quantity]))
 
+  const formatDate = (date: CalendarDate, style: DateStyle = 'full') => {
+    const pattern = DATE_PATTERNS[style][locale]
+    // French writes only the first day of a month as an ordinal: `1er juin`.
+    const isOrdinal = locale === 'fr' && date.endsWith('-01')
+    return format(toLocalDate(date), isOrdinal ? pattern.replace('d', 'do') : pattern, {
+      locale: DATE_LOCALES[locale],
+    })
+  }
+
   const appendUnit = (text: string, quantity: Quantity) =>
     `${text}${NO_BREAK_SPACE}${UNIT_SYMBOLS[locale][units[quantity]]}`
 
@@ -136,8 +145,7 @@ export const createFormatter = (locale: Locale, units: Units): Formatter => {
     formatMoney: (cents) => getNumberFormat('currency', 2).format(cents / 100),
     formatRoundedMoney: (cents) =>
       getNumberFormat('currency', 0).format(roundHalfUp(cents / 100, 0)),
-    formatDate: (date, style = 'full') =>
-      format(toLocalDate(date), DATE_PATTERNS[style][locale], { locale: DATE_LOCALES[locale] }),
+    formatDate,
     formatTime: (time) => format(time, TIME_PATTERNS[locale]),
   }
 }
