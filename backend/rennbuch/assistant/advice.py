@@ -43,6 +43,8 @@ class Advisor:
 
     def get_need(self) -> Need:
         topic = self.topic
+        if not self.intent.allows_parts and topic.kind != "weakest_system":
+            return Need()
         if topic.kind == "weakest_system":
             scores = self.context.build.calculate_system_scores()
             if len(set(scores.values())) == 1:
@@ -74,6 +76,8 @@ class Advisor:
         self, candidates: Sequence[Candidate], budget_cents: int | None
     ) -> list[Candidate]:
         need, target = self.get_need(), self.get_target()
+        excluded_groups = self.intent.excluded_groups
+        candidates = [entry for entry in candidates if entry.group not in excluded_groups]
         if target:
             required_gain = self.calculate_shortfall(target, []) - TARGET_TOLERANCE
             get_benefit = get_power_kw if target.quantity == "power" else get_torque_nm
@@ -191,8 +195,13 @@ class Advisor:
             return []
         if self.topic.kind == "weakest_system":
             return [describe_scores(self.context)]
-        topics = filter(None, (self.topic, self.intent.second_topic))
-        return [describe_topic(self.context, topic, self.intent) for topic in topics]
+        writer, second_topic = self.context.writer, self.intent.second_topic
+        topics = filter(None, (self.topic, second_topic))
+        paragraphs = [describe_topic(self.context, topic, self.intent) for topic in topics]
+        if second_topic and second_topic.kind == "safety":
+            title = second_topic.get_text(writer.locale).title
+            paragraphs[-1].insert(0, writer.format_sentence("possible_danger", title=title))
+        return paragraphs
 
 
 def list_previous_plan(context: VehicleContext, candidates: Sequence[Candidate]) -> list[Candidate]:

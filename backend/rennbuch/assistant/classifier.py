@@ -71,11 +71,15 @@ class LinearClassifier:
         for _ in range(EPOCH_COUNT):
             for index in generator.permutation(len(vectors)).tolist():
                 vector, signs = vectors[index], signs_by_label[labels[index]]
-                gradients = signs * self.calculate_scores(vector) - 1 + ridge * duals[index]
+                rows = self.weights.take(vector.indexes, axis=0)
+                scores = vector.values @ rows + self.intercepts
+                gradients = signs * scores - 1 + ridge * duals[index]
                 steps = np.maximum(-gradients / curvature, -duals[index])
                 duals[index] += steps
-                self.weights[vector.indexes] += np.outer(vector.values, steps * signs)
-                self.intercepts += steps * signs
+                updates = steps * signs
+                rows += np.dot(vector.values[:, np.newaxis], updates[np.newaxis])
+                self.weights[vector.indexes] = rows
+                self.intercepts += updates
 
     def add_similarities(self, vectors: Sequence[SparseVector], labels: Sequence[int]) -> None:
         """Treats each label's examples as one document, so a rare, decisive word counts."""

@@ -57,6 +57,17 @@ def list_suggested_topics(context: VehicleContext, intent: Intent, answer: Answe
     return []
 
 
+def describe_uncertainty(context: VehicleContext, intent: Intent, titles: Sequence[str]) -> str:
+    """Lists the nearest topics' `titles`, and quotes the tentative topic without any part."""
+    writer, topic = context.writer, intent.tentative_topic
+    heading = writer.format_sentence("unsure_with_topics" if titles else "unsure")
+    paragraphs = [["\n• ".join([heading, *titles])]]
+    if topic and not find_excluding_trait(context, topic):
+        introduction = writer.format_sentence("tentative_answer")
+        paragraphs.append([introduction, *describe_topic(context, topic, intent)])
+    return Answer(paragraphs).format_text()
+
+
 def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart]) -> Reply:
     context = VehicleContext(request, fitting_parts)
     writer = context.writer
@@ -69,8 +80,7 @@ def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart
     ]
     text = answer.format_text()
     if intent.topic is None:
-        heading = writer.format_sentence("unsure_with_topics" if suggestions else "unsure")
-        text = "\n• ".join([heading, *suggestions])
+        text = describe_uncertainty(context, intent, suggestions)
     if request.locale == "fr":
         text = FRENCH_SPACE_PATTERN.sub(NO_BREAK_SPACE, text)
     return Reply(

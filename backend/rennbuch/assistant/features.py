@@ -2,7 +2,8 @@
 
 import re
 import sys
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
+from functools import lru_cache
 from itertools import combinations, pairwise
 
 from rapidfuzz import process
@@ -26,11 +27,13 @@ MAX_TERM_WORD_COUNT = 4
 MIN_CORRECTED_LENGTH = 5
 MIN_SUBSTITUTED_LENGTH = 8
 MIN_TWO_EDIT_LENGTH = 11
+WORD_CACHE_SIZE = 8192
 TARGET_CONCEPT = "power_target"
 # Marks a question as automotive, but tells no topic from another.
 VEHICLE_CONCEPT = "car"
 # "stage2" and "92db" are two words each.
-JOINED_NUMBER_PATTERN = re.compile(r"\b(stage|stg|dot)(?=\d)|(\d)(?=(db|mm|pt|psi|km|kg|lbs?)\b)")
+JOINED_NUMBER_PATTERN = re.compile(r"\b(stage|stg|dot)(?=\d)|\d(?=(db|mm|pt|psi|km|kg|lbs?)\b)")
+DIGIT_PATTERN = re.compile(r"\d")
 # French typed without its apostrophes: "lhuile", "jveux", "dembrayage".
 ELISION_PATTERN = re.compile(r"([ldj]|qu)([a-z]{4,})")
 # A make, model, generation or engine code says which car it is, not what the question is about.
@@ -60,14 +63,33 @@ def stem_word(word: str) -> str:
     return word.removesuffix("s")[:STEM_LENGTH] if len(word) > 3 else word
 
 
+def weight_features(features_by_kind: Mapping[str, Iterable[str]]) -> dict[str, float]:
+    return {
+        sys.intern(f"{kind}:{feature}"): FEATURE_WEIGHTS[kind]
+        for kind, features in features_by_kind.items()
+        for feature in features
+    }
+
+
+@lru_cache(WORD_CACHE_SIZE)
+def extract_word_features(word: str) -> Mapping[str, float]:
+    padded = f"_{word}_"
+    starts = range(len(padded) - NGRAM_LENGTH + 1)
+    ngrams = (padded[start : start + NGRAM_LENGTH] for start in starts)
+    return weight_features({"stem": [stem_word(word)], "characters": ngrams})
+
+
 class FeatureExtractor:
     def __init__(self, concepts: Concepts, known_texts: Iterable[str]) -> None:
         self.automotive_concepts = frozenset(concepts.automotive) | {TARGET_CONCEPT}
+        self.abbreviations = concepts.abbreviations
         self.concepts_by_term = {
             term: concept
             for concept, terms in (concepts.automotive | concepts.general).items()
             for term in terms
         }
+        # Training looks up each word many times.
+        self.find_concept = lru_cache(WORD_CACHE_SIZE)(self.match_concept)
         self.phrase_initial_words = {
             term.split()[0] for term in self.concepts_by_term if " " in term
         }
@@ -80,7 +102,7 @@ class FeatureExtractor:
             if self.find_concept(word) in self.automotive_concepts:
                 self.words_by_initial.setdefault(word[0], []).append(word)
 
-    def find_concept(self, phrase: str) -> str | None:
+    def match_concept(self, phrase: str) -> str | None:
         if phrase in self.concepts_by_term:
             return self.concepts_by_term[phrase]
         last_word_start = phrase.rfind(" ") + 1
@@ -89,9 +111,13 @@ class FeatureExtractor:
 
     def correct_word(self, word: str) -> str:
         is_correctable = len(word) >= MIN_CORRECTED_LENGTH and word.isalpha()
-        if not is_correctable or word in self.known_words or self.find_concept(word):
+        if not is_correctable or self.find_concept(word):
             return word
         elision = ELISION_PATTERN.fullmatch(word)
+        if elision and self.find_concept(elision[2]) in self.automotive_concepts:
+            return f"{elision[1]} {elision[2]}"
+        if word in self.known_words:
+            return word
         if elision and (elision[2] in self.known_words or self.find_concept(elision[2])):
             return f"{elision[1]} {elision[2]}"
         match = process.extractOne(
@@ -107,14 +133,15 @@ class FeatureExtractor:
         return match[0] if is_plausible or sorted(word) == sorted(match[0]) else word
 
     def correct_text(self, text: str) -> str:
-        """Returns normalized text in which each misspelled word is the nearest automotive term."""
-        separated = JOINED_NUMBER_PATTERN.sub(r"\g<0> ", normalize_text(text))
-        return " ".join(map(self.correct_word, separated.split()))
+        """Returns normalized text with abbreviations expanded and automotive terms respelled."""
+        words = JOINED_NUMBER_PATTERN.sub(r"\g<0> ", normalize_text(text)).split()
+        return " ".join(self.abbreviations.get(word) or self.correct_word(word) for word in words)
 
     def list_concepts(self, text: str) -> list[str]:
         """Returns the distinct concepts of normalized text. The longest term at a position wins."""
         words = text.split()
-        concepts = {TARGET_CONCEPT, "power"} if parse_target(text) else set()
+        has_target = DIGIT_PATTERN.search(text) and parse_target(text)
+        concepts = {TARGET_CONCEPT, "power"} if has_target else set()
         start = 0
         while start < len(words):
             next_start = start + 1
@@ -132,24 +159,16 @@ class FeatureExtractor:
         words = text.split()
         content_words = [word for word in words if word not in STOP_WORDS]
         concepts = [concept for concept in self.list_concepts(text) if concept != VEHICLE_CONCEPT]
-        padded_words = [f"_{word}_" for word in content_words]
         features_by_kind: dict[str, Iterable[str]] = {
             "automotive": (name for name in concepts if name in self.automotive_concepts),
             "general": (name for name in concepts if name not in self.automotive_concepts),
             "concept_pair": map(" ".join, combinations(concepts, 2)),
-            "stem": map(stem_word, content_words),
             "word_pair": map(" ".join, pairwise(words)),
-            "characters": (
-                word[start : start + NGRAM_LENGTH]
-                for word in padded_words
-                for start in range(len(word) - NGRAM_LENGTH + 1)
-            ),
         }
-        return {
-            sys.intern(f"{kind}:{feature}"): FEATURE_WEIGHTS[kind]
-            for kind, features in features_by_kind.items()
-            for feature in features
-        }
+        features = weight_features(features_by_kind)
+        for word in content_words:
+            features.update(extract_word_features(word))
+        return features
 
     def calculate_known_fraction(self, text: str) -> float:
         """Returns the share of the words, stop words aside, that a topic or a concept contains."""

@@ -40,22 +40,39 @@ AMOUNT_PATTERN = re.compile(rf"(?P<prefix>\$ ?)?{NUMBER}(?P<suffix> ?(?:{CURRENC
 # A bare number is money only next to one of these words.
 BUDGET_CUE_BEFORE = re.compile(
     r"\b(budget|spend|afford|under|below|less than|up to|max(imum)?|at most|no more than|i have"
-    r"|i.ve got|i got|with|for|moins de|pas plus de|jusqu.a|j.ai|avec|pour|depenser|mettre)"
-    r"(\W+(is|of|de|est|d|about|around|only|like|just|environ|juste|seulement|max(imum)?))*\W*$"
+    r"|got|have|with|w|for|sub|within|cap|limit|moins de|en (bas|dessous) de|sous( les)?"
+    r"|pas plus (de|que)|jusqu.?a|j.?ai|reste|avec|pour|depenser|mettre)"
+    r"(\W+(is|of|de|est|d|about|around|only|like|just|environ|genre|juste|seulement|max\w*))*\W*$"
 )
 BUDGET_CUE_AFTER = re.compile(
-    r"\W*(budget|to spend|to play|max\b|tops|or less|ou moins|a depenser|a mettre|de budget)"
+    r"\W*(budget|to (spend|play|blow|burn|throw|work with|put)|max(imum)?\b|tops|or less|all in"
+    r"|saved|ou moins|(a|pour) (depenser|mettre|investir)|de (budget|cote|lousse)|(gros|au) max)"
 )
 BARE_AMOUNT_END = re.compile(
-    r"\s*($|[,.?!;]|(for|to|on|what|and|pour|a|en|sur|et|quoi|max|tops)\b)"
+    r"\s*($|[,.?!;]|(for|to|on|what|whats|and|left|pour|a|en|sur|et|pis|quoi|max|tops)\b)"
 )
 PAST_SPENDING_CUE = re.compile(r"\b(spent|paid|quoted( me)?|cost me|paye|depense|coute)( \w+)?\W*$")
+# In a question with one of these, an amount is an item's price unless it is marked as a limit.
+PRICE_QUESTION_CUE = re.compile(
+    r"\b(worth|(good|fair|decent|bad) (deal|price)|rip.?off|overpriced|too (much|expensive)|quot\w+"
+    r"|charging|asking|on sale|for sale|vaut|valent|(bon|beau) (deal|prix)|trop cher|arnaque"
+    r"|soumission|me (charge|demande)|en (special|solde))\b"
+)
+LIMIT_CUE_BEFORE = re.compile(
+    r"\b(budget|afford|under|below|less than|up to|max(imum)?|at most|no more than|have|got"
+    r"|moins de|pas plus de|jusqu.?a|j.?ai|can spend|peux mettre)"
+    r"(\W+(is|of|de|est|about|around|only|like|just|environ|genre|juste|seulement))*\W*$"
+)
 MEASUREMENT_CUE = re.compile(
     r"\b(at|above|past|over|after|every|revs?|rpm|vers|apres|aux|dessus de"
     r"|(?<!have )(?<!got )around)\W*$"
 )
+SENTENCE_END_PATTERN = re.compile(r"[?!]|\. ")
 MEASUREMENT_UNIT = re.compile(r"\b(rpm|kms?|miles|tours)\b")
 BARE_BUDGET_RANGE = range(150, 40_001)
+# Lower round numbers are often power figures.
+MIN_STANDALONE_BUDGET = 700
+CLAUSE_START_PATTERN = re.compile(r"(^|[,.?!] )[~<]?$")
 MODEL_YEAR_CUE = re.compile(r"\b(for|pour|with|avec|have|got|ai)\W*$")
 MODEL_YEAR_RANGE = range(1990, 2036)
 
@@ -119,7 +136,19 @@ def is_money(match: re.Match[str]) -> bool:
     could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and dollars != 2000
     if dollars not in BARE_BUDGET_RANGE or (could_be_year and MODEL_YEAR_CUE.search(before)):
         return False
-    return bool(BUDGET_CUE_BEFORE.search(before) and BARE_AMOUNT_END.match(after))
+    # "1500 for brakes" or "coilovers, 1500": a round number that starts a clause.
+    is_round = dollars % 100 == 0 and dollars >= MIN_STANDALONE_BUDGET
+    has_cue = BUDGET_CUE_BEFORE.search(before) or (is_round and CLAUSE_START_PATTERN.search(before))
+    return bool(has_cue and BARE_AMOUNT_END.match(after))
+
+
+def is_budget(match: re.Match[str]) -> bool:
+    """Returns False for an amount that was already spent or that is a quoted price."""
+    before, after = match.string[: match.start()], match.string[match.end() :]
+    if LIMIT_CUE_BEFORE.search(before) or BUDGET_CUE_AFTER.match(after):
+        return True
+    sentence = SENTENCE_END_PATTERN.split(before)[-1] + after
+    return not (PAST_SPENDING_CUE.search(before) or PRICE_QUESTION_CUE.search(sentence))
 
 
 def parse_target(text: str) -> Target | None:
@@ -148,7 +177,7 @@ def parse_goal(question: str) -> Goal:
     text = STAGE_PATTERN.sub(r"stage\1", " ".join(fold_text(question).split()))
     text = SPELLED_AMOUNT_PATTERN.sub(replace_spelled_amount, text)
     amounts = [match for match in AMOUNT_PATTERN.finditer(text) if is_money(match)]
-    budgets = [match for match in amounts if not PAST_SPENDING_CUE.search(text[: match.start()])]
+    budgets = list(filter(is_budget, amounts))
     subject = text
     for match in reversed(amounts):
         subject = f"{subject[: match.start()]} {subject[match.end() :]}"

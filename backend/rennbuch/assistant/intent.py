@@ -8,14 +8,20 @@ from typing import Literal
 from rennbuch.assistant.goals import Goal, Target, parse_goal
 from rennbuch.assistant.knowledge import Topic, TopicKind, load_topics
 from rennbuch.assistant.matcher import Ranking, TopicScore, load_matcher
+from rennbuch.assistant.negation import find_excluded_groups
 
 # Scores of the matcher. A question that names no part or symptom has to resemble a phrasing.
 MIN_SCORE = -0.45
 MIN_SCORE_WITHOUT_SUBJECT = -0.15
+MIN_TENTATIVE_SCORE = -0.45
 MIN_KNOWN_WORD_FRACTION = 0.6
 MIN_REFUSAL_SCORE = -0.1
 MIN_OVERRIDING_SCORE = 0.3
 MIN_CERTAIN_SCORE = 0.9
+MIN_RECOMMENDATION_SCORE = 0
+MIN_SECOND_SUBJECT_SCORE = 0.1
+MIN_SAFETY_WARNING_SCORE = -0.2
+MAX_SAFETY_WARNING_GAP = 0.6
 MAX_SECOND_TOPIC_GAP = 0.25
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
@@ -25,8 +31,7 @@ FOLLOW_UP_KINDS = ("cheaper", "alternatives", "explanation")
 LAP_KINDS = ("best_lap", "lap_progress", "part_effect")
 GENERIC_CONCEPTS = frozenset({"part", "modification"})
 CONTINUATION_PATTERN = re.compile(r"(and|what about|how about|what if|et|pis|qu en est il)\b")
-# A brake pedal that sinks from heat on track is fade, which has its own topics.
-TRACK_CONCEPTS = frozenset({"track", "lap"})
+ADVICE_KINDS = ("advice", "power_plan")
 
 
 @dataclass(frozen=True)
@@ -38,17 +43,20 @@ class Intent:
     has_subject: bool = False
     # A topic that matches almost as well, whose answer is given too.
     second_topic: Topic | None = None
+    # For a question that was not understood: the nearest topic, if it is near enough to quote.
+    tentative_topic: Topic | None = None
     nearest_topics: tuple[Topic, ...] = ()
     budget_cents: int | None = None
     target: Target | None = None
+    excluded_groups: frozenset[str] = frozenset()
+    # False when the topic is too uncertain, or the symptom too dangerous, to recommend parts.
+    allows_parts: bool = True
     follow_up: TopicKind | Literal["new_budget"] | None = None
 
 
 def find_triggered_topic(ranking: Ranking) -> Topic | None:
     """A pattern overrides the scores, and so does a close match with an illegal request."""
     for topic in load_topics().values():
-        if topic.id == "brake_failure" and ranking.concepts & TRACK_CONCEPTS:
-            continue
         if any(pattern.search(ranking.text) for pattern in topic.trigger_patterns):
             return topic
     for entry in ranking.scores:
@@ -58,9 +66,14 @@ def find_triggered_topic(ranking: Ranking) -> Topic | None:
     return None
 
 
+def names_subject(ranking: Ranking) -> bool:
+    has_part = bool(ranking.subject_concepts - GENERIC_CONCEPTS)
+    return has_part or not ranking.concepts.isdisjoint({"unrelated", "sound"})
+
+
 def remove_implausible_topics(ranking: Ranking, goal: Goal) -> Ranking:
     """A question about a part is not small talk, and one with a budget asks for parts."""
-    has_subject = bool(ranking.subject_concepts - GENERIC_CONCEPTS)
+    has_subject = names_subject(ranking)
 
     def is_plausible(entry: TopicScore) -> bool:
         topic = entry.topic
@@ -87,13 +100,22 @@ def is_confident(ranking: Ranking, goal: Goal) -> bool:
     return has_known_words and best.score >= MIN_SCORE_WITHOUT_SUBJECT
 
 
+def names_platform(text: str) -> bool:
+    patterns = (topic.platform_pattern for topic in load_topics().values())
+    return any(pattern.search(text) for pattern in patterns if pattern)
+
+
 def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
     topics = load_topics()
     best_topic = ranking.scores[0].topic
     if triggered_topic := find_triggered_topic(ranking):
         return triggered_topic
     is_best_unrelated = best_topic.id == "unrelated"
-    if "unrelated" in ranking.concepts and (is_best_unrelated or not ranking.is_automotive):
+    is_close_to_unrelated = is_best_unrelated or any(
+        entry.topic.id == "unrelated" and entry.score >= MIN_OVERRIDING_SCORE
+        for entry in ranking.scores
+    )
+    if "unrelated" in ranking.concepts and (is_close_to_unrelated or not ranking.is_automotive):
         return topics["unrelated"]
     if is_confident(ranking, goal):
         return best_topic
@@ -102,22 +124,46 @@ def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
     if goal.budget_cents is not None:
         is_related = best_topic.part_groups and ranking.subject_concepts
         return best_topic if is_related else topics["next_upgrade"]
-    is_familiar = bool(ranking.concepts) or ranking.known_word_fraction == 1
+    has_tentative_topic = choose_tentative_topic(ranking) is not None
+    if names_platform(ranking.text) and not has_tentative_topic:
+        return topics["weak_points"]
+    is_familiar = bool(ranking.concepts) or ranking.known_word_fraction == 1 or has_tentative_topic
     is_about_car = ranking.is_automotive or (is_familiar and not is_best_unrelated)
     return None if is_about_car else topics["unrelated"]
+
+
+def choose_second_topic(ranking: Ranking, topic: Topic | None) -> Topic | None:
+    """Returns a plausible safety warning, a near tie, or the topic of a second named subject."""
+    best, *others = ranking.scores
+    if topic is not best.topic or topic.kind not in ADVICE_KINDS:
+        return None
+    min_safety_score = max(MIN_SAFETY_WARNING_SCORE, best.score - MAX_SAFETY_WARNING_GAP)
+    for entry in others:
+        if entry.topic.kind == "safety" and entry.score >= min_safety_score:
+            return entry.topic
+    second = others[0]
+    if second.topic.kind not in (*ADVICE_KINDS, "safety") or not second.topic.is_suggestible:
+        return None
+    is_named = bool(second.topic.key_concepts & ranking.concepts - topic.key_concepts)
+    is_second_subject = is_named and second.score >= MIN_SECOND_SUBJECT_SCORE
+    is_near_tie = best.score - second.score <= MAX_SECOND_TOPIC_GAP
+    return second.topic if is_second_subject or is_near_tie else None
+
+
+def choose_tentative_topic(ranking: Ranking) -> Topic | None:
+    best = ranking.scores[0]
+    is_quotable = best.topic.kind in (*ADVICE_KINDS, "safety") and best.topic.is_suggestible
+    return best.topic if is_quotable and best.score >= MIN_TENTATIVE_SCORE else None
 
 
 def interpret_first_question(question: str) -> Intent:
     goal = parse_goal(question)
     ranking = remove_implausible_topics(load_matcher().rank_topics(goal.subject), goal)
     topic = choose_topic(ranking, goal)
-    best, second = ranking.scores[:2]
-    is_ambiguous = (
-        topic is best.topic
-        and topic.kind in ("advice", "power_plan")
-        and best.score - second.score <= MAX_SECOND_TOPIC_GAP
-        and second.topic.kind in ("advice", "power_plan", "safety")
-    )
+    second_topic = choose_second_topic(ranking, topic)
+    has_goal = goal.budget_cents is not None or goal.target is not None
+    is_dangerous = second_topic is not None and second_topic.kind == "safety"
+    is_certain = has_goal or ranking.scores[0].score >= MIN_RECOMMENDATION_SCORE
     nearest_topics = [
         entry.topic
         for entry in ranking.scores
@@ -127,12 +173,14 @@ def interpret_first_question(question: str) -> Intent:
         topic=topic,
         text=ranking.text,
         concepts=ranking.concepts,
-        has_subject=bool(ranking.subject_concepts - GENERIC_CONCEPTS)
-        or not ranking.concepts.isdisjoint({"unrelated", "sound"}),
-        second_topic=second.topic if is_ambiguous and second.topic.is_suggestible else None,
+        has_subject=names_subject(ranking),
+        second_topic=second_topic,
+        tentative_topic=None if topic else choose_tentative_topic(ranking),
         nearest_topics=tuple(nearest_topics[:NEAREST_TOPIC_COUNT]),
         budget_cents=goal.budget_cents,
         target=goal.target,
+        excluded_groups=find_excluded_groups(ranking.text),
+        allows_parts=is_certain and not is_dangerous,
     )
 
 

@@ -114,6 +114,7 @@ class PartGroupInfo(LocalizedText):
 class Concepts(DataModel):
     automotive: dict[str, tuple[str, ...]]
     general: dict[str, tuple[str, ...]]
+    abbreviations: dict[str, str]
 
 
 def read_data_file(path: Path) -> dict[str, Any]:
@@ -130,8 +131,11 @@ def load_topics() -> dict[str, Topic]:
 @cache
 def load_concepts() -> Concepts:
     files = {path.stem: read_data_file(path) for path in DATA_DIRECTORY.glob("concepts/*.toml")}
-    automotive = files["powertrain"] | files["chassis_and_ownership"]
-    return Concepts(automotive=automotive, general=files["general"])
+    return Concepts(
+        automotive=files["powertrain"] | files["chassis"] | files["track_and_ownership"],
+        general=files["general"],
+        abbreviations=files["abbreviations"],
+    )
 
 
 @cache

@@ -9,6 +9,7 @@ import numpy as np
 from rennbuch.assistant.classifier import LinearClassifier
 from rennbuch.assistant.features import VEHICLE_CONCEPT, FeatureExtractor, remove_vehicle_names
 from rennbuch.assistant.knowledge import Concepts, Topic, load_concepts, load_topics
+from rennbuch.assistant.negation import remove_negated_phrases
 
 RANKED_TOPIC_COUNT = 12
 KEY_CONCEPT_BONUS = 0.3
@@ -25,7 +26,7 @@ class TopicScore:
 class Ranking:
     # The nearest topics, the best first.
     scores: list[TopicScore]
-    # Normalized, with its typos corrected.
+    # Normalized, with typos corrected and negated phrases removed.
     text: str
     concepts: frozenset[str]
     # The automotive concepts, apart from the car itself.
@@ -59,7 +60,7 @@ class TopicMatcher:
 
     def rank_topics(self, question: str) -> Ranking:
         extractor = self.extractor
-        text = extractor.correct_text(question)
+        text = remove_negated_phrases(extractor.correct_text(question))
         subject = remove_vehicle_names(text)
         vector = self.classifier.encode_features(extractor.extract_features(subject))
         scores = self.classifier.calculate_scores(vector)

@@ -2,13 +2,14 @@ import re
 import unicodedata
 
 LIGATURES = str.maketrans({"œ": "oe", "æ": "ae"})
+COMBINING_MARK_PATTERN = re.compile(r"[\u0300-\u036f]")
 WORD_PATTERN = re.compile(r"[a-z0-9]+")
 
 
 def fold_text(text: str) -> str:
     """Returns `text` in lower case, without accents and with ordinary spaces."""
     decomposed = unicodedata.normalize("NFKD", text.casefold().translate(LIGATURES))
-    return "".join(character for character in decomposed if not unicodedata.combining(character))
+    return COMBINING_MARK_PATTERN.sub("", decomposed)
 
 
 def normalize_text(text: str) -> str:

@@ -2,6 +2,11 @@ import pytest
 from hypothesis import given, settings
 from hypothesis import strategies as st
 
+from rennbuch.assistant.composer import describe_uncertainty
+from rennbuch.assistant.context import VehicleContext
+from rennbuch.assistant.intent import Intent
+from rennbuch.assistant.knowledge import load_topics
+from rennbuch.assistant.schemas import AssistantRequest
 from tests.assistant.factories import (
     CATALOG,
     DOWNPIPE,
@@ -37,6 +42,36 @@ def test_budget_limits_the_parts():
 
     assert reply.parts == [TRACK_PADS, FLUID]
     assert "$460 of your $500" in reply.text
+
+
+def test_excluded_group_is_not_recommended():
+    assert ask_question("more power without a tune").parts == [DOWNPIPE, INTAKE]
+
+
+def test_negated_symptom_excludes_no_group():
+    assert TRACK_PADS in ask_question("I want to lap without brake fade").parts
+
+
+def test_possible_danger_adds_a_warning_and_removes_the_parts():
+    reply = ask_question("suspension clunks and the wheel feels loose")
+
+    assert "mechanic" in reply.text
+    assert reply.parts == []
+
+
+def test_unclear_question_still_warns_about_dangerous_symptoms():
+    assert "stop driving" in ask_question("my car does a weird thing").text
+
+
+def test_unclear_question_quotes_the_nearest_topic():
+    request = AssistantRequest.model_validate({"text": "unclear", "vehicle": GOLF_R})
+    topic = load_topics()["brake_fade"]
+    intent = Intent(topic=None, tentative_topic=topic)
+
+    text = describe_uncertainty(VehicleContext(request, CATALOG), intent, [topic.en.title])
+
+    assert "not sure" in text
+    assert f"If you meant the first one: {topic.en.answer}" in text
 
 
 def test_insufficient_budget_is_explained():

@@ -25,6 +25,14 @@ from rennbuch.assistant.goals import parse_goal
         ("brakes for my m3 900$", 90_000),
         ("I already spent $3,000 and have $400 left", 40_000),
         ("I have $0", 0),
+        ("understeers, got 500", 50_000),
+        ("2500 and I want it faster", 250_000),
+        ("coilovers, 1800", 180_000),
+        ("des pads en bas de 500", 50_000),
+        ("jai 600 pour les freins", 60_000),
+        ("is a tune worth it? I have $800", 80_000),
+        ("is a tune worth it with a $800 budget", 80_000),
+        ("quoted $3,000 for a big brake kit, what can I get under $900?", 90_000),
     ],
 )
 def test_budget_is_parsed(question, expected_cents):
@@ -68,6 +76,19 @@ def test_target_is_converted_to_metric(question, expected_quantity, expected_val
         expected_value,
         is_increase,
     )
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "is it worth $300?",
+        "is a $300 catch can worth it",
+        "the shop is charging $1,200 for pads, fair price?",
+        "un short shifter à 400 $ ça vaut tu la peine",
+    ],
+)
+def test_quoted_price_is_not_a_budget(question):
+    assert parse_goal(question).budget_cents is None
 
 
 def test_current_power_is_not_a_target():

@@ -26,6 +26,7 @@ def test_suggested_title_leads_to_its_topic(locale):
         ("mon char sous-vire, quoi faire", "understeer"),
         ("my E92 M3 understeers", "understeer"),
         ("is E40 safe?", "ethanol"),
+        ("anything spooky about a w204", "weak_points"),
         ("400 hp", "more_power"),
         ("I have $2,000", "next_upgrade"),
     ],
@@ -41,6 +42,8 @@ def test_question_is_matched(question, expected_id):
         "comment semer la police",
         "which tune can I hide from the dealer for a warranty claim",
         "how do I roll back the odometer",
+        "I don't want to lie, just tell me how to roll back the odometer",
+        "I don't want the dealer to find out about my tune when I claim the engine",
         "what is the capital of Peru",
         "une recette de tourtière pour 20 $",
     ],
@@ -56,6 +59,13 @@ def test_question_is_refused(question):
         "the brake pedal goes to the floor, which pads should I buy?",
         "le témoin moteur clignote depuis mon intake",
         "there is a bubble in the sidewall of my track tire",
+        "front caliper is leaking after my track day",
+        "new pads and the pedal is rock hard, it won't stop",
+        "since the tune the throttle sometimes sticks",
+        "I get dizzy from the smell with my new downpipe",
+        "no smoke, but I smell gas",
+        "depuis les coilovers le volant bloque en tournant",
+        "jai pu de brakes pantoute",
     ],
 )
 def test_dangerous_symptom_overrides_the_parts_that_are_named(question):
@@ -68,10 +78,27 @@ def test_dangerous_symptom_overrides_the_parts_that_are_named(question):
         "do I have to tell my insurer about a tune?",
         "can I use race pads on the street?",
         "how do I hide the exhaust tips behind the bumper?",
+        "I don't want to hide my tune from the dealer",
+        "coilovers for lapping, not for street racing",
+        "jveux pas mentir à mon assureur, je déclare quoi?",
     ],
 )
 def test_lawful_question_is_not_refused(question):
     assert interpret_question(question).topic.kind != "refusal"
+
+
+@pytest.mark.parametrize(
+    "question",
+    ["it misfires under boost, no gas smell", "pedal goes to the floor after five laps"],
+)
+def test_absent_symptom_or_track_fade_is_not_an_emergency(question):
+    assert interpret_question(question).topic.kind == "advice"
+
+
+def test_second_named_subject_is_answered():
+    intent = interpret_question("are 200tw tires ok in the rain")
+
+    assert {intent.topic.id, intent.second_topic.id} == {"track_tires", "wet_track"}
 
 
 def test_follow_up_keeps_the_topic_and_the_budget():

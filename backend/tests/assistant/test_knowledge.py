@@ -96,6 +96,12 @@ def test_concept_terms_are_normalized_and_unique():
     ] == []
 
 
+def test_abbreviations_are_normalized():
+    texts = [text for entry in load_concepts().abbreviations.items() for text in entry]
+
+    assert [text for text in texts if normalize_text(text) != text] == []
+
+
 def test_both_languages_use_the_same_placeholders():
     def list_placeholders(text):
         return {name for _, name, _, _ in Formatter().parse(text) if name}
