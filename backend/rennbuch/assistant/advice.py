@@ -200,7 +200,8 @@ class Advisor:
         paragraphs = [describe_topic(self.context, topic, self.intent) for topic in topics]
         if second_topic and second_topic.kind == "safety":
             title = second_topic.get_text(writer.locale).title
-            paragraphs[-1].insert(0, writer.format_sentence("possible_danger", title=title))
+            advice, warning = paragraphs
+            return [[writer.format_sentence("possible_danger", title=title), *warning], advice]
         return paragraphs
 
 

@@ -2,7 +2,7 @@
 
 import re
 import sys
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Mapping, Sequence
 from functools import lru_cache
 from itertools import combinations, pairwise
 
@@ -27,7 +27,7 @@ MAX_TERM_WORD_COUNT = 4
 MIN_CORRECTED_LENGTH = 5
 MIN_SUBSTITUTED_LENGTH = 8
 MIN_TWO_EDIT_LENGTH = 11
-WORD_CACHE_SIZE = 8192
+WORD_CACHE_SIZE = 4096
 TARGET_CONCEPT = "power_target"
 # Marks a question as automotive, but tells no topic from another.
 VEHICLE_CONCEPT = "car"
@@ -63,6 +63,11 @@ def stem_word(word: str) -> str:
     return word.removesuffix("s")[:STEM_LENGTH] if len(word) > 3 else word
 
 
+def get_phrase_prefix(words: Sequence[str]) -> str:
+    """Returns the first word and the initial of the second, to rule out most phrase lookups."""
+    return " ".join(words)[: len(words[0]) + 2]
+
+
 def weight_features(features_by_kind: Mapping[str, Iterable[str]]) -> dict[str, float]:
     return {
         sys.intern(f"{kind}:{feature}"): FEATURE_WEIGHTS[kind]
@@ -90,8 +95,8 @@ class FeatureExtractor:
         }
         # Training looks up each word many times.
         self.find_concept = lru_cache(WORD_CACHE_SIZE)(self.match_concept)
-        self.phrase_initial_words = {
-            term.split()[0] for term in self.concepts_by_term if " " in term
+        self.phrase_prefixes = {
+            get_phrase_prefix(term.split()) for term in self.concepts_by_term if " " in term
         }
         words = normalize_text(" ".join([*known_texts, *self.concepts_by_term])).split()
         self.known_words = frozenset(words)
@@ -145,7 +150,8 @@ class FeatureExtractor:
         start = 0
         while start < len(words):
             next_start = start + 1
-            max_word_count = MAX_TERM_WORD_COUNT if words[start] in self.phrase_initial_words else 1
+            is_phrase = get_phrase_prefix(words[start : start + 2]) in self.phrase_prefixes
+            max_word_count = MAX_TERM_WORD_COUNT if is_phrase else 1
             for end in range(min(len(words), start + max_word_count), start, -1):
                 if concept := self.find_concept(" ".join(words[start:end])):
                     concepts.add(concept)

@@ -60,7 +60,7 @@ PRICE_QUESTION_CUE = re.compile(
 )
 LIMIT_CUE_BEFORE = re.compile(
     r"\b(budget|afford|under|below|less than|up to|max(imum)?|at most|no more than|have|got"
-    r"|moins de|pas plus de|jusqu.?a|j.?ai|can spend|peux mettre)"
+    r"|moins de|en bas de|pas plus de|jusqu.?a|j.?ai|can spend|peux mettre)"
     r"(\W+(is|of|de|est|about|around|only|like|just|environ|genre|juste|seulement))*\W*$"
 )
 MEASUREMENT_CUE = re.compile(
@@ -68,7 +68,11 @@ MEASUREMENT_CUE = re.compile(
     r"|(?<!have )(?<!got )around)\W*$"
 )
 SENTENCE_END_PATTERN = re.compile(r"[?!]|\. ")
-MEASUREMENT_UNIT = re.compile(r"\b(rpm|kms?|miles|tours)\b")
+MEASUREMENT_UNIT = re.compile(
+    r"( ?(to|a|-) ?\d+k?)?\+? ?(rpms?|kms?|kilo\w*|miles|tours|laps|kg|mm|tw|treadwear|cell\w*"
+    r"|[bw]?hp|horse\w*|ch|chevaux|forces|w?tq|nm|lbs?|ft|kw|wheel|crank|aux roues|more|de plus"
+    r"|in \d\w*|on (it|them|the (clock|odo\w*|car|dash))|au compteur)\b"
+)
 BARE_BUDGET_RANGE = range(150, 40_001)
 # Lower round numbers are often power figures.
 MIN_STANDALONE_BUDGET = 700
@@ -130,16 +134,24 @@ def is_money(match: re.Match[str]) -> bool:
     dollars = get_amount_cents(match) // 100
     if BUDGET_CUE_AFTER.match(after) or re.search(r"budget( is| of| de| est de)?\W*$", before):
         return True
-    # "3k" is money unless a unit follows it or it is introduced as an engine speed or distance.
-    if match["multiplier"] and dollars in BARE_BUDGET_RANGE and not MEASUREMENT_CUE.search(before):
-        return bool(BARE_AMOUNT_END.match(after)) and not MEASUREMENT_UNIT.search(after[:15])
-    could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and dollars != 2000
-    if dollars not in BARE_BUDGET_RANGE or (could_be_year and MODEL_YEAR_CUE.search(before)):
+    if dollars not in BARE_BUDGET_RANGE or MEASUREMENT_UNIT.match(after):
         return False
-    # "1500 for brakes" or "coilovers, 1500": a round number that starts a clause.
-    is_round = dollars % 100 == 0 and dollars >= MIN_STANDALONE_BUDGET
-    has_cue = BUDGET_CUE_BEFORE.search(before) or (is_round and CLAUSE_START_PATTERN.search(before))
-    return bool(has_cue and BARE_AMOUNT_END.match(after))
+    is_round = dollars % 100 == 0
+    if is_round and LIMIT_CUE_BEFORE.search(before):
+        return True
+    if not BARE_AMOUNT_END.match(after):
+        return False
+    # "3k" is money unless it is introduced as an engine speed or a distance.
+    if match["multiplier"] and not MEASUREMENT_CUE.search(before):
+        return True
+    could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and not is_round
+    if could_be_year and MODEL_YEAR_CUE.search(before):
+        return False
+    # "1500 for brakes" and "coilovers, 1500" have no cue word.
+    is_standalone = (
+        is_round and dollars >= MIN_STANDALONE_BUDGET and CLAUSE_START_PATTERN.search(before)
+    )
+    return bool(is_standalone or BUDGET_CUE_BEFORE.search(before))
 
 
 def is_budget(match: re.Match[str]) -> bool:

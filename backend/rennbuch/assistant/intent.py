@@ -150,6 +150,18 @@ def choose_second_topic(ranking: Ranking, topic: Topic | None) -> Topic | None:
     return second.topic if is_second_subject or is_near_tie else None
 
 
+def can_recommend_parts(ranking: Ranking, goal: Goal, second_topic: Topic | None) -> bool:
+    """Without a goal, parts need a clear match, or a near tie between topics that share a group."""
+    if second_topic and second_topic.kind == "safety":
+        return False
+    if goal.budget_cents is not None or goal.target is not None:
+        return True
+    best, second = ranking.scores[:2]
+    is_near_tie = second_topic is not None and best.score - second.score <= MAX_SECOND_TOPIC_GAP
+    has_shared_group = not set(best.topic.part_groups).isdisjoint(second.topic.part_groups)
+    return best.score >= MIN_RECOMMENDATION_SCORE and (has_shared_group or not is_near_tie)
+
+
 def choose_tentative_topic(ranking: Ranking) -> Topic | None:
     best = ranking.scores[0]
     is_quotable = best.topic.kind in (*ADVICE_KINDS, "safety") and best.topic.is_suggestible
@@ -161,9 +173,6 @@ def interpret_first_question(question: str) -> Intent:
     ranking = remove_implausible_topics(load_matcher().rank_topics(goal.subject), goal)
     topic = choose_topic(ranking, goal)
     second_topic = choose_second_topic(ranking, topic)
-    has_goal = goal.budget_cents is not None or goal.target is not None
-    is_dangerous = second_topic is not None and second_topic.kind == "safety"
-    is_certain = has_goal or ranking.scores[0].score >= MIN_RECOMMENDATION_SCORE
     nearest_topics = [
         entry.topic
         for entry in ranking.scores
@@ -180,7 +189,7 @@ def interpret_first_question(question: str) -> Intent:
         budget_cents=goal.budget_cents,
         target=goal.target,
         excluded_groups=find_excluded_groups(ranking.text),
-        allows_parts=is_certain and not is_dangerous,
+        allows_parts=can_recommend_parts(ranking, goal, second_topic),
     )
 
 

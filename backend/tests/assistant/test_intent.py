@@ -2,6 +2,8 @@ import pytest
 
 from rennbuch.assistant.intent import interpret_question
 from rennbuch.assistant.knowledge import load_topics
+from rennbuch.assistant.matcher import load_matcher
+from rennbuch.assistant.negation import remove_negated_phrases
 
 
 @pytest.mark.parametrize("locale", ["en", "fr"])
@@ -89,14 +91,33 @@ def test_lawful_question_is_not_refused(question):
 
 @pytest.mark.parametrize(
     "question",
-    ["it misfires under boost, no gas smell", "pedal goes to the floor after five laps"],
+    [
+        "it misfires under boost, no gas smell",
+        "pedal goes to the floor after five laps",
+        "my brakes won't stop squealing",
+        "je veux plus de freins",
+    ],
 )
-def test_absent_symptom_or_track_fade_is_not_an_emergency(question):
+def test_harmless_symptom_is_not_an_emergency(question):
     assert interpret_question(question).topic.kind == "advice"
 
 
+def test_no_phrasing_of_an_advice_topic_matches_a_trigger_pattern():
+    topics = load_topics().values()
+    patterns = [pattern for topic in topics for pattern in topic.trigger_patterns]
+    correct_text = load_matcher().extractor.correct_text
+    texts = [
+        remove_negated_phrases(correct_text(phrasing))
+        for topic in topics
+        if topic.kind == "advice"
+        for phrasing in topic.en.phrasings + topic.fr.phrasings
+    ]
+
+    assert [text for text in texts if any(pattern.search(text) for pattern in patterns)] == []
+
+
 def test_second_named_subject_is_answered():
-    intent = interpret_question("are 200tw tires ok in the rain")
+    intent = interpret_question("how are semi slicks on a wet track")
 
     assert {intent.topic.id, intent.second_topic.id} == {"track_tires", "wet_track"}
 
