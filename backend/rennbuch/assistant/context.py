@@ -11,8 +11,8 @@ from rennbuch.assistant.writer import Writer
 from rennbuch.catalog.service import FittingPart
 from rennbuch.schemas import Locale
 from rennbuch.sync.records import BuildPartData, PartState, VehicleData
+from rennbuch.vehicles.build import Build
 from rennbuch.vehicles.trims import Trim, find_trims_by_fitment_key, load_trims
-from rennbuch.web_garage.build import Build
 
 # From this gain over stock, the factory brakes are worth a remark.
 SIGNIFICANT_POWER_GAIN_FRACTION = 0.1
@@ -75,7 +75,7 @@ class VehicleContext:
         self.fitting_parts = fitting_parts
         self.fitting_parts_by_id = {str(part.id): part for part in fitting_parts}
         self.writer = Writer(request.locale, request.display_units)
-        self.build = Build("", request.vehicle, list(request.parts), has_photo=False)
+        self.build = Build(request.vehicle, list(request.parts))
         self.trims = find_trims(request.vehicle)
         self.listed_parts = [
             describe_listed_part(

@@ -33,19 +33,21 @@ SPELLED_AMOUNT_PATTERN = re.compile(
 STAGE_PATTERN = re.compile(r"\b(?:stage|stg) ([123])\b")
 NUMBER = (
     r"(?<![\w.,])(?P<integer>[1-9]\d{1,2}(?:[ ,.']\d{3})|[1-9](?:[ ,.']\d{3}){1,2}|\d{1,7})"
-    r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d)(?P<multiplier> ?(?:k|grand|thousand|mille)\b)?"
+    r"(?:[.,](?P<fraction>\d{1,2}))?(?!\d)(?P<multiplier> ?(?:k|grand|thousand|mille)(?:ish)?\b)?"
 )
 CURRENCY = r"\$|(?:dollars?|bucks|cad|piasses?|piastres?|balles)\b"
 AMOUNT_PATTERN = re.compile(rf"(?P<prefix>\$ ?)?{NUMBER}(?P<suffix> ?(?:{CURRENCY}))?")
-# A bare number is money only next to one of these words.
+# A bare number below MIN_UNMARKED_BUDGET needs a cue such as one of these.
 BUDGET_CUE_BEFORE = re.compile(
     r"\b(budget|spend|afford|under|below|less than|up to|max(imum)?|at most|no more than|i have"
-    r"|got|have|with|w|for|sub|within|cap|limit|moins de|en (bas|dessous) de|sous( les)?"
-    r"|pas plus (de|que)|jusqu.?a|j.?ai|reste|avec|pour|depenser|mettre)"
+    r"|got|have|can do|budget.s|go over|with|w|for|sub|within|cap|limit|moins de"
+    r"|en (bas|dessous) de|sous( les)?|pas plus (de|que)|jusqu.?a|j.?ai|reste|avec|pour|depenser"
+    r"|mettre)"
     r"(\W+(is|of|de|est|d|about|around|only|like|just|environ|genre|juste|seulement|max\w*))*\W*$"
 )
 BUDGET_CUE_AFTER = re.compile(
     r"\W*(budget|to (spend|play|blow|burn|throw|work with|put)|max(imum)?\b|tops|or less|all in"
+    r"|cap\b|limit\b|ceiling|de limite"
     r"|saved|ou moins|(a|pour) (depenser|mettre|investir)|de (budget|cote|lousse)|(gros|au) max)"
 )
 BARE_AMOUNT_END = re.compile(
@@ -64,20 +66,26 @@ LIMIT_CUE_BEFORE = re.compile(
     r"(\W+(is|of|de|est|about|around|only|like|just|environ|genre|juste|seulement))*\W*$"
 )
 MEASUREMENT_CUE = re.compile(
-    r"\b(at|above|past|over|after|every|revs?|rpm|vers|apres|aux|dessus de"
-    r"|(?<!have )(?<!got )around)\W*$"
+    r"\b(at|above|past|(?<!go )over|after|every|per|revs?|rpm|redline|idles?|hit|oci|my|an?|vers"
+    r"|apres|aux?|dessus de|haut de|mon|ma|une?)\W*$"
 )
 SENTENCE_END_PATTERN = re.compile(r"[?!]|\. ")
 MEASUREMENT_UNIT = re.compile(
-    r"( ?(to|a|-) ?\d+k?)?\+? ?(rpms?|kms?|kilo\w*|miles|tours|laps|kg|mm|tw|treadwear|cell\w*"
-    r"|[bw]?hp|horse\w*|ch|chevaux|forces|w?tq|nm|lbs?|ft|kw|wheel|crank|aux roues|more|de plus"
-    r"|in \d\w*|on (it|them|the (clock|odo\w*|car|dash))|au compteur)\b"
+    r"( ?(to|a|or|ou|-) ?\d+k?)?\+? ?(rpms?|kms?|kilo\w*|miles|tours|laps|kg|mm|tw|treadwear"
+    r"|[bw]?hp|horse\w*|ch|chevaux|forces|w?tq|nm|lbs?|ft|kw|wheel|crank|aux roues|cell\w*"
+    r"|^x?[id]|in \d\w*|on (it|them|the (clock|odo\w*|dash))|au compteur|oil changes?)\b"
 )
-BARE_BUDGET_RANGE = range(150, 40_001)
-# Lower round numbers are often power figures.
-MIN_STANDALONE_BUDGET = 700
-CLAUSE_START_PATTERN = re.compile(r"(^|[,.?!] )[~<]?$")
-MODEL_YEAR_CUE = re.compile(r"\b(for|pour|with|avec|have|got|ai)\W*$")
+BARE_BUDGET_RANGE = range(200, 20_001)
+ROUND_AMOUNT_STEP = 50
+# From this amount on, a round number without a unit is money unless a cue says otherwise.
+MIN_UNMARKED_BUDGET = 700
+MIN_ENGINE_SPEED = 2000
+ENGINE_SPEED_CUE = re.compile(
+    r"\b(lag\w*|boost|drones?|misfir\w+|stumbl\w+|hesit\w+|rattles?|buzz\w*|flat|dead|rates?)"
+    r"( \w+){0,3} (under|below|around|near|up to|from|en bas de|autour de|jusqu.?a) $"
+)
+POWER_CUE = re.compile(r"\b(power|[bw]?hp|torque|puissance|chevaux|couple|dyno|goal|target)\b")
+CLAUSE_START_PATTERN = re.compile(r"(^|[,.?!] )(~|<|around |about |genre |autour de )?$")
 MODEL_YEAR_RANGE = range(1990, 2036)
 
 POWER_UNITS = r"[bw]?hp|horse ?power|horses|ponies|chevaux|ch|cv|forces|kw"
@@ -128,6 +136,7 @@ def get_amount_cents(match: re.Match[str]) -> int:
 
 
 def is_money(match: re.Match[str]) -> bool:
+    """Tells an amount from an engine speed, a distance, a power figure, a year or a model name."""
     if match["prefix"] or match["suffix"] or "grand" in match[0]:
         return True
     before, after = match.string[: match.start()], match.string[match.end() :]
@@ -136,21 +145,18 @@ def is_money(match: re.Match[str]) -> bool:
         return True
     if dollars not in BARE_BUDGET_RANGE or MEASUREMENT_UNIT.match(after):
         return False
-    is_round = dollars % 100 == 0
-    if is_round and LIMIT_CUE_BEFORE.search(before):
-        return True
-    if not BARE_AMOUNT_END.match(after):
+    if dollars % ROUND_AMOUNT_STEP != 0:
+        is_model_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE
+        is_limit = LIMIT_CUE_BEFORE.search(before) and BARE_AMOUNT_END.match(after)
+        return bool(is_limit) and not is_model_year
+    if dollars >= MIN_ENGINE_SPEED and ENGINE_SPEED_CUE.search(before):
         return False
-    # "3k" is money unless it is introduced as an engine speed or a distance.
-    if match["multiplier"] and not MEASUREMENT_CUE.search(before):
+    if LIMIT_CUE_BEFORE.search(before):
         return True
-    could_be_year = match[0].isdigit() and dollars in MODEL_YEAR_RANGE and not is_round
-    if could_be_year and MODEL_YEAR_CUE.search(before):
-        return False
-    # "1500 for brakes" and "coilovers, 1500" have no cue word.
-    is_standalone = (
-        is_round and dollars >= MIN_STANDALONE_BUDGET and CLAUSE_START_PATTERN.search(before)
-    )
+    if dollars >= MIN_UNMARKED_BUDGET:
+        return not MEASUREMENT_CUE.search(before)
+    starts_clause = CLAUSE_START_PATTERN.search(before) and not POWER_CUE.search(match.string)
+    is_standalone = starts_clause and BARE_AMOUNT_END.match(after)
     return bool(is_standalone or BUDGET_CUE_BEFORE.search(before))
 
 

@@ -57,7 +57,7 @@ class Intent:
 def find_triggered_topic(ranking: Ranking) -> Topic | None:
     """A pattern overrides the scores, and so does a close match with an illegal request."""
     for topic in load_topics().values():
-        if any(pattern.search(ranking.text) for pattern in topic.trigger_patterns):
+        if topic.matches_trigger(ranking.text):
             return topic
     for entry in ranking.scores:
         is_illegal = entry.topic.kind == "refusal" and entry.topic.id != "unrelated"

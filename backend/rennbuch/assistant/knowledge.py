@@ -90,6 +90,7 @@ class Topic(DataModel):
     engine_pattern: re.Pattern[str] | None = None
     platform_pattern: re.Pattern[str] | None = None
     trigger_patterns: tuple[re.Pattern[str], ...] = ()
+    trigger_exception_pattern: re.Pattern[str] | None = None
     part_groups: tuple[str, ...] = ()
     preferred_names: dict[str, re.Pattern[str]] = {}
     attributes: tuple[AttributeKey, ...] = ()
@@ -101,6 +102,11 @@ class Topic(DataModel):
     def is_suggestible(self) -> bool:
         """Small talk and the weak points of one engine are answered only when asked about."""
         return self.kind != "small_talk" and self.engine_pattern is None
+
+    def matches_trigger(self, text: str) -> bool:
+        if self.trigger_exception_pattern and self.trigger_exception_pattern.search(text):
+            return False
+        return any(pattern.search(text) for pattern in self.trigger_patterns)
 
     def get_text(self, locale: Locale) -> TopicText:
         return self.fr if locale == "fr" else self.en

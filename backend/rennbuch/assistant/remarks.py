@@ -6,7 +6,7 @@ from rennbuch.assistant.candidates import Candidate
 from rennbuch.assistant.context import VehicleContext, list_occupied_groups
 from rennbuch.assistant.schemas import AssistantBuildPart
 from rennbuch.sync.records import PartState
-from rennbuch.web_garage.build import Build
+from rennbuch.vehicles.build import Build
 
 MAX_NAMED_PART_COUNT = 8
 

@@ -68,6 +68,10 @@ def test_question_is_refused(question):
         "no smoke, but I smell gas",
         "depuis les coilovers le volant bloque en tournant",
         "jai pu de brakes pantoute",
+        "soft pedal and a puddle in the driveway",
+        "the middle pedal does nothing",
+        "there is an egg on the side of my tire",
+        "le volant tourne dans le vide",
     ],
 )
 def test_dangerous_symptom_overrides_the_parts_that_are_named(question):
@@ -104,7 +108,6 @@ def test_harmless_symptom_is_not_an_emergency(question):
 
 def test_no_phrasing_of_an_advice_topic_matches_a_trigger_pattern():
     topics = load_topics().values()
-    patterns = [pattern for topic in topics for pattern in topic.trigger_patterns]
     correct_text = load_matcher().extractor.correct_text
     texts = [
         remove_negated_phrases(correct_text(phrasing))
@@ -113,7 +116,7 @@ def test_no_phrasing_of_an_advice_topic_matches_a_trigger_pattern():
         for phrasing in topic.en.phrasings + topic.fr.phrasings
     ]
 
-    assert [text for text in texts if any(pattern.search(text) for pattern in patterns)] == []
+    assert [text for text in texts if any(topic.matches_trigger(text) for topic in topics)] == []
 
 
 def test_second_named_subject_is_answered():
