@@ -1,7 +1,9 @@
 """Part images, stored as files in ATTACHMENT_DIRECTORY/catalog-images."""
 
 import hashlib
+from concurrent.futures import ProcessPoolExecutor
 from io import BytesIO
+from multiprocessing import get_context
 from pathlib import Path
 from uuid import uuid4
 
@@ -33,7 +35,9 @@ def get_image_directory() -> Path:
 
 def store_uploaded_image(content: bytes) -> str:
     """Stores a downscaled WebP copy without metadata, and returns its content-based file name."""
-    webp_content = _convert_to_webp(content)
+    # Decoding takes up to 100 MB, which a child process returns to the system when it exits.
+    with ProcessPoolExecutor(max_workers=1, mp_context=get_context("spawn")) as executor:
+        webp_content = executor.submit(_convert_to_webp, content).result()
     file_name = f"{hashlib.sha256(webp_content).hexdigest()[:32]}.webp"
     directory = get_image_directory()
     directory.mkdir(parents=True, exist_ok=True)
@@ -51,7 +55,7 @@ def _convert_to_webp(content: bytes) -> bytes:
         with Image.open(BytesIO(content), formats=["JPEG", "PNG", "WEBP"]) as image:
             if image.width * image.height > MAX_IMAGE_PIXEL_COUNT:
                 raise InvalidImageError(f"size={image.size} exceeds {MAX_IMAGE_PIXEL_COUNT=}")
-            # Decodes a JPEG at a fraction of its size, which bounds the process's memory.
+            # Decodes a JPEG at a fraction of its size.
             image.draft(None, STORED_IMAGE_SIZE)
             image.thumbnail(STORED_IMAGE_SIZE)
             ImageOps.exif_transpose(image).convert("RGBA").save(output, "WEBP", quality=85)
