@@ -13,7 +13,9 @@ const readSourceFile = (relativePath: string) =>
   readFile(require.resolve(`${SOURCE_DIRECTORY}/${relativePath}`))
 
 const writeIconFont = async (): Promise<void> => {
-  const allGlyphs = JSON.parse(String(await readSourceFile('glyphmaps/MaterialCommunityIcons.json')))
+  const allGlyphs = JSON.parse(
+    String(await readSourceFile('glyphmaps/MaterialCommunityIcons.json')),
+  )
   const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, allGlyphs[name]]))
   const font = await subsetFont(
     await readSourceFile('Fonts/MaterialCommunityIcons.ttf'),

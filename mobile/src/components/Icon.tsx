@@ -8,7 +8,11 @@ import iconGlyphs from '../../assets/generated/iconGlyphs.json'
 
 export type IconName = (typeof ICON_NAMES)[number]
 
-const IconSet = createIconSet(iconGlyphs, 'RennbuchIcons', require('../../assets/generated/icons.ttf'))
+const IconSet = createIconSet(
+  iconGlyphs,
+  'RennbuchIcons',
+  require('../../assets/generated/icons.ttf'),
+)
 
 export const ICON_FONT_ASSETS = IconSet.font
 
