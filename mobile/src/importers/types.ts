@@ -63,6 +63,7 @@ export type RowErrorCode =
   | 'invalidDate'
   | 'invalidNumber'
   | 'ambiguousNumber'
+  | 'ambiguousLabor'
   | 'invalidLapTime'
   | 'invalidConditions'
   | 'missingUnit'

@@ -14,6 +14,12 @@ import {
   NOTES_COLUMN_NAMES,
   VEHICLE_COLUMN_NAMES,
 } from '@/importers/tables/columns'
+import {
+  type LaborField,
+  matchLaborColumns,
+  parseHourlyRate,
+  parseHours,
+} from '@/importers/tables/labor'
 import { readRows, type RowReader } from '@/importers/tables/rowReader'
 import {
   findTypeByName,
@@ -45,14 +51,9 @@ export const SERVICE_COLUMN_NAMES = {
   fuelVolume: 'fuel consumed, gallons, litres, liters',
 }
 
-/** They are added up when a table has both and no total. */
-const SPLIT_COST_COLUMN_NAMES = {
-  partsCost: 'parts cost, cost of parts, parts, coût des pièces, pièces',
-  laborCost: `labor cost, labour cost, labor, labour, main-d'œuvre, main-d'oeuvre`,
-}
 const COST_FIELDS = ['cost', 'partsCost', 'laborCost'] as const
 
-export type ServiceField = keyof typeof SERVICE_COLUMN_NAMES | (typeof COST_FIELDS)[number]
+export type ServiceField = keyof typeof SERVICE_COLUMN_NAMES | 'partsCost' | LaborField
 
 type ServiceRowReader = RowReader<ServiceField>
 
@@ -70,7 +71,9 @@ const OTHER_MEANING_PATTERN = /\b(next|due|per|interval\w*|prochaine?|echeance|p
 
 export const matchServiceColumns = createColumnMatcher(SERVICE_COLUMN_NAMES)
 
-const matchSplitCostColumns = createColumnMatcher(SPLIT_COST_COLUMN_NAMES)
+const matchPartsColumn = createColumnMatcher({
+  partsCost: 'parts cost, cost of parts, parts, coût des pièces, pièces',
+})
 
 export const hasCost = (columns: Columns<ServiceField>): boolean =>
   COST_FIELDS.some((field) => columns[field])
@@ -89,12 +92,14 @@ export const matchServiceHeader: HeaderMatcher<ServiceField> = (cells) => {
       usedIndexes.push(index)
     }
   }
-  const { partsCost, laborCost } = matchSplitCostColumns(cells)
-  const hasTotal =
-    columns.cost && ![partsCost?.index, laborCost?.index].includes(columns.cost.index)
-  if (partsCost && laborCost && !hasTotal) {
+  // Parts and labor are added up when a table has both and no total.
+  const { partsCost } = matchPartsColumn(cells)
+  const laborColumns = matchLaborColumns(cells)
+  const laborIndexes = Object.values(laborColumns).map(({ index }) => index)
+  const hasTotal = columns.cost && ![partsCost?.index, ...laborIndexes].includes(columns.cost.index)
+  if (partsCost && laborIndexes.length > 0 && !hasTotal) {
     delete columns.cost
-    Object.assign(columns, { partsCost, laborCost })
+    Object.assign(columns, { partsCost }, laborColumns)
   }
   const { date, odometer, type, description } = columns
   return date && (hasCost(columns) || (odometer ?? type ?? description)) ? columns : null
@@ -104,9 +109,10 @@ const readAmount = (
   reader: ServiceRowReader,
   field: ServiceField,
   decimalSeparator: DecimalSeparator | null,
+  parseText = parseAmount,
 ): number | null => {
   if (reader.isBlank(field)) return null
-  const amount = parseAmount(reader.getText(field), decimalSeparator)
+  const amount = parseText(reader.getText(field), decimalSeparator)
   if (amount === 'ambiguous') return reader.reject(field, 'ambiguousNumber')
   return amount ?? reader.reject(field, 'invalidNumber')
 }
@@ -121,10 +127,24 @@ const readOdometer = (reader: ServiceRowReader, decimalSeparator: DecimalSeparat
   return { odometerValue, odometerUnit }
 }
 
+/** Returns hours times rate, or null when the row has no hours. */
+const readHourlyCost = (reader: ServiceRowReader, decimalSeparator: DecimalSeparator) => {
+  if (reader.isBlank('laborHours')) return null
+  const hours = parseHours(reader.getText('laborHours'))
+  if (hours === null) return reader.reject('laborHours', 'invalidNumber')
+  if (reader.isBlank('laborRate')) return hours ? reader.reject('laborRate', 'missingValue') : null
+  const rate = readAmount(reader, 'laborRate', decimalSeparator, parseHourlyRate)
+  return rate === null ? null : hours * rate
+}
+
 const readCostCents = (reader: ServiceRowReader, decimalSeparator: DecimalSeparator) => {
+  if (readAmount(reader, 'labor', decimalSeparator)) reader.reject('labor', 'ambiguousLabor')
+  const costs = [
+    ...COST_FIELDS.map((field) => [field, readAmount(reader, field, decimalSeparator)] as const),
+    ['laborHours', readHourlyCost(reader, decimalSeparator)] as const,
+  ]
   let totalCents: number | null = null
-  for (const field of COST_FIELDS) {
-    const cost = readAmount(reader, field, decimalSeparator)
+  for (const [field, cost] of costs) {
     if (cost !== null) {
       const sumCents: number = (totalCents ?? 0) + Math.round(cost * 100)
       totalCents = reader.checkRange(field, sumCents, RANGES.moneyCents)

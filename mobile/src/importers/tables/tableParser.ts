@@ -1,6 +1,7 @@
 import { ImportError } from '@/importers/importError'
 import { parseDrivvo } from '@/importers/tables/drivvo'
 import { parseFuelio } from '@/importers/tables/fuelio'
+import { resolveLaborColumns } from '@/importers/tables/labor'
 import { parseLapList } from '@/importers/tables/lapList'
 import {
   hasTimesOfDay,
@@ -32,9 +33,10 @@ const parsePlainTable = (text: string): ParsedImport | null => {
     }
   }
   if (!serviceTable) return null
+  const resolvedTable = resolveLaborColumns(serviceTable)
   return {
-    ...parseServiceTable(serviceTable),
-    ignoredColumnNames: listIgnoredColumnNames(serviceTable),
+    ...parseServiceTable(resolvedTable),
+    ignoredColumnNames: listIgnoredColumnNames(resolvedTable),
   }
 }
 

@@ -183,6 +183,8 @@ export const transfer = {
       invalidNumber: '“%{value}” is not a number.',
       ambiguousNumber:
         '“%{value}” can be read two ways. Write it without grouping, with at most two decimals.',
+      ambiguousLabor:
+        '“%{value}” can be hours or dollars. Name the column “Labour hours” or “Labour cost”.',
       invalidLapTime: '“%{value}” is not one lap time, such as 1:45.200.',
       invalidConditions: '“%{value}” is not dry, damp or wet.',
       missingUnit: '“%{value}” has no unit. Add one to the header, such as (°C) or (psi).',

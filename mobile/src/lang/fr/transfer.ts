@@ -193,6 +193,8 @@ export const transfer: typeof english = {
       invalidNumber: '«\u00A0%{value}\u00A0» n’est pas un nombre.',
       ambiguousNumber:
         '«\u00A0%{value}\u00A0» se lit de deux façons. Écrivez-le sans séparateur de milliers, avec au plus deux décimales.',
+      ambiguousLabor:
+        '«\u00A0%{value}\u00A0» peut être des heures ou des dollars. Nommez la colonne «\u00A0Main-d’œuvre (h)\u00A0» ou «\u00A0Main-d’œuvre ($)\u00A0».',
       invalidLapTime: '«\u00A0%{value}\u00A0» n’est pas un seul temps au tour, comme 1:45.200.',
       invalidConditions: '«\u00A0%{value}\u00A0» n’est ni sec, ni humide, ni mouillé.',
       missingUnit:
