@@ -1,3 +1,7 @@
+from collections import defaultdict
+from datetime import datetime
+from uuid import UUID
+
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -7,6 +11,7 @@ from rennbuch.bookings.forms import GarageForm
 from rennbuch.bookings.models import Booking, PartnerGarage
 from rennbuch.bookings.notifications import save_booking_record
 from rennbuch.bookings.queries import match_upcoming, select_bookings
+from rennbuch.bookings.schedule import Schedule
 from rennbuch.bookings.schemas import GarageResponse
 from rennbuch.bookings.slots import load_schedules
 from rennbuch.clock import get_current_time
@@ -17,13 +22,25 @@ MAX_GARAGE_COUNT = 200
 ALL_GARAGES = select(PartnerGarage).order_by(PartnerGarage.city, PartnerGarage.name)
 
 
+def list_free_slots(
+    schedule: Schedule, occupied_starts: set[datetime], now: datetime
+) -> list[datetime]:
+    """Returns the starts in the schedule's time zone."""
+    return [
+        slot_start.astimezone(schedule.time_zone)
+        for slot_start in schedule.list_bookable_slots(now)
+        if slot_start not in occupied_starts
+    ]
+
+
 async def list_available_garages(session: AsyncSession) -> list[GarageResponse]:
     """Returns every listed garage with its free slots, in five queries."""
     garages = (await session.scalars(ALL_GARAGES.where(PartnerGarage.is_listed))).all()
     schedules = await load_schedules(session, garages)
-    occupied_slots = set(
-        await session.execute(select(Booking.garage_id, Booking.slot_start).where(match_upcoming()))
-    )
+    occupied_starts: defaultdict[UUID, set[datetime]] = defaultdict(set)
+    upcoming_slots = select(Booking.garage_id, Booking.slot_start).where(match_upcoming())
+    for garage_id, slot_start in await session.execute(upcoming_slots):
+        occupied_starts[garage_id].add(slot_start)
     now = get_current_time()
     return [
         GarageResponse(
@@ -33,11 +50,7 @@ async def list_available_garages(session: AsyncSession) -> list[GarageResponse]:
             city=garage.city,
             phone=garage.phone,
             time_zone=garage.time_zone,
-            slots=[
-                garage.convert_to_local_time(slot_start)
-                for slot_start in schedules[garage.id].list_bookable_slots(now)
-                if (garage.id, slot_start) not in occupied_slots
-            ],
+            slots=list_free_slots(schedules[garage.id], occupied_starts[garage.id], now),
         )
         for garage in garages
     ]

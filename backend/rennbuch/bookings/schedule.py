@@ -3,16 +3,20 @@
 from collections.abc import Iterator
 from dataclasses import dataclass, field
 from datetime import UTC, date, datetime, time, timedelta
+from functools import lru_cache
 from zoneinfo import ZoneInfo
 
 MIN_LEAD_TIME = timedelta(hours=2)
 BOOKING_WINDOW_DAYS = 42
+# Most garages share their time zone and their hours, and so their conversions.
+CONVERSION_CACHE_SIZE = 2048
 
 
 def iterate_dates(first_date: date, day_count: int) -> Iterator[date]:
     return (first_date + timedelta(days=offset) for offset in range(day_count))
 
 
+@lru_cache(CONVERSION_CACHE_SIZE)
 def convert_to_utc(local_date: date, local_time: time, time_zone: ZoneInfo) -> datetime | None:
     """Returns None for a time that a DST change skips, and the first of a time that it repeats."""
     instant = datetime.combine(local_date, local_time, time_zone).astimezone(UTC)
