@@ -26,10 +26,11 @@ from rennbuch.clock import get_current_time
 from rennbuch.database import DatabaseSession
 from rennbuch.pages.forms import Form, SubmittedForm
 from rennbuch.pages.page import CurrentPage, Page, PageNumber
-from rennbuch.sync.records import BuildPartData, ServiceEntryData, VehicleData
+from rennbuch.sync.records import BuildPartData, VehicleData
 from rennbuch.sync.service import find_record, list_records
 from rennbuch.vehicles.build import Build
 from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
+from rennbuch.web_garage.queries import load_odometer_km
 
 PAGE_SIZE = 50
 # How long after the slot the garage can still read the customer's vehicle.
@@ -48,12 +49,11 @@ async def load_shared_vehicle(session: AsyncSession, booking: Booking) -> dict[s
     if vehicle is None:
         return None
     parts = await list_records(session, user_id, BuildPartData, vehicle_id=vehicle_id)
-    entries = await list_records(session, user_id, ServiceEntryData, vehicle_id=vehicle_id)
     build = Build(vehicle.data, [part.data for part in parts])
     return {
         "vin": vehicle.data.vin,
         "generation": vehicle.data.generation,
-        "odometer_km": build.calculate_odometer_km([entry.data for entry in entries]),
+        "odometer_km": await load_odometer_km(session, user_id, vehicle_id, build),
         "power_hp": (vehicle.data.stock_power_kw + build.power_delta_kw) * HP_PER_KW,
         "stock_power_hp": vehicle.data.stock_power_kw * HP_PER_KW,
         "torque_lb_ft": (vehicle.data.stock_torque_nm + build.torque_delta_nm) * LB_FT_PER_NM,

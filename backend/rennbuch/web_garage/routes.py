@@ -10,12 +10,13 @@ from rennbuch.database import DatabaseSession
 from rennbuch.pages.authentication import WebUser
 from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.page import CurrentPage
-from rennbuch.sync.records import BodyStyle, PaintColor, RecordId, ServiceEntryData, VehicleData
-from rennbuch.sync.service import delete_record, list_records
+from rennbuch.sync.records import BodyStyle, PaintColor, RecordId, VehicleData
+from rennbuch.sync.service import delete_record
 from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
 from rennbuch.web_garage.editor_pages import router as editor_router
 from rennbuch.web_garage.illustrations import render_illustration
-from rennbuch.web_garage.service import get_vehicle, load_builds
+from rennbuch.web_garage.queries import load_odometer_km
+from rennbuch.web_garage.service import get_vehicle, list_build_summaries, load_build
 
 HOME_PATH = "/garage"
 UNIT_FACTORS = {"hp": HP_PER_KW, "lb_ft": LB_FT_PER_NM}
@@ -29,11 +30,9 @@ router.include_router(editor_router)
 
 @router.get("")
 async def show_garage(session: DatabaseSession, page: CurrentPage, user: WebUser) -> Response:
-    vehicles = await list_records(session, user.id, VehicleData)
-    vehicles.sort(key=lambda vehicle: vehicle.data.created_at or vehicle.updated_at)
     return page.render(
         "web_garage/templates/garage.html",
-        builds=await load_builds(session, user.id, vehicles),
+        builds=await list_build_summaries(session, user.id),
         unit_factors=UNIT_FACTORS,
     )
 
@@ -42,12 +41,11 @@ async def show_garage(session: DatabaseSession, page: CurrentPage, user: WebUser
 async def show_vehicle(
     session: DatabaseSession, page: CurrentPage, user: WebUser, vehicle_id: RecordId
 ) -> Response:
-    [build] = await load_builds(session, user.id, [await get_vehicle(session, user.id, vehicle_id)])
-    entries = await list_records(session, user.id, ServiceEntryData, vehicle_id=vehicle_id)
+    build = await load_build(session, user.id, vehicle_id)
     return page.render(
         "web_garage/templates/vehicle.html",
         build=build,
-        odometer_km=build.calculate_odometer_km([entry.data for entry in entries]),
+        odometer_km=await load_odometer_km(session, user.id, vehicle_id, build),
         unit_factors=UNIT_FACTORS,
     )
 

@@ -7,6 +7,7 @@ from tests.helpers import (
     create_build_part,
     create_lap,
     create_service_entry,
+    create_tombstone,
     create_vehicle,
     pull_records,
     push_records,
@@ -42,6 +43,18 @@ async def test_garage_shows_a_phones_car_with_its_installed_power(browser, clien
     assert "2019 Volkswagen Golf R Power 288 hp +20" in await read_text(browser, "/garage")
 
 
+async def test_garage_sums_the_parts_of_each_car_separately(browser, client):
+    tuned_vehicle = create_vehicle(stockPowerKw=200, stockTorqueNm=400)
+    stock_vehicle = create_vehicle(stockPowerKw=100, stockTorqueNm=200)
+    parts = [create_build_part(tuned_vehicle, powerDeltaKw=7.5, torqueDeltaNm=20) for _ in range(2)]
+    await push_records(client, tuned_vehicle, stock_vehicle, *parts)
+
+    text = await read_text(browser, "/garage")
+
+    assert "Power 288 hp +20 Torque 325 lb-ft +30" in text
+    assert "Power 134 hp Torque 148 lb-ft" in text
+
+
 async def test_scores_clamp_and_round_like_the_app(browser, client):
     vehicle = create_vehicle()
     part = create_build_part(vehicle, attributeDeltas={"airflow": 80, "flow": 5})
@@ -57,6 +70,34 @@ async def test_odometer_follows_the_latest_dated_reading(browser, client):
     newer_entry = create_service_entry(vehicle, odometerKm=84_000)
     older_entry = create_service_entry(vehicle, date="2023-04-10", odometerKm=410_000)
     await push_records(client, vehicle, newer_entry, older_entry)
+
+    assert "84,000 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
+
+
+async def test_odometer_is_the_highest_reading_of_the_latest_day(browser, client):
+    vehicle = create_vehicle()
+    entries = [create_service_entry(vehicle, odometerKm=km) for km in (99_990, 100_010, 99_995)]
+    await push_records(client, vehicle, *entries)
+
+    assert "100,010 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
+
+
+@pytest.mark.parametrize("odometer_km", [None, 0])
+async def test_odometer_skips_an_entry_without_a_reading(browser, client, odometer_km):
+    vehicle = create_vehicle()
+    newer_entry = create_service_entry(vehicle, odometerKm=odometer_km)
+    older_entry = create_service_entry(vehicle, date="2023-04-10", odometerKm=84_000)
+    await push_records(client, vehicle, newer_entry, older_entry)
+
+    assert "84,000 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
+
+
+async def test_odometer_skips_a_deleted_entry(browser, client):
+    vehicle = create_vehicle()
+    newer_entry = create_service_entry(vehicle, odometerKm=90_000)
+    older_entry = create_service_entry(vehicle, date="2023-04-10", odometerKm=84_000)
+    await push_records(client, vehicle, newer_entry, older_entry)
+    await push_records(client, create_tombstone(newer_entry))
 
     assert "84,000 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
 
