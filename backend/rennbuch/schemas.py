@@ -9,11 +9,14 @@ from pydantic import (
     BaseModel,
     ConfigDict,
     Field,
+    GetCoreSchemaHandler,
+    GetPydanticSchema,
     PlainSerializer,
     StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
+from pydantic_core import CoreSchema, core_schema
 
 from rennbuch.clock import format_timestamp, normalize_timestamp
 
@@ -53,6 +56,32 @@ Timestamp = Annotated[
     Field(ge=MIN_TIMESTAMP, le=MAX_TIMESTAMP),
     AfterValidator(normalize_timestamp),
     PlainSerializer(format_timestamp, when_used="json"),
+    WithJsonSchema({"type": "string", "format": "date-time"}),
+]
+
+# What `format_timestamp` returns, on every valid date from 1970 to 2999 except 29 February.
+ISO_TIMESTAMP_PATTERN = (
+    r"^(19[7-9][0-9]|2[0-9]{3})-"
+    r"((0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)"
+    r"T([01][0-9]|2[0-3]):[0-5][0-9]:[0-5][0-9]\.[0-9]{3}Z$"
+)
+
+
+def build_iso_timestamp_schema(source: object, handler: GetCoreSchemaHandler) -> CoreSchema:
+    formatted_text = core_schema.str_schema(pattern=ISO_TIMESTAMP_PATTERN)
+    any_timestamp = handler.generate_schema(Annotated[Timestamp, AfterValidator(format_timestamp)])
+    return core_schema.union_schema(
+        [formatted_text, any_timestamp],
+        mode="left_to_right",
+        serialization=core_schema.simple_ser_schema("str"),
+    )
+
+
+# Accepts any `Timestamp` and holds its formatted text, which sorts in time order. Sync handles
+# thousands in a request, and text that is already formatted passes without a call into Python.
+IsoTimestamp = Annotated[
+    str,
+    GetPydanticSchema(build_iso_timestamp_schema),
     WithJsonSchema({"type": "string", "format": "date-time"}),
 ]
 

@@ -77,7 +77,8 @@ export const createSyncRoutes: RouteFactory = (state) => {
           cursor: String(page.at(-1)?.revision ?? since),
           wasServerRestored,
           hasMore: changes.length > page.length,
-          remainingCount: changes.length - page.length,
+          remainingCount:
+            String(query.countRemaining) === 'false' ? null : changes.length - page.length,
           ...getServerStatus(userId),
         })
       }),
@@ -90,9 +91,7 @@ export const createSyncRoutes: RouteFactory = (state) => {
         if (isStaleEpoch(userId, dataEpoch)) {
           return createErrorResponse(409, 'data_erased')
         }
-        const canSkipPull =
-          cursor === String(state.getAccount(userId).revision) &&
-          records.every(({ deletedAt }) => !deletedAt)
+        const start = String(state.getAccount(userId).revision)
         const results = records.map((record) =>
           pushRecord(state, userId, { deletedAt: null, data: null, ...record }),
         )
@@ -100,11 +99,14 @@ export const createSyncRoutes: RouteFactory = (state) => {
           .map(({ data }) => data?.photoUri ?? data?.attachmentUri)
           .filter((fileName) => typeof fileName === 'string')
           .filter((fileName) => !state.getAccount(userId).attachments.has(fileName))
+        const end = String(state.getAccount(userId).revision)
+        const isSkippable = records.every(({ deletedAt }) => !deletedAt)
         state.notifyChange(userId)
         return createJsonResponse<PushResponse>({
           results,
           missingAttachmentIds,
-          cursor: canSkipPull ? String(state.getAccount(userId).revision) : null,
+          cursor: isSkippable && cursor === start ? end : null,
+          skippableRange: isSkippable ? { start, end } : null,
           ...getServerStatus(userId),
         })
       }),

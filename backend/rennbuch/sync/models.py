@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, Index
+from sqlalchemy import JSON, BigInteger, Index
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rennbuch.database import Base
@@ -21,7 +21,8 @@ class RecordRow(Base):
     deleted_at: Mapped[datetime | None]
     # The last future `updatedAt` that was capped, which identifies a retry of that write.
     capped_updated_at: Mapped[datetime | None]
-    data: Mapped[dict[str, Any] | None]
+    # Not jsonb, which PostgreSQL would convert on every push and back on every pull.
+    data: Mapped[dict[str, Any] | None] = mapped_column(JSON(none_as_null=True))
     # Copied from `data` for cascading deletion.
     vehicle_id: Mapped[str | None]
     attachment_id: Mapped[str | None]

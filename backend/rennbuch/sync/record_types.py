@@ -6,7 +6,7 @@ from rennbuch.sync import models, records
 RecordTypeName = Literal["vehicle", "buildPart", "track", "lap", "serviceEntry", "booking"]
 
 
-@dataclass(frozen=True)
+@dataclass(frozen=True, eq=False)
 class RecordType:
     name: RecordTypeName
     model: type[models.RecordRow]
@@ -16,7 +16,7 @@ class RecordType:
 
 VEHICLE = RecordType("vehicle", models.VehicleRow, records.VehicleData)
 
-# A push applies the types in this order, so children see their vehicle's deletion.
+# Rows are written in this order.
 RECORD_TYPES = (
     VEHICLE,
     RecordType("buildPart", models.BuildPartRow, records.BuildPartData),

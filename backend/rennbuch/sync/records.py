@@ -5,7 +5,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
-from rennbuch.schemas import SafeString, Schema, Timestamp
+from rennbuch.schemas import IsoTimestamp, SafeString, Schema, Timestamp
 from rennbuch.systems import (
     AttributeDeltas,
     PartGroup,
@@ -52,7 +52,7 @@ class RecordData(Schema):
 
 class DatedRecordData(RecordData):
     # The server fills in a missing value from the stored record or from `updatedAt`.
-    created_at: Timestamp | None = None
+    created_at: IsoTimestamp | None = None
 
 
 class VehicleChildData(RecordData):

@@ -1,4 +1,4 @@
-"""The last-write-wins rules, free of I/O."""
+"""The last-write-wins rules, free of I/O. Timestamps are `IsoTimestamp` text."""
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
@@ -18,15 +18,15 @@ class RecordVersion:
     """A record as pushed or stored; the fields are RecordRow's columns. A deletion has no data."""
 
     id: str
-    updated_at: datetime
+    updated_at: str
     data: dict[str, Any] | None = None
     vehicle_id: str | None = None
     attachment_id: str | None = None
-    capped_updated_at: datetime | None = None
+    capped_updated_at: str | None = None
     revision: int = 0
 
     @property
-    def deleted_at(self) -> datetime | None:
+    def deleted_at(self) -> str | None:
         return self.updated_at if self.data is None else None
 
 
@@ -38,18 +38,30 @@ class Resolution:
     is_data_amended: bool = False
 
 
-def calculate_next_timestamp(stored: RecordVersion | None, now: datetime) -> datetime:
+def shift_timestamp(timestamp: str, offset: timedelta) -> str:
+    return format_timestamp(datetime.fromisoformat(timestamp) + offset)
+
+
+def calculate_next_timestamp(stored: RecordVersion | None, now: str) -> str:
     """Returns `now`, or the first timestamp after the stored version's if that is later."""
-    return now if stored is None else max(now, stored.updated_at + TIMESTAMP_RESOLUTION)
+    if stored is None or stored.updated_at < now:
+        return now
+    return shift_timestamp(stored.updated_at, TIMESTAMP_RESOLUTION)
+
+
+def is_too_far_ahead(updated_at: str, stored: RecordVersion | None, now: str) -> bool:
+    return updated_at > now and updated_at > max(
+        shift_timestamp(now, CLOCK_TOLERANCE), calculate_next_timestamp(stored, now)
+    )
 
 
 def amend_data(
-    data: dict[str, Any], stored: RecordVersion | None, updated_at: datetime
+    data: dict[str, Any], stored: RecordVersion | None, updated_at: str
 ) -> dict[str, Any]:
     """Returns `data` with the values that a write cannot clear, or `data` itself if it has them."""
     stored_data = stored.data if stored and stored.data else {}
     if "createdAt" in data and data["createdAt"] is None:
-        data = data | {"createdAt": stored_data.get("createdAt") or format_timestamp(updated_at)}
+        data = data | {"createdAt": stored_data.get("createdAt") or updated_at}
     if stored_data.get("orderId") and data["orderId"] != stored_data["orderId"]:
         # The part was edited on a phone that had not yet pulled its purchase.
         state = "purchased" if data["state"] == "planned" else data["state"]
@@ -58,14 +70,13 @@ def amend_data(
 
 
 def resolve_write(
-    pushed: RecordVersion, stored: RecordVersion | None, *, now: datetime, is_vehicle_deleted: bool
+    pushed: RecordVersion, stored: RecordVersion | None, *, now: str, is_vehicle_deleted: bool
 ) -> Resolution:
     updated_at = pushed.updated_at
     capped_updated_at = stored.capped_updated_at if stored else None
     is_capped_retry = updated_at == capped_updated_at
-    latest_timestamp = calculate_next_timestamp(stored, now)
-    if updated_at > max(now + CLOCK_TOLERANCE, latest_timestamp):
-        updated_at, capped_updated_at = latest_timestamp, pushed.updated_at
+    if is_too_far_ahead(updated_at, stored, now):
+        updated_at, capped_updated_at = calculate_next_timestamp(stored, now), pushed.updated_at
 
     data = None if pushed.data is None else amend_data(pushed.data, stored, updated_at)
     is_data_amended = data is not pushed.data

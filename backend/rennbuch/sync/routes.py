@@ -4,7 +4,8 @@ from fastapi import APIRouter, Query, Response, WebSocket
 
 from rennbuch.accounts.dependencies import CurrentUser
 from rennbuch.database import DatabaseSession
-from rennbuch.sync.pull import CURSOR_PATTERN, render_pull_response
+from rennbuch.sync.cursor import CURSOR_PATTERN
+from rennbuch.sync.pull import render_pull_response
 from rennbuch.sync.push import apply_push
 from rennbuch.sync.schemas import PullResponse, PushRequest, PushResponse
 from rennbuch.sync.websocket import serve_notifications
@@ -19,8 +20,11 @@ async def pull_records(
     session: DatabaseSession,
     user: CurrentUser,
     since: Annotated[str, Query(pattern=CURSOR_PATTERN, description="The previous cursor.")] = "",
+    count_remaining: Annotated[
+        bool, Query(alias="countRemaining", description="Counting reads every remaining record.")
+    ] = True,
 ) -> Response:
-    content = await render_pull_response(session, user, since)
+    content = await render_pull_response(session, user, since, count_remaining=count_remaining)
     return Response(content, media_type="application/json")
 
 

@@ -14,8 +14,8 @@ from pydantic import (
 from pydantic.json_schema import JsonSchemaValue
 from pydantic_core import CoreSchema
 
-from rennbuch.schemas import Schema, Timestamp
-from rennbuch.sync.pull import CURSOR_PATTERN
+from rennbuch.schemas import IsoTimestamp, Schema, Timestamp
+from rennbuch.sync.cursor import CURSOR_PATTERN
 from rennbuch.sync.record_types import RECORD_TYPES, RecordTypeName
 from rennbuch.sync.records import RecordId
 
@@ -47,13 +47,16 @@ UnparsedRecordData = Annotated[
 ]
 
 
-class SyncRecord(Schema):
+# A push builds a thousand records and results, which a dataclass does far faster than a model.
+@with_config(Schema.model_config)
+@dataclass(slots=True)
+class SyncRecord:
     """A record, or its tombstone when `deletedAt` is set. `type` selects the schema of `data`."""
 
     type: RecordTypeName
     id: RecordId
-    updated_at: Timestamp
-    deleted_at: Timestamp | None = None
+    updated_at: IsoTimestamp
+    deleted_at: IsoTimestamp | None = None
     data: UnparsedRecordData | None = None
 
 
@@ -64,7 +67,6 @@ class PushRequest(Schema):
     cursor: Annotated[str, Field(pattern=CURSOR_PATTERN)] | None = None
 
 
-# A push builds a thousand of these from validated values, which a dataclass does far faster.
 @with_config(Schema.model_config)
 @dataclass(slots=True)
 class PushResult:
@@ -73,10 +75,15 @@ class PushResult:
     type: str
     id: str
     status: PushStatus
-    updated_at: Timestamp | None = None
+    updated_at: IsoTimestamp | None = None
     code: RejectionCode | None = None
     field: Annotated[str | None, Field(description="The first invalid field.")] = None
     record: SyncRecord | None = None
+
+
+class CursorRange(Schema):
+    start: str
+    end: str
 
 
 class PushResponse(Schema):
@@ -84,6 +91,9 @@ class PushResponse(Schema):
     missing_attachment_ids: list[str]
     cursor: str | None = Field(
         description="The request's cursor, advanced past this push. Null if a pull is needed."
+    )
+    skippable_range: CursorRange | None = Field(
+        description="For concurrent pushes: a client whose cursor is `start` can advance to `end`."
     )
     data_epoch: int
     server_time: Timestamp
@@ -97,6 +107,8 @@ class PullResponse(Schema):
         "The client should push the records that it holds in a newer version."
     )
     has_more: bool
-    remaining_count: int = Field(description="The number of records after this page.")
+    remaining_count: int | None = Field(
+        description="The number of records after this page. Null with `countRemaining=false`."
+    )
     data_epoch: int
     server_time: Timestamp

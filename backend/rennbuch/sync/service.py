@@ -6,7 +6,6 @@ based on its current value, call `lock_user` before reading it.
 """
 
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Generic, TypeVar
 from uuid import UUID
 
@@ -14,16 +13,13 @@ from sqlalchemy import ColumnElement, delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.service import lock_user
-from rennbuch.clock import get_current_time
+from rennbuch.clock import format_timestamp, get_current_time
+from rennbuch.sync.parsing import create_version
+from rennbuch.sync.queries import load_versions
 from rennbuch.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_SCHEMA
 from rennbuch.sync.records import DatedRecordData, RecordData
 from rennbuch.sync.resolution import calculate_next_timestamp
-from rennbuch.sync.storage import (
-    RecordWriter,
-    create_version,
-    load_deleted_vehicle_ids,
-    load_versions,
-)
+from rennbuch.sync.writer import RecordWriter
 
 DataT = TypeVar("DataT", bound=RecordData)
 
@@ -31,7 +27,7 @@ DataT = TypeVar("DataT", bound=RecordData)
 @dataclass(frozen=True)
 class Record(Generic[DataT]):
     id: str
-    updated_at: datetime
+    updated_at: str
     data: DataT
 
 
@@ -43,7 +39,7 @@ async def load_records(
     versions = await load_versions(session, user_id, record_type, is_live, *filters)
     return [
         Record(version.id, version.updated_at, schema.model_validate(version.data))
-        for version in sorted(versions.values(), key=lambda version: version.revision)
+        for version in sorted(versions, key=lambda version: version.revision)
     ]
 
 
@@ -73,21 +69,19 @@ async def write_record(
 ) -> bool:
     record_type = RECORD_TYPES_BY_SCHEMA[schema]
     writer = RecordWriter(session, await lock_user(session, user_id))
-    versions = await load_versions(session, user_id, record_type, record_type.model.id == record_id)
-    stored = versions.get(record_id)
-    if (stored and stored.data is None) or (stored is None and data is None):
+    version = create_version(record_id, format_timestamp(get_current_time()), data)
+    stored_versions, deleted_vehicle_ids = await writer.load({record_type: [version]})
+    stored = stored_versions[record_type].get(record_id)
+    is_deleted = stored.data is None if stored else data is None
+    if is_deleted or version.vehicle_id in deleted_vehicle_ids:
         return False
 
-    updated_at = calculate_next_timestamp(stored, get_current_time())
-    if isinstance(data, DatedRecordData) and data.created_at is None:
-        data = data.model_copy(update={"created_at": updated_at})
-    version = create_version(record_id, updated_at, data)
+    version.updated_at = calculate_next_timestamp(stored, version.updated_at)
     version.capped_updated_at = stored.capped_updated_at if stored else None
-    if await load_deleted_vehicle_ids(session, user_id, [version]):
-        return False
-
-    writer.add(version, stored)
-    await writer.flush(record_type)
+    if version.data and isinstance(data, DatedRecordData) and data.created_at is None:
+        version.data["createdAt"] = version.updated_at
+    writer.add(record_type, version, stored)
+    await writer.flush()
     await writer.finish()
     return True
 

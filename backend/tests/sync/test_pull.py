@@ -48,6 +48,24 @@ async def test_pages_span_record_types_in_revision_order(client, monkeypatch):
     assert (last_page["hasMore"], last_page["remainingCount"]) == (False, 0)
 
 
+async def test_full_last_page_has_no_more(client, monkeypatch):
+    monkeypatch.setattr(pull, "PULL_PAGE_SIZE", 2)
+    await push_records(client, create_vehicle(), create_vehicle())
+
+    page = await pull_page(client)
+
+    assert (page["hasMore"], page["remainingCount"]) == (False, 0)
+
+
+async def test_client_can_skip_the_count_of_remaining_records(client, monkeypatch):
+    monkeypatch.setattr(pull, "PULL_PAGE_SIZE", 1)
+    await push_records(client, create_vehicle(), create_vehicle())
+
+    page = (await client.get("/sync", params={"countRemaining": False})).json()
+
+    assert (page["hasMore"], page["remainingCount"]) == (True, None)
+
+
 async def test_late_upload_of_an_old_record_is_not_skipped(client):
     await push_records(client, create_vehicle())
     cursor = (await pull_page(client))["cursor"]

@@ -54,3 +54,21 @@ async def test_cursor_is_not_advanced_past_a_deletion(client):
     cursor = (await pull_page(client))["cursor"]
 
     assert await push_with_cursor(client, create_tombstone(vehicle), cursor) is None
+
+
+async def push_for_range(client, record):
+    return (await client.post("/sync", json={"records": [record]})).json()["skippableRange"]
+
+
+async def test_skippable_ranges_of_consecutive_pushes_lead_from_cursor_to_cursor(client):
+    cursor_before = (await pull_page(client))["cursor"]
+
+    first_range = await push_for_range(client, create_track())
+    second_range = await push_for_range(client, create_track())
+
+    assert first_range == {"start": cursor_before, "end": second_range["start"]}
+    assert second_range["end"] == (await pull_page(client))["cursor"]
+
+
+async def test_push_with_a_deletion_has_no_skippable_range(client):
+    assert await push_for_range(client, create_tombstone(create_vehicle())) is None

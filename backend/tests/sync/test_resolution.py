@@ -1,16 +1,18 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 from hypothesis import given
 from hypothesis import strategies as st
 
-from rennbuch.sync.resolution import CLOCK_TOLERANCE, RecordVersion, resolve_write
+from rennbuch.sync.resolution import CLOCK_TOLERANCE, RecordVersion, resolve_write, shift_timestamp
 
-NOW = datetime(2026, 6, 1, tzinfo=UTC)
+NOW = "2026-06-01T00:00:00.000Z"
 
 
 def create_versions(offsets_seconds, data):
     return st.builds(
-        lambda offset, content: RecordVersion("id", NOW + timedelta(seconds=offset), content),
+        lambda offset, content: RecordVersion(
+            "id", shift_timestamp(NOW, timedelta(seconds=offset)), content
+        ),
         offsets_seconds,
         data,
     )
@@ -39,7 +41,7 @@ def test_first_of_the_newest_edits_wins_in_any_order(edits):
 def test_retrying_an_applied_write_later_changes_nothing(writes):
     stored = apply_writes(writes)
 
-    assert apply_writes(writes[-1:], stored, NOW + timedelta(seconds=30)) == stored
+    assert apply_writes(writes[-1:], stored, shift_timestamp(NOW, timedelta(seconds=30))) == stored
 
 
 @given(st.lists(ANY_WRITES, max_size=6))
@@ -51,4 +53,4 @@ def test_tombstone_is_final(writes):
 
 @given(ANY_WRITES)
 def test_stored_time_is_never_far_ahead(write):
-    assert apply_writes([write]).updated_at <= NOW + CLOCK_TOLERANCE
+    assert apply_writes([write]).updated_at <= shift_timestamp(NOW, CLOCK_TOLERANCE)

@@ -27,8 +27,9 @@ type RecordListener = (stored: StoredRecord) => void
 
 interface ValueChange {
   key: string
-  previous: string
   next: string
+  /** Called only to undo a failed write. */
+  getPrevious: () => string
 }
 
 const isLaunchKey = (key: string): boolean => {
@@ -85,18 +86,19 @@ export class NamespaceStorage {
 
   /** Writes everything in one multiSet. If that fails, restores the previous values and rejects. */
   async write(changes: ReadonlyMap<string, RecordChange>, metadata: SyncMetadata): Promise<void> {
-    const values = [...changes].flatMap(([key, change]) => this.getValueChanges(key, change))
+    const values = this.getRecordValueChanges(changes)
     const launchKeys = this.getChangedLaunchKeys(changes)
     if (launchKeys) {
-      const previous = JSON.stringify([...this.launchKeys])
-      values.push({ key: INDEX_KEY, previous, next: JSON.stringify([...launchKeys]) })
+      const getPrevious = () => JSON.stringify([...this.launchKeys])
+      values.push({ key: INDEX_KEY, next: JSON.stringify([...launchKeys]), getPrevious })
     }
-    if (metadata !== this.metadata) {
-      const previous = JSON.stringify(this.metadata)
-      values.push({ key: METADATA_KEY, previous, next: JSON.stringify(metadata) })
+    const previousMetadata = JSON.stringify(this.metadata)
+    const nextMetadata = JSON.stringify(metadata)
+    if (nextMetadata !== previousMetadata) {
+      values.push({ key: METADATA_KEY, next: nextMetadata, getPrevious: () => previousMetadata })
     }
 
-    await this.writeValues(values.filter(({ previous, next }) => previous !== next))
+    await this.writeValues(values)
 
     this.launchKeys = launchKeys ?? this.launchKeys
     this.metadata = metadata
@@ -113,14 +115,19 @@ export class NamespaceStorage {
     await this.removeKeys(keys.filter((key) => key.startsWith(UNREADABLE_COPY_PREFIX)))
   }
 
-  private getValueChanges(key: string, { previous, next }: RecordChange): ValueChange[] {
-    const unreadableValue = this.unreadableValues.get(key)
-    const change = { key, previous: unreadableValue ?? serialize(previous), next: serialize(next) }
-    if (unreadableValue === undefined) {
-      return [change]
+  private getRecordValueChanges(changes: ReadonlyMap<string, RecordChange>): ValueChange[] {
+    const values: ValueChange[] = []
+    for (const [key, { previous, next }] of changes) {
+      const unreadableValue = this.unreadableValues.get(key)
+      if (unreadableValue !== undefined) {
+        const copyKey = UNREADABLE_COPY_PREFIX + key
+        values.push({ key: copyKey, next: unreadableValue, getPrevious: () => REMOVED_VALUE })
+        values.push({ key, next: serialize(next), getPrevious: () => unreadableValue })
+      } else if (next !== previous) {
+        values.push({ key, next: serialize(next), getPrevious: () => serialize(previous) })
+      }
     }
-    const copyKey = UNREADABLE_COPY_PREFIX + key
-    return [{ key: copyKey, previous: REMOVED_VALUE, next: unreadableValue }, change]
+    return values
   }
 
   /** Returns null when no change adds or removes a launch record. */
@@ -155,7 +162,8 @@ export class NamespaceStorage {
     await this.removeKeys(removedKeys).catch(this.reportError)
   }
 
-  private async restoreValues(values: ValueChange[]): Promise<void> {
+  private async restoreValues(changes: ValueChange[]): Promise<void> {
+    const values = changes.map(({ key, getPrevious }) => ({ key, previous: getPrevious() }))
     const added = values.filter(({ previous }) => previous === REMOVED_VALUE)
     const replaced = values.filter(({ previous }) => previous !== REMOVED_VALUE)
     await this.removeKeys(added.map(({ key }) => key)).catch(this.reportError)

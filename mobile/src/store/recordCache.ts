@@ -34,7 +34,11 @@ export class RecordCache {
   private readonly hiddenKeys = new Set<string>()
 
   getStored(reference: RecordReference): StoredRecord | undefined {
-    return this.storedRecords.get('all', getRecordKey(reference))
+    return this.getStoredByKey(getRecordKey(reference))
+  }
+
+  getStoredByKey(key: string): StoredRecord | undefined {
+    return this.storedRecords.get('all', key)
   }
 
   getStoredGroup(group: StoredGroup): readonly StoredRecord[] {
@@ -62,8 +66,9 @@ export class RecordCache {
   }
 
   set(stored: StoredRecord): void {
-    this.storedRecords.set(getRecordKey(stored), stored, getStoredGroups(stored))
-    this.updateVisibility(stored)
+    const key = getRecordKey(stored)
+    this.storedRecords.set(key, stored, getStoredGroups(stored))
+    this.updateVisibility(stored, key)
   }
 
   delete(reference: RecordReference): void {
@@ -87,9 +92,8 @@ export class RecordCache {
     }
   }
 
-  private updateVisibility(stored: StoredRecord): void {
+  private updateVisibility(stored: StoredRecord, key = getRecordKey(stored)): void {
     const { type, record } = stored
-    const key = getRecordKey(stored)
     const vehicleId = getVehicleId(record)
     const isHidden =
       this.hiddenKeys.has(key) ||

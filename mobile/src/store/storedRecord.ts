@@ -51,7 +51,7 @@ const storedValueSchema = z.object({
   rejectedField: z.optional(z.string()),
 })
 
-/** Equal records give equal text, so that an unchanged value is not written again. */
+/** Leaves out the type and id, which are in the key. */
 export const serializeStoredRecord = (stored: StoredRecord): string => {
   const { updatedAt, record, queuedChange, isUploadQueued, rejectionCause, rejectedField } = stored
   return JSON.stringify({

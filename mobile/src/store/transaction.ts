@@ -21,8 +21,9 @@ export class Transaction {
   ) {}
 
   get(reference: RecordReference): StoredRecord | undefined {
-    const change = this.changes.get(getRecordKey(reference))
-    return change ? change.next : this.cache.getStored(reference)
+    const key = getRecordKey(reference)
+    const change = this.changes.get(key)
+    return change ? change.next : this.cache.getStoredByKey(key)
   }
 
   getChildren(vehicleId: string): StoredRecord[] {
@@ -53,7 +54,7 @@ export class Transaction {
 
   private setChange({ type, id }: RecordReference, next: StoredRecord | undefined): void {
     const reference = { type, id }
-    const previous = this.cache.getStored(reference)
-    this.changes.set(getRecordKey(reference), { reference, previous, next })
+    const key = getRecordKey(reference)
+    this.changes.set(key, { reference, previous: this.cache.getStoredByKey(key), next })
   }
 }
