@@ -1,5 +1,5 @@
 import { createFakeServer } from '@dev/fakeServer/fakeServer'
-import { createLap, createVehicle } from '@test/recordFactories'
+import { createLap, createVehicle, VEHICLE_ID } from '@test/recordFactories'
 import { launchSignedInDevice, type TestDevice } from '@test/testDevice'
 
 /** Runs the tests of the calling file under fake timers. */
@@ -31,4 +31,11 @@ export const createSyncedDevices = async () => {
   await phone.store.saveRecord('lap', createLap({ id: 'lap' }))
   await syncInOrder(phone, tablet)
   return { server, phone, tablet }
+}
+
+export const getModel = (device: TestDevice) => device.store.getRecord('vehicle', VEHICLE_ID)?.model
+
+export const saveModel = (device: TestDevice, model: string) => {
+  advanceClock()
+  return device.store.saveRecord('vehicle', createVehicle({ model }))
 }

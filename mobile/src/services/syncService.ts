@@ -1,19 +1,21 @@
 import type { AxiosInstance } from 'axios'
 
-import type { components } from '@/services/generated/api'
+import type { components, operations } from '@/services/generated/api'
 
-export type SyncRecord = components['schemas']['SyncRecord-Output']
+export type SyncRecord = components['schemas']['SyncRecord']
+type PullQuery = operations['pullRecords']['parameters']['query']
 export type PullPage = components['schemas']['PullResponse']
 export type PushRequest = components['schemas']['PushRequest']
 export type PushResponse = components['schemas']['PushResponse']
 export type PushResult = components['schemas']['PushResult']
 
+export const DATA_ERASED_CODE = 'data_erased'
+
 export const pullRecords = async (
   client: AxiosInstance,
-  cursor: string | null,
+  params: PullQuery,
   signal: AbortSignal,
-): Promise<PullPage> =>
-  (await client.get<PullPage>('/sync', { params: { since: cursor ?? undefined }, signal })).data
+): Promise<PullPage> => (await client.get<PullPage>('/sync', { params, signal })).data
 
 export const pushRecords = async (
   client: AxiosInstance,

@@ -8,6 +8,12 @@ import { correctClock } from '@/sync/clockCorrection'
 import { mergeRemoteRecord, removeOrReject } from '@/sync/remoteChanges'
 import { commitUnlessAborted, type SyncContext } from '@/sync/syncContext'
 
+export interface RestoreProgress {
+  receivedCount: number
+  /** 0 until the first page has arrived. */
+  totalCount: number
+}
+
 /** An earlier version of the app skipped the record types, values and fields that it did not know. */
 const isFullPullDue = ({ needsFullPull, appVersion }: SyncMetadata): boolean =>
   needsFullPull || appVersion !== APP_VERSION
@@ -56,10 +62,12 @@ const applyPage = (
 /** Pulls until the server has no more changes. Each page is written together with its cursor. */
 export const pullChanges = async (
   context: SyncContext,
-  onPage?: (page: PullPage) => void,
+  onProgress?: (progress: RestoreProgress) => void,
 ): Promise<void> => {
   const { database, apiClient, getTime, signal } = context
   let hasMore = true
+  let receivedCount = 0
+  let totalCount = 0
   while (hasMore || isFullPullDue(database.metadata)) {
     // A stored cursor is sent before it is dropped, because only a cursor reveals a server restore.
     if (isFullPullDue(database.metadata) && (!hasMore || database.metadata.cursor === null)) {
@@ -68,13 +76,17 @@ export const pullChanges = async (
       )
     }
     const sentAtMs = getTime()
-    const page = await pullRecords(apiClient, database.metadata.cursor, signal)
+    const since = database.metadata.cursor ?? undefined
+    const countRemaining = onProgress !== undefined && totalCount === 0
+    const page = await pullRecords(apiClient, { since, countRemaining }, signal)
     const sample = { serverTimeMs: Date.parse(page.serverTime), sentAtMs, receivedAtMs: getTime() }
     await commitUnlessAborted(context, (transaction) => {
       correctClock(transaction, database.cache.getStoredGroup('pushQueue'), sample)
       applyPage(context, transaction, page)
     })
-    onPage?.(page)
+    receivedCount += page.records.length
+    totalCount = Math.max(totalCount, receivedCount + (page.remainingCount ?? 0))
+    onProgress?.({ receivedCount, totalCount })
     hasMore = page.hasMore
   }
 }

@@ -85,13 +85,12 @@ const mergeLiveRecord = (transaction: Transaction, remote: StoredRecord): void =
  */
 export const mergeRemoteRecord = (
   transaction: Transaction,
-  { type, id, updatedAt: remoteTime, deletedAt, data }: SyncRecord,
+  { type, id, updatedAt, deletedAt, data }: SyncRecord,
   onInvalidRecord: (error: Error) => void,
 ): void => {
   if (!isRecordType(type)) {
     return
   }
-  const updatedAt = new Date(remoteTime).toISOString()
   if (deletedAt) {
     mergeTombstone(transaction, { type, id }, updatedAt)
     return

@@ -1,18 +1,13 @@
 import { isAxiosError } from 'axios'
 
 import { getErrorCode } from '@/services/apiError'
+import { DATA_ERASED_CODE } from '@/services/syncService'
 import { StorageWriteError } from '@/store/namespaceStorage'
-import { pullChanges } from '@/sync/pull'
-import { DATA_ERASED_CODE, pushChanges } from '@/sync/push'
+import { pullChanges, type RestoreProgress } from '@/sync/pull'
+import { pushChanges } from '@/sync/push'
 import { RetryingTask, type TaskState } from '@/sync/retryingTask'
 import { commitUnlessAborted, type SyncContext } from '@/sync/syncContext'
 import { uploadFiles } from '@/sync/upload'
-
-export interface RestoreProgress {
-  receivedCount: number
-  /** 0 until the first page has arrived. */
-  totalCount: number
-}
 
 export interface SyncActivity {
   isSyncing: boolean
@@ -94,12 +89,10 @@ export class SyncEngine {
     if (this.context.database.metadata.lastSyncAt !== null) {
       return pullChanges(this.context)
     }
-    let receivedCount = 0
-    this.setRestoreProgress({ receivedCount, totalCount: 0 })
-    await pullChanges(this.context, (page) => {
-      receivedCount += page.records.length
-      this.setRestoreProgress({ receivedCount, totalCount: receivedCount + page.remainingCount })
-    }).finally(() => this.setRestoreProgress(null))
+    this.setRestoreProgress({ receivedCount: 0, totalCount: 0 })
+    await pullChanges(this.context, (progress) => this.setRestoreProgress(progress)).finally(() =>
+      this.setRestoreProgress(null),
+    )
   }
 
   private setRestoreProgress(progress: RestoreProgress | null): void {
