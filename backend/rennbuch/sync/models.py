@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Index
+from sqlalchemy import JSON, BigInteger, Index, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rennbuch.database import Base
@@ -30,7 +30,10 @@ class RecordRow(Base):
     @declared_attr.directive
     @classmethod
     def __table_args__(cls) -> tuple[Index]:
-        return (Index(f"ix_{cls.__tablename__}_revision", "user_id", "revision"),)
+        # Every row meets the condition. It keeps the planner from using this index to look up an
+        # id, which reads all rows of the account.
+        index_name = f"ix_{cls.__tablename__}_revision"
+        return (Index(index_name, "user_id", "revision", postgresql_where=text("revision > 0")),)
 
 
 class VehicleRow(RecordRow):

@@ -17,6 +17,7 @@ from sqlalchemy import (
     func,
     literal,
     select,
+    true,
     union_all,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -27,6 +28,7 @@ from rennbuch.sync.resolution import RecordVersion
 # PostgreSQL's spelling of `format_timestamp`, in a session whose time zone is UTC.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
+AnySelect = Select[*tuple[Any, ...]]
 VersionsByType = dict[RecordType, dict[str, RecordVersion]]
 
 
@@ -39,7 +41,7 @@ def format_column(column: SQLColumnExpression[datetime | None]) -> ColumnElement
     return func.to_char(column, TIMESTAMP_FORMAT)
 
 
-def select_versions(record_type: RecordType) -> Select[*tuple[Any, ...]]:
+def select_versions(record_type: RecordType) -> AnySelect:
     """Selects the type's name and RecordVersion's fields, for the user in `:user_id`."""
     model = record_type.model
     return select(
@@ -54,14 +56,31 @@ def select_versions(record_type: RecordType) -> Select[*tuple[Any, ...]]:
     ).where(model.user_id == bindparam("user_id"))
 
 
+def restrict_to_ids(record_type: RecordType, statement: AnySelect) -> AnySelect:
+    """Runs `statement` for each of the comma-separated ids in the parameter named after the type.
+
+    With `id = ANY(…)`, the planner assumes an account of average size and reads all of its rows.
+    """
+    record_ids = (
+        func.unnest(func.string_to_array(bindparam(record_type.name), ","))
+        .table_valued("id")
+        .render_derived()
+    )
+    # The limit keeps the planner from turning the lookups into a hash join.
+    row = (
+        statement.where(record_type.model.id == record_ids.c.id)
+        .limit(1)
+        .correlate(record_ids)
+        .lateral()
+    )
+    return select(row).select_from(record_ids).join(row, true())
+
+
 @cache
 def select_versions_by_id(record_types: frozenset[RecordType]) -> CompoundSelect[*tuple[Any, ...]]:
-    """Takes each type's comma-separated ids in a parameter that is named after the type."""
     return union_all(
         *(
-            select_versions(record_type).where(
-                record_type.model.id == any_(func.string_to_array(bindparam(record_type.name), ","))
-            )
+            restrict_to_ids(record_type, select_versions(record_type))
             for record_type in record_types
         )
     )

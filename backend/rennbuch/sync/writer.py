@@ -2,18 +2,25 @@
 
 from collections import defaultdict
 from collections.abc import Collection, Iterable, Mapping
+from functools import cache
 from typing import cast
 from uuid import UUID
 
 from psycopg import AsyncConnection
 from pydantic_core import to_json
-from sqlalchemy import delete
+from sqlalchemy import Delete, any_, bindparam, column, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
 from rennbuch.attachments.service import delete_unreferenced_attachments
 from rennbuch.sync.notifications import publish_change
-from rennbuch.sync.queries import VersionsByType, load_versions, load_versions_by_id, match_any
+from rennbuch.sync.queries import (
+    VersionsByType,
+    load_versions,
+    load_versions_by_id,
+    match_any,
+    restrict_to_ids,
+)
 from rennbuch.sync.record_types import RECORD_TYPES, VEHICLE, RecordType
 from rennbuch.sync.records import VehicleChildData
 from rennbuch.sync.resolution import RecordVersion, calculate_next_timestamp
@@ -22,6 +29,19 @@ COPY_COLUMNS = (
     "user_id, id, revision, updated_at, deleted_at, capped_updated_at, data, vehicle_id, "
     "attachment_id"
 )
+
+
+@cache
+def build_deletion_by_id(record_type: RecordType) -> Delete:
+    """Finds the rows as `restrict_to_ids` does, and deletes them by their physical location."""
+    model, location = record_type.model, column("ctid")
+    user_rows = select(location).where(model.user_id == bindparam("user_id"))
+    locations = restrict_to_ids(record_type, user_rows).scalar_subquery()
+    return (
+        delete(model)
+        .where(location == any_(func.array(locations)))
+        .execution_options(synchronize_session=False)
+    )
 
 
 async def insert_versions(
@@ -101,13 +121,8 @@ class RecordWriter:
             version.revision = revision
         self.revision += len(versions)
         if replaced_ids := self.replaced_ids.pop(record_type, None):
-            model = record_type.model
-            await self.session.execute(
-                delete(model).where(
-                    model.user_id == self.user.id, model.id == match_any(replaced_ids)
-                ),
-                execution_options={"synchronize_session": False},
-            )
+            parameters = {"user_id": self.user.id, record_type.name: ",".join(replaced_ids)}
+            await self.session.execute(build_deletion_by_id(record_type), parameters)
         await insert_versions(self.session, self.user.id, record_type, versions)
 
     async def add_child_tombstones(self, vehicles: Iterable[RecordVersion]) -> None:

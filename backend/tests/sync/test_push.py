@@ -175,6 +175,16 @@ async def test_same_id_in_another_account_is_another_record(client, other_client
     assert (await pull_records(client))[vehicle["id"]]["data"]["trim"] == "R"
 
 
+async def test_edit_does_not_replace_the_same_id_in_another_account(client, other_client):
+    vehicle = create_vehicle()
+    await push_records(client, vehicle)
+    await push_records(other_client, vehicle)
+
+    await push_records(other_client, edit_record(vehicle, trim="GTI"))
+
+    assert (await pull_records(client))[vehicle["id"]]["data"]["trim"] == "R"
+
+
 async def test_edit_made_before_pulling_a_purchase_keeps_its_price_and_quantity(client):
     part = create_build_part(create_vehicle(), orderId="order", priceCents=45_000, quantity=4)
     await push_records(client, part)
