@@ -8,7 +8,7 @@ from uuid import UUID
 
 from psycopg import AsyncConnection
 from pydantic_core import to_json
-from sqlalchemy import Delete, any_, bindparam, column, delete, func, select
+from sqlalchemy import ColumnClause, Delete, any_, bindparam, column, delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.accounts.models import User
@@ -34,7 +34,8 @@ COPY_COLUMNS = (
 @cache
 def build_deletion_by_id(record_type: RecordType) -> Delete:
     """Finds the rows as `restrict_to_ids` does, and deletes them by their physical location."""
-    model, location = record_type.model, column("ctid")
+    model = record_type.model
+    location: ColumnClause[str] = column("ctid")
     user_rows = select(location).where(model.user_id == bindparam("user_id"))
     locations = restrict_to_ids(record_type, user_rows).scalar_subquery()
     return (
