@@ -75,3 +75,12 @@ test('semicolons and decimal commas give the same laps', () => {
 
   expect(parseLines(csv.replaceAll(',', ';').replaceAll('.', ','))).toEqual(parseLines(csv))
 })
+
+test('a lap number that is not an integer makes the file malformed', () => {
+  const text = createRaceChronoCsv([
+    [0, ''],
+    [10, 7],
+  ]).replace(',0,7,', ',0,#REF!,')
+
+  expect(() => parseLines(text)).toThrow(expect.objectContaining({ code: 'malformedFile' }))
+})

@@ -1,5 +1,5 @@
 import { createImportedLap, createLapImport } from '@/importers/importedLap'
-import { assertRecordCount } from '@/importers/importError'
+import { assertRecordCount, ImportError } from '@/importers/importError'
 import type { CsvRowReader } from '@/importers/lapTimers/csvStream'
 import {
   convertToMs,
@@ -29,6 +29,15 @@ const findChannels = (cells: string[]) => {
     speed: findChannel(cells, /^speed( m s)?$/),
   }
   return channels.timestamp >= 0 && channels.lapNumber >= 0 ? channels : null
+}
+
+/** Reading a damaged number as no lap would move a line crossing, and so change a lap time. */
+const parseLapNumber = (text: string | undefined): number | null => {
+  const lapNumber = parseDecimal(text)
+  if (!Number.isInteger(lapNumber) && text?.trim()) {
+    throw new ImportError('malformedFile', `lap_number=${text} is not an integer`)
+  }
+  return lapNumber || null
 }
 
 /** Tells whether the car crossed a timing line between two adjacent segments. */
@@ -83,7 +92,7 @@ export const createRaceChronoReader = (): CsvRowReader => {
       const speedKmh = parseDecimal(cells[channels.speed]) * KMH_PER_METRE_PER_SECOND
       stopDetector.addSample(seconds, speedKmh)
       const fragment = cells[channels.fragment] ?? ''
-      const lapNumber = parseDecimal(cells[channels.lapNumber]) || null
+      const lapNumber = parseLapNumber(cells[channels.lapNumber])
       const segment = segments.at(-1)
       if (segment?.fragment === fragment && segment.lapNumber === lapNumber) {
         segment.lastSeconds = seconds

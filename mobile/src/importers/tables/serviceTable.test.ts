@@ -137,6 +137,19 @@ test.each([
   expect(parseLines(header, row).serviceEntries).toMatchObject([{ costCents }])
 })
 
+test('a row of units below the header gives each column its unit', () => {
+  const content = parseLines('Date,Odometer,Parts,Labor', ',(mi),$,h', '2024-06-01,50000,45.10,2')
+
+  expect(content).toMatchObject({
+    serviceEntries: [{ odometerUnit: 'mi', costCents: 4510 }],
+    errors: [],
+  })
+})
+
+test('a Markdown code fence around a table is skipped', () => {
+  expect(parseLines('```csv', ...CLEAN_LINES, '```')).toEqual(parseLines(...CLEAN_LINES))
+})
+
 describe('Fuelly', () => {
   const parseFuelly = () =>
     parseLines(

@@ -12,6 +12,8 @@ const MAX_HEADER_ROW_COUNT = 40
 const MAX_IGNORED_COLUMN_COUNT = 30
 const SUMMARY_LABEL_PATTERN =
   /^((grand |sub ?|sous )?total|totals|totaux|average|avg|moyenne|best( lap)?|meilleur( tour)?)$/
+const COMMENT_PATTERN = /^(#|```)/
+const UNIT_CELL_PATTERN = /^[([]?(km|mi|miles|kpa|psi|bar|°?[cf]|m?s|h|\$(\/h)?|cad|usd|-)[)\]]?$/i
 
 export interface TableRow {
   rowNumber: number
@@ -51,17 +53,28 @@ const findHeader = <Field extends string>(text: string, matchHeader: HeaderMatch
   return candidates.find(({ columnCount }) => columnCount === maxColumnCount)
 }
 
-/** Blank rows, comments, repeated headers and totals hold no record. */
+const isUnitRow = (cells: string[]): boolean =>
+  cells.some(Boolean) && cells.every((cell) => !cell || UNIT_CELL_PATTERN.test(cell))
+
+/** Blank rows, comments, code fences, units, repeated headers and totals hold no record. */
 const isDataRow = (cells: string[], header: string[]): boolean => {
   const [firstValue, ...otherValues] = cells.filter(Boolean)
   const hasDate = otherValues.some((value) => /\d[-/]\d/.test(value))
   return (
     firstValue !== undefined &&
-    !(otherValues.length === 0 && firstValue.startsWith('#')) &&
+    !(otherValues.length === 0 && COMMENT_PATTERN.test(firstValue)) &&
     (hasDate || !SUMMARY_LABEL_PATTERN.test(normalizeText(firstValue))) &&
+    !isUnitRow(cells) &&
     cells.join() !== header.join()
   )
 }
+
+/** Turns `Odometer` above `km` into `Odometer (km)`. */
+const appendUnits = (names: string[], unitCells: string[]): string[] =>
+  names.map((name, index) => {
+    const unit = unitCells[index]?.replace(/[()[\]-]/g, '')
+    return unit ? `${name} (${unit})` : name
+  })
 
 /** Finds the delimiter and the header row that match the most columns, and reads the rows below. */
 export const readTable = <Field extends string>(
@@ -74,12 +87,14 @@ export const readTable = <Field extends string>(
   const { delimiter, index: headerIndex } = headerPosition
   const { data, errors } = parseCsv(removeSpacesBeforeQuotes(text, delimiter), delimiter)
   const trimmedRows = data.map((cells) => cells.map((cell) => cell.trim()))
-  const header = trimmedRows[headerIndex] ?? []
+  const names = trimmedRows[headerIndex] ?? []
+  const unitCells = trimmedRows[headerIndex + 1] ?? []
+  const header = isUnitRow(unitCells) ? appendUnits(names, unitCells) : names
   const quoteErrorIndexes = new Set(errors.map((error) => error.row))
 
   const rows = trimmedRows
     .map((cells, index) => ({ cells, index }))
-    .filter(({ cells, index }) => index > headerIndex && isDataRow(cells, header))
+    .filter(({ cells, index }) => index > headerIndex && isDataRow(cells, names))
     .map(({ cells, index }, rowIndex) => ({
       cells,
       rowNumber: rowIndex + 1,
