@@ -175,6 +175,8 @@ class Advisor:
 
     def answer_question(self) -> Answer:
         context, intent = self.context, self.intent
+        if intent.warning_topic:
+            return Answer(self.write_introduction())
         need = self.get_need()
         candidates = list_candidates(context) if need.groups or need.attributes else []
         previous_plan = list_previous_plan(context, candidates) if intent.follow_up else []
@@ -188,21 +190,15 @@ class Advisor:
             return self.explain_plan(previous_plan)
         plan = self.choose_parts(candidates, intent.budget_cents)
         empty_text = "" if plan else self.describe_empty_plan(candidates)
-        return self.compose_answer(self.write_introduction(), plan, empty_text)
+        is_repeated = intent.follow_up == "new_budget" and bool(need.groups)
+        introduction = [] if is_repeated else self.write_introduction()
+        return self.compose_answer(introduction, plan, empty_text)
 
     def write_introduction(self) -> list[list[str]]:
-        if self.intent.follow_up == "new_budget" and self.get_need().groups:
-            return []
         if self.topic.kind == "weakest_system":
             return [describe_scores(self.context)]
-        writer, second_topic = self.context.writer, self.intent.second_topic
-        topics = filter(None, (self.topic, second_topic))
-        paragraphs = [describe_topic(self.context, topic, self.intent) for topic in topics]
-        if second_topic and second_topic.kind == "safety":
-            title = second_topic.get_text(writer.locale).title
-            advice, warning = paragraphs
-            return [[writer.format_sentence("possible_danger", title=title), *warning], advice]
-        return paragraphs
+        topics = filter(None, (self.topic, self.intent.second_topic))
+        return [describe_topic(self.context, topic, self.intent) for topic in topics]
 
 
 def list_previous_plan(context: VehicleContext, candidates: Sequence[Candidate]) -> list[Candidate]:

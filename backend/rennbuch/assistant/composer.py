@@ -68,6 +68,12 @@ def describe_uncertainty(context: VehicleContext, intent: Intent, titles: Sequen
     return Answer(paragraphs).format_text()
 
 
+def describe_warning(context: VehicleContext, intent: Intent, topic: Topic) -> str:
+    title = topic.get_text(context.writer.locale).title
+    condition = context.writer.format_sentence("possible_danger", title=title)
+    return Answer([[condition, *describe_topic(context, topic, intent)]]).format_text()
+
+
 def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart]) -> Reply:
     context = VehicleContext(request, fitting_parts)
     writer = context.writer
@@ -81,12 +87,17 @@ def compose_reply(request: AssistantRequest, fitting_parts: Sequence[FittingPart
     text = answer.format_text()
     if intent.topic is None:
         text = describe_uncertainty(context, intent, suggestions)
+    if intent.warning_topic:
+        text = f"{describe_warning(context, intent, intent.warning_topic)}\n\n{text}"
+    elif intent.needs_caution and intent.follow_up is None:
+        text = f"{writer.format_sentence('caution')}\n\n{text}"
     if request.locale == "fr":
         text = FRENCH_SPACE_PATTERN.sub(NO_BREAK_SPACE, text)
+    topics = (intent.topic, intent.second_topic, intent.warning_topic)
     return Reply(
         text=text,
         parts=answer.parts,
         highlights=[passage for passage in dict.fromkeys(writer.highlights) if passage in text],
         suggestions=suggestions,
-        topic_ids=[topic.id for topic in (intent.topic, intent.second_topic) if topic],
+        topic_ids=[topic.id for topic in topics if topic],
     )

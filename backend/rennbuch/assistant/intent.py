@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 from typing import Literal
 
 from rennbuch.assistant.goals import Goal, Target, parse_goal
+from rennbuch.assistant.hazards import find_hazard_topic, has_request_term
 from rennbuch.assistant.knowledge import Topic, TopicKind, load_topics
 from rennbuch.assistant.matcher import Ranking, TopicScore, load_matcher
 from rennbuch.assistant.negation import find_excluded_groups
@@ -22,6 +23,8 @@ MIN_RECOMMENDATION_SCORE = 0
 MIN_SECOND_SUBJECT_SCORE = 0.1
 MIN_SAFETY_WARNING_SCORE = -0.2
 MAX_SAFETY_WARNING_GAP = 0.6
+MIN_SCORE_WITHOUT_CAUTION = 1
+MIN_RECORDS_SCORE_WITHOUT_CAUTION = 0.3
 MAX_SECOND_TOPIC_GAP = 0.25
 MAX_FOLLOW_UP_WORD_COUNT = 8
 NEAREST_TOPIC_COUNT = 3
@@ -43,13 +46,17 @@ class Intent:
     has_subject: bool = False
     # A topic that matches almost as well, whose answer is given too.
     second_topic: Topic | None = None
+    # A safety topic that may apply. Its text comes first, and the answer has no parts.
+    warning_topic: Topic | None = None
+    # True when the question may describe a danger in words that nothing recognized.
+    needs_caution: bool = False
     # For a question that was not understood: the nearest topic, if it is near enough to quote.
     tentative_topic: Topic | None = None
     nearest_topics: tuple[Topic, ...] = ()
     budget_cents: int | None = None
     target: Target | None = None
     excluded_groups: frozenset[str] = frozenset()
-    # False when the topic is too uncertain, or the symptom too dangerous, to recommend parts.
+    # False when the topic is too uncertain to recommend parts.
     allows_parts: bool = True
     follow_up: TopicKind | Literal["new_budget"] | None = None
 
@@ -133,7 +140,7 @@ def choose_topic(ranking: Ranking, goal: Goal) -> Topic | None:
 
 
 def choose_second_topic(ranking: Ranking, topic: Topic | None) -> Topic | None:
-    """Returns a plausible safety warning, a near tie, or the topic of a second named subject."""
+    """Returns a plausible safety topic, a near tie, or the topic of a second named subject."""
     best, *others = ranking.scores
     if topic is not best.topic or topic.kind not in ADVICE_KINDS:
         return None
@@ -150,10 +157,38 @@ def choose_second_topic(ranking: Ranking, topic: Topic | None) -> Topic | None:
     return second.topic if is_second_subject or is_near_tie else None
 
 
+def may_describe_danger(ranking: Ranking, goal: Goal, topic: Topic | None) -> bool:
+    """No vocabulary lists every wording, so a question is harmless only on evidence that it is.
+
+    That is a close match with a topic, or a request for a part, a method or a goal.
+    """
+    if topic is None or topic.kind in ("safety", "small_talk", *FOLLOW_UP_KINDS):
+        return False
+    is_request = goal.budget_cents is not None or goal.target or has_request_term(ranking.text)
+    is_about_records = topic.kind not in (*ADVICE_KINDS, "weak_points", "refusal")
+    min_score = MIN_RECORDS_SCORE_WITHOUT_CAUTION if is_about_records else MIN_SCORE_WITHOUT_CAUTION
+    return not is_request and ranking.scores[0].score < min_score
+
+
+def add_warning(intent: Intent) -> Intent:
+    """Sets `warning_topic` from the hazard rules, or else from a second or tentative topic."""
+    topic = intent.topic
+    if topic and topic.kind == "safety":
+        return intent
+    candidates = (find_hazard_topic(intent.text), intent.second_topic, intent.tentative_topic)
+    warning_topic = next((entry for entry in candidates if entry and entry.kind == "safety"), None)
+    if warning_topic is None:
+        return intent
+    # A question that describes a symptom is about the car, and is not a follow-up.
+    if topic and (topic.id == "unrelated" or topic.kind in ("small_talk", *FOLLOW_UP_KINDS)):
+        topic = None
+    return replace(
+        intent, topic=topic, warning_topic=warning_topic, second_topic=None, tentative_topic=None
+    )
+
+
 def can_recommend_parts(ranking: Ranking, goal: Goal, second_topic: Topic | None) -> bool:
     """Without a goal, parts need a clear match, or a near tie between topics that share a group."""
-    if second_topic and second_topic.kind == "safety":
-        return False
     if goal.budget_cents is not None or goal.target is not None:
         return True
     best, second = ranking.scores[:2]
@@ -178,12 +213,13 @@ def interpret_first_question(question: str) -> Intent:
         for entry in ranking.scores
         if entry.topic.kind not in ("refusal", *FOLLOW_UP_KINDS) and entry.topic.is_suggestible
     ]
-    return Intent(
+    intent = Intent(
         topic=topic,
         text=ranking.text,
         concepts=ranking.concepts,
         has_subject=names_subject(ranking),
         second_topic=second_topic,
+        needs_caution=may_describe_danger(ranking, goal, topic),
         tentative_topic=None if topic else choose_tentative_topic(ranking),
         nearest_topics=tuple(nearest_topics[:NEAREST_TOPIC_COUNT]),
         budget_cents=goal.budget_cents,
@@ -191,12 +227,15 @@ def interpret_first_question(question: str) -> Intent:
         excluded_groups=find_excluded_groups(ranking.text),
         allows_parts=can_recommend_parts(ranking, goal, second_topic),
     )
+    return add_warning(intent)
 
 
 def interpret_question(question: str, previous_questions: Sequence[str] = ()) -> Intent:
     """The server keeps no conversation, so a follow-up interprets `previous_questions` again."""
     intent = interpret_first_question(question)
     kind = intent.topic.kind if intent.topic else None
+    if kind == "safety" or intent.warning_topic:
+        return intent
     is_short = len(intent.text.split()) <= MAX_FOLLOW_UP_WORD_COUNT
     is_new_budget = is_short and intent.budget_cents is not None and not intent.has_subject
     is_continuation = is_short and CONTINUATION_PATTERN.match(intent.text) is not None

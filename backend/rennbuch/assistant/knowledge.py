@@ -123,6 +123,19 @@ class Concepts(DataModel):
     abbreviations: dict[str, str]
 
 
+class HazardRule(DataModel):
+    topic: str
+    requires: tuple[str, ...]
+    unless: tuple[str, ...] = ()
+
+
+class Hazards(DataModel):
+    rules: tuple[HazardRule, ...]
+    idioms: tuple[str, ...]
+    request_terms: tuple[str, ...]
+    vocabularies: dict[str, tuple[str, ...]]
+
+
 def read_data_file(path: Path) -> dict[str, Any]:
     return tomllib.loads(path.read_text(encoding="utf-8"))
 
@@ -142,6 +155,11 @@ def load_concepts() -> Concepts:
         general=files["general"],
         abbreviations=files["abbreviations"],
     )
+
+
+@cache
+def load_hazards() -> Hazards:
+    return Hazards(**read_data_file(DATA_DIRECTORY / "hazards.toml"))
 
 
 @cache

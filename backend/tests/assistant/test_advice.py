@@ -59,6 +59,19 @@ def test_possible_danger_adds_a_warning_and_removes_the_parts():
     assert reply.parts == []
 
 
+def test_possible_danger_removes_the_parts_of_a_power_target():
+    reply = ask_question("I want 320 hp, also the injector is dripping")
+
+    assert reply.text.startswith("If “I smell fuel or see smoke” describes your case: Stop")
+    assert reply.parts == []
+
+
+def test_weakly_matched_description_starts_with_the_caution():
+    reply = ask_question("my tire grew a tumor")
+
+    assert reply.text.startswith("If the brakes, the steering or a tire seem wrong")
+
+
 def test_unclear_question_still_warns_about_dangerous_symptoms():
     assert "stop driving" in ask_question("my car does a weird thing").text
 
