@@ -1,4 +1,4 @@
-import type { ApplePay, ApplePayLine, ApplePayRequest } from '@/platform/applePay'
+import type { ApplePay, ApplePayLine, ApplePayRequest } from '@/platform/types'
 
 /** The stand-in gateway selects its response by finding `decline` or `timeout` in the token. */
 type ApplePayAction = 'approve' | 'decline' | 'timeout' | 'cancel'

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset'
 
-import type { Printer } from '@/platform/printer'
+import type { Printer } from '@/platform/types'
 import { FONT_ASSETS } from '@/theme/fonts'
 
 const fetchDataUri = async (url: string): Promise<string> => {

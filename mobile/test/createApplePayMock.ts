@@ -1,4 +1,4 @@
-import type { ApplePay } from '@/platform/applePay'
+import type { ApplePay } from '@/platform/types'
 
 /** Authorizes every request with `token`, without presenting a sheet. */
 export const createApplePayMock = (token = 'approved-token') => {

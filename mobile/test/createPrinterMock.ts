@@ -1,4 +1,4 @@
-import type { Printer } from '@/platform/printer'
+import type { Printer } from '@/platform/types'
 
 export const createPrinterMock = (): Printer => ({
   loadFonts: jest.fn().mockResolvedValue([]),

@@ -3,22 +3,10 @@ import { Directory, File, Paths } from 'expo-file-system'
 import { printToFileAsync } from 'expo-print'
 import { shareAsync } from 'expo-sharing'
 
+import type { Printer } from '@/platform/types'
 import { FONT_ASSETS } from '@/theme/fonts'
 
 const LETTER_PAGE_POINTS = { width: 612, height: 792 }
-
-export interface PrintFont {
-  family: string
-  dataUri: string
-}
-
-export interface Printer {
-  /** Returns the app's fonts as data URIs, because the iOS print view loads no local URL. */
-  loadFonts: () => Promise<PrintFont[]>
-  /** Prints `html` on Letter paper without margins, and opens the share sheet. */
-  sharePdf: (html: string, fileName: string) => Promise<void>
-  shareCsv: (text: string, fileName: string) => Promise<void>
-}
 
 /** The file outlives the share sheet, because Android apps read it after the sheet closes. */
 const createExportFile = (fileName: string): File => {

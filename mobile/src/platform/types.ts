@@ -2,8 +2,6 @@ import type { AxiosAdapter } from 'axios'
 import type { ComponentType } from 'react'
 
 import type { CalendarDate } from '@/domain/calendarDate'
-import type { ApplePay } from '@/platform/applePay'
-import type { Printer } from '@/platform/printer'
 
 export interface TokenStorage {
   read: () => Promise<string | null>
@@ -51,6 +49,43 @@ export interface DatePickerProps {
   maximumDate?: CalendarDate
   onSelect: (date: CalendarDate) => void
   onDismiss: () => void
+}
+
+export interface PrintFont {
+  family: string
+  dataUri: string
+}
+
+export interface Printer {
+  /** Returns the app's fonts as data URIs, because the iOS print view loads no local URL. */
+  loadFonts: () => Promise<PrintFont[]>
+  /** Prints `html` on Letter paper without margins, and opens the share sheet. */
+  sharePdf: (html: string, fileName: string) => Promise<void>
+  shareCsv: (text: string, fileName: string) => Promise<void>
+}
+
+export interface ApplePayLine {
+  label: string
+  amountCents: number
+}
+
+export interface ApplePayRequest {
+  lines: ApplePayLine[]
+  /** The sheet displays "Pay <label>", so the label is the merchant's name. */
+  total: ApplePayLine
+}
+
+export interface ApplePayAuthorization {
+  /** The serialized PKPaymentToken. It is sent to the API once, and never stored or logged. */
+  token: string
+  /** Displays the result and dismisses the sheet, which stays open until this is called. */
+  completePayment: (isSuccessful: boolean) => Promise<void>
+}
+
+export interface ApplePay {
+  isAvailable: () => Promise<boolean>
+  /** Presents the sheet. Resolves to null when the user cancels it. */
+  requestPayment: (request: ApplePayRequest) => Promise<ApplePayAuthorization | null>
 }
 
 export interface Haptics {

@@ -7,7 +7,7 @@ import { renderStyleSheet } from '@/exporters/buildSheet/styleSheet'
 import type { BuildSheet, SheetCell, SheetColumn, SheetGroup } from '@/exporters/buildSheet/types'
 import type { Localization } from '@/exporters/types'
 import type { Translate } from '@/lang/i18n'
-import type { PrintFont } from '@/platform/printer'
+import type { PrintFont } from '@/platform/types'
 
 const renderTitle = (
   title: string,

@@ -1,6 +1,6 @@
 import { Markup } from '@/exporters/buildSheet/html'
 import { LAYOUT } from '@/exporters/buildSheet/layout'
-import type { PrintFont } from '@/platform/printer'
+import type { PrintFont } from '@/platform/types'
 import { darkColors, lightColors as colors } from '@/theme/colors'
 import { FONT_FAMILIES } from '@/theme/typography'
 

@@ -6,7 +6,7 @@ import {
 } from '@rnw-community/react-native-payments'
 
 import { env } from '@/config/env'
-import type { ApplePay, ApplePayLine, ApplePayRequest } from '@/platform/applePay/types'
+import type { ApplePay, ApplePayLine, ApplePayRequest } from '@/platform/types'
 
 const CURRENCY_CODE = 'CAD'
 const SUPPORTED_NETWORKS = [

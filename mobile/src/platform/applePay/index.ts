@@ -1,2 +1,0 @@
-export { nativeApplePay } from '@/platform/applePay/nativeApplePay'
-export type * from '@/platform/applePay/types'
