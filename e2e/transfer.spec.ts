@@ -9,7 +9,7 @@ import { expect, test } from './support/fixtures'
 import type { Phone } from './support/Phone'
 import { createCsvFile, listHistoryRecords } from './support/transferFixtures'
 
-const download = async (phone: Phone, buttonName: string | RegExp) => {
+const downloadExport = async (phone: Phone, buttonName: string | RegExp) => {
   const downloadEvent = phone.page.waitForEvent('download')
   await phone.press(buttonName)
   const file = await downloadEvent
@@ -25,7 +25,7 @@ const openExport = async (phone: Phone) => {
 /** Prints the document that the app hands to the printer. */
 const printBuildSheet = async (phone: Phone) => {
   await openExport(phone)
-  const { name, text } = await download(
+  const { name, text } = await downloadExport(
     phone,
     new RegExp(`${phone.translate('transfer.export.sharePdf')}$`),
   )
@@ -83,7 +83,7 @@ test('no page of a long French sheet overflows its paper', async ({ launchPhone 
 test('an exported service history imports into another garage once', async ({ launchPhone }) => {
   const firstPhone = await launchPhone({ records: listHistoryRecords(HISTORY) })
   await openExport(firstPhone)
-  const { name, text } = await download(firstPhone, /Service history/)
+  const { name, text } = await downloadExport(firstPhone, /Service history/)
   const phone = await launchPhone({ records: [{ type: 'vehicle', record: createVehicle() }] })
   await phone.openTab('Service')
 

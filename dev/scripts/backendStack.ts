@@ -32,7 +32,7 @@ const readOrCreateSecretKey = (dataDirectory: string): string => {
   return readFileSync(keyPath, 'utf8')
 }
 
-export const createBackendEnvironment = (options: BackendOptions): Environment => ({
+const createBackendEnvironment = (options: BackendOptions): Environment => ({
   DATABASE_URL: options.databaseUrl,
   SECRET_KEY: readOrCreateSecretKey(options.dataDirectory),
   PUBLIC_URL: `http://${options.publicAddress}:${options.ports.api}`,

@@ -18,7 +18,10 @@ export const useSelectedVehicle = (): VehicleSelection => {
   const { settings, updateSettings } = useSettings()
   const unsortedVehicles = useRecords('vehicle')
   const vehicles = useMemo(
-    () => [...unsortedVehicles].sort((a, b) => compareStrings(a.createdAt, b.createdAt)),
+    () =>
+      [...unsortedVehicles].sort((first, second) =>
+        compareStrings(first.createdAt, second.createdAt),
+      ),
     [unsortedVehicles],
   )
 

@@ -123,7 +123,9 @@ export const projectInstalls = (
 
 /** Projects the purchased parts, then the planned ones. Within a group, the last one wins. */
 export const projectPlan = (parts: readonly BuildPart[]): PartEffect[] => {
-  const sortedParts = [...parts].sort((a, b) => compareStrings(a.createdAt, b.createdAt))
+  const sortedParts = [...parts].sort((first, second) =>
+    compareStrings(first.createdAt, second.createdAt),
+  )
   return projectInstalls(parts, [
     ...sortedParts.filter((part) => part.state === 'purchased'),
     ...sortedParts.filter((part) => part.state === 'planned'),
@@ -164,4 +166,6 @@ const getLatestActivity = (part: BuildPart): string =>
 
 /** Returns the parts by their last removal, install or creation, newest first. */
 export const sortPartsByRecency = (parts: readonly BuildPart[]): BuildPart[] =>
-  [...parts].sort((a, b) => compareStrings(getLatestActivity(b), getLatestActivity(a)))
+  [...parts].sort((first, second) =>
+    compareStrings(getLatestActivity(second), getLatestActivity(first)),
+  )

@@ -1,5 +1,6 @@
 import type { CatalogPart } from '@/domain/catalog'
 import type { VehicleSystem } from '@/domain/systems'
+import { compareStrings } from '@/domain/text'
 
 export const CATALOG_SORTS = [
   'score_gain',
@@ -49,13 +50,14 @@ const parseTerms = (query: string): string[] => {
   const words = splitWords(query)
   const significantWords = words.filter((word) => !STOP_WORDS.has(word))
   const terms = significantWords.length > 0 ? significantWords : words
+  // Removes the plural ending.
   return terms.map((term) => term.replace(/^([a-z]{3,})[sx]$/, '$1'))
 }
 
 const startsWithTerm = (word: string, term: string): boolean =>
   /^\d{1,2}$/.test(term) ? word === term : word.startsWith(term)
 
-/** Allows one wrong, extra, missing or swapped letter. */
+/** Allows one edit, at the first letter that differs. */
 const startsWithMistypedTerm = (word: string, term: string): boolean => {
   if (term.length < MIN_CORRECTED_TERM_LENGTH || /\d/.test(term)) {
     return false
@@ -63,12 +65,13 @@ const startsWithMistypedTerm = (word: string, term: string): boolean => {
   const index = [...term].findIndex((letter, letterIndex) => letter !== word[letterIndex])
   const wordRest = word.slice(index)
   const termRest = term.slice(index)
-  return (
-    wordRest.slice(1).startsWith(termRest.slice(1)) ||
-    wordRest.startsWith(termRest.slice(1)) ||
-    wordRest.slice(1).startsWith(termRest) ||
-    wordRest.startsWith(termRest.charAt(1) + termRest.charAt(0) + termRest.slice(2))
+  const isSubstitution = wordRest.slice(1).startsWith(termRest.slice(1))
+  const isInsertion = wordRest.startsWith(termRest.slice(1))
+  const isDeletion = wordRest.slice(1).startsWith(termRest)
+  const isTransposition = wordRest.startsWith(
+    termRest.charAt(1) + termRest.charAt(0) + termRest.slice(2),
   )
+  return isSubstitution || isInsertion || isDeletion || isTransposition
 }
 
 const searchParts = (
@@ -102,5 +105,8 @@ export const filterCatalogParts = (
   const getSortValue = SORT_VALUES[sort]
   return (query.trim() ? searchParts(parts, query, systemNames) : parts)
     .filter((part) => (!system || part.system === system) && (!isInStockOnly || part.stockQty > 0))
-    .sort((a, b) => getSortValue(a) - getSortValue(b) || (a.id < b.id ? -1 : 1))
+    .sort(
+      (first, second) =>
+        getSortValue(first) - getSortValue(second) || compareStrings(first.id, second.id),
+    )
 }

@@ -14,7 +14,7 @@ const stageTwoTune = createBuildPart({
 })
 const plannedPart = createBuildPart({ state: 'planned', powerDeltaKw: 10 })
 
-const compareSince = (date: string) =>
+const compareSampleBuild = (date: string) =>
   compareBuildSince(date, createVehicle({ stockPowerKw: 200 }), [
     stageOneTune,
     stageTwoTune,
@@ -22,19 +22,22 @@ const compareSince = (date: string) =>
   ])
 
 test('power on the date includes a part that was later removed', () => {
-  expect(compareSince('2026-06-01')).toMatchObject({
+  expect(compareSampleBuild('2026-06-01')).toMatchObject({
     power: { powerKw: 230 },
     currentPower: { powerKw: 250 },
   })
 })
 
 test('lists the parts added and removed since the date', () => {
-  expect(compareSince('2026-06-01')).toMatchObject({
+  expect(compareSampleBuild('2026-06-01')).toMatchObject({
     partsAddedSince: [{ id: stageTwoTune.id }],
     partsRemovedSince: [{ id: stageOneTune.id }],
   })
 })
 
 test('a part installed on the date counts for that date', () => {
-  expect(compareSince('2026-07-01')).toMatchObject({ partsAddedSince: [], partsRemovedSince: [] })
+  expect(compareSampleBuild('2026-07-01')).toMatchObject({
+    partsAddedSince: [],
+    partsRemovedSince: [],
+  })
 })

@@ -10,6 +10,7 @@ export const MAKES = ['Audi', 'BMW', 'Mercedes-Benz', 'Porsche', 'Volkswagen'] a
 export const BODY_STYLES = ['coupe', 'hatchback', 'sedan', 'sports', 'suv', 'wagon'] as const
 const PART_STATES = ['planned', 'purchased', 'installed', 'removed'] as const
 export const TRACK_CONDITIONS = ['dry', 'damp', 'wet'] as const
+export const WHEEL_POSITIONS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
 export const SERVICE_TYPES = ['oil', 'brakes', 'tires', 'inspection', 'repair', 'other'] as const
 const BOOKING_STATUSES = ['requested', 'confirmed', 'declined', 'cancelled'] as const
 
@@ -93,7 +94,7 @@ const lapSchema = z.object({
   conditions: z.enum(TRACK_CONDITIONS),
   airTempC: nullableNumber,
   tire: z.string(),
-  /** Front left, front right, rear left, rear right. */
+  /** In the order of WHEEL_POSITIONS. */
   pressuresKpa: z.nullable(z.array(z.number())),
   notes: z.string(),
   importId: nullableString,

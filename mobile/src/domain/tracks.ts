@@ -22,11 +22,15 @@ const splitWords = (text: string): string[] =>
     .split(/[\s\-–—_.,:;'’"()/]+/)
     .filter(Boolean)
 
-const createNameKey = (name: string): string => {
-  const words = splitWords(name.replace(/\bgrand prix\b/i, 'gp'))
+/** Returns the words that are not generic, or every word when all of them are. */
+const listDistinctiveWords = (text: string): string[] => {
+  const words = splitWords(text)
   const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word))
-  return (distinctiveWords.length > 0 ? distinctiveWords : words).join('')
+  return distinctiveWords.length > 0 ? distinctiveWords : words
 }
+
+const createNameKey = (name: string): string =>
+  listDistinctiveWords(name.replace(/\bgrand prix\b/i, 'gp')).join('')
 
 const getNames = (track: TrackInfo): string[] =>
   isBuiltInTrack(track) ? [track.name, ...track.aliases] : [track.name]
@@ -75,9 +79,7 @@ export const findDuplicateTrack = (
 
 /** Returns the tracks whose name, aliases or city contain every distinctive word of `query`. */
 export const searchTracks = (tracks: readonly TrackInfo[], query: string): TrackInfo[] => {
-  const words = splitWords(query)
-  const distinctiveWords = words.filter((word) => !GENERIC_WORDS.has(word))
-  const queryWords = distinctiveWords.length > 0 ? distinctiveWords : words
+  const queryWords = listDistinctiveWords(query)
   return tracks.filter((track) => {
     const city = isBuiltInTrack(track) ? track.city : ''
     const searchText = splitWords([...getNames(track), city].join(' ')).join(' ')

@@ -13,6 +13,10 @@ export const getVehicleName = ({ model, trim }: Pick<Vehicle, 'model' | 'trim'>)
   return MODEL_FAMILY.test(model) ? trim : `${model} ${trim}`
 }
 
+/** Returns a text such as `2019 Volkswagen Golf R`. */
+export const getVehicleFullName = (vehicle: Vehicle): string =>
+  `${vehicle.year} ${vehicle.make} ${getVehicleName(vehicle)}`
+
 /** The French names of `3 Series` and `C-Class` are `Série 3` and `Classe C`. */
 export const getModelLabel = (model: string, locale: Locale): string =>
   locale === 'fr'

@@ -3,7 +3,7 @@ import Papa from 'papaparse'
 import { getPartName } from '@/domain/build'
 import { compareLapsByDate } from '@/domain/lapStatistics'
 import { formatLapTime } from '@/domain/lapTime'
-import type { Lap } from '@/domain/records'
+import { type Lap, WHEEL_POSITIONS } from '@/domain/records'
 import { sortServiceEntries } from '@/domain/serviceHistory'
 import type { Locale } from '@/domain/settings'
 import { escapeFormula } from '@/domain/spreadsheetText'
@@ -20,7 +20,6 @@ type Cell = string | number | null
 type CsvColumn<Item> = [header: string, getCell: (item: Item) => Cell]
 
 const BYTE_ORDER_MARK = '\uFEFF'
-const WHEEL_POSITIONS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
 
 /** What Excel expects in each language. */
 const DIALECTS: Record<Locale, { delimiter: string; decimalSeparator: string }> = {

@@ -1,10 +1,7 @@
 import type { Vehicle } from '@/domain/records'
-import { getVehicleName } from '@/domain/vehicle'
+import { getVehicleFullName } from '@/domain/vehicle'
 
 const MAX_VEHICLE_NAME_LENGTH = 60
-
-export const getVehicleFullName = (vehicle: Vehicle): string =>
-  `${vehicle.year} ${vehicle.make} ${getVehicleName(vehicle)}`
 
 /** Returns a name such as `2019 Volkswagen Golf R - Build sheet.pdf`, valid on every file system. */
 export const createExportFileName = (

@@ -5,7 +5,7 @@ import type { ServiceEntry } from '@/domain/records'
 import { calculateAttributeScores, calculateSystemScore } from '@/domain/scores'
 import { sortServiceEntries } from '@/domain/serviceHistory'
 import { VEHICLE_SYSTEMS } from '@/domain/systems'
-import { getVehicleName } from '@/domain/vehicle'
+import { getVehicleFullName, getVehicleName } from '@/domain/vehicle'
 import { createLapTable, createPartTable, createServiceTable } from '@/exporters/buildSheet/tables'
 import type {
   BuildSheet,
@@ -13,7 +13,6 @@ import type {
   SheetFact,
   SheetFigure,
 } from '@/exporters/buildSheet/types'
-import { getVehicleFullName } from '@/exporters/fileName'
 import type { Localization, VehicleHistory } from '@/exporters/types'
 import { joinLabels } from '@/utils/joinLabels'
 

@@ -13,7 +13,7 @@ import { joinLabels } from '@/utils/joinLabels'
 
 const joinLines = (text: string): string => joinLabels(text.split('\n').map((line) => line.trim()))
 
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0)
+const sumCents = (amounts: number[]): number => amounts.reduce((total, cents) => total + cents, 0)
 
 /** Removes the prices: the last column, and the totals of the groups. */
 const removePrices = (table: SheetTable): SheetTable => ({
@@ -58,7 +58,7 @@ export const createPartTable = (
     compareStrings(first.installedAt ?? '', second.installedAt ?? ''),
   )
   const formatCost = (items: BuildPart[]) =>
-    formatTotal(sum(items.map(calculatePartCostCents)), localization)
+    formatTotal(sumCents(items.map(calculatePartCostCents)), localization)
   const table: SheetTable = {
     title: translate('transfer.sheet.installedParts'),
     summary: joinLabels([
@@ -91,7 +91,7 @@ export const createServiceTable = (
 ): SheetTable => {
   const { translate, formatter } = localization
   const count = serviceEntries.length
-  const totalCents = sum(serviceEntries.map((entry) => entry.costCents ?? 0))
+  const totalCents = sumCents(serviceEntries.map((entry) => entry.costCents ?? 0))
   const table: SheetTable = {
     title: translate('transfer.sheet.serviceHistory'),
     summary: joinLabels([

@@ -1,3 +1,5 @@
+import { removeDiacritics } from '@/domain/text'
+
 /** Advance widths in em: the wider of Barlow Regular and SemiBold, rounded up. */
 const WIDTH_CLASSES: [number, string][] = [
   [0.2, " \u00A0\u202F'’|"],
@@ -35,10 +37,9 @@ const estimateWidth = (text: string, fontSize: number): number =>
 export const estimateLineCount = (text: string, fontSize: number, maxWidth: number): number => {
   if (!text) return 0
   const spaceWidth = estimateWidth(' ', fontSize)
-  const unaccentedText = text.normalize('NFD').replace(/[\u0300-\u036f]/g, '')
   let lineCount = 1
   let lineWidth = 0
-  for (const word of unaccentedText.split(' ')) {
+  for (const word of removeDiacritics(text).split(' ')) {
     const wordWidth = estimateWidth(word, fontSize)
     if (lineWidth > 0 && lineWidth + wordWidth > maxWidth) {
       lineCount += 1

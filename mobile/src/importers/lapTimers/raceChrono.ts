@@ -7,11 +7,10 @@ import {
   excludeSlowLaps,
   findChannel,
   getLocalDate,
+  KMH_PER_METRE_PER_SECOND,
 } from '@/importers/lapTimers/telemetry'
 import { normalizeText, parseDecimal } from '@/importers/text'
 import type { ImportedLap } from '@/importers/types'
-
-const KMH_PER_METRE_PER_SECOND = 3.6
 
 /** Consecutive rows with the same fragment and lap number. `lapNumber` is null between laps. */
 interface Segment {

@@ -3,6 +3,8 @@ import { convertToMetric } from '@/domain/units'
 import { normalizeText } from '@/importers/text'
 import type { ImportedLap } from '@/importers/types'
 
+export const KMH_PER_METRE_PER_SECOND = 3.6
+
 const SLOW_LAP_FACTOR = 2.5
 const STATIONARY_SPEED_KMH = 5
 const LONG_STOP_SECONDS = 20
@@ -45,7 +47,7 @@ export const createStopDetector = (): StopDetector => {
 export const getSpeedFactor = (label: string): number => {
   const words = normalizeText(label)
   if (/\bmph\b/.test(words)) return convertToMetric(1, 'mi')
-  return /\bm s\b/.test(words) ? 3.6 : 1
+  return /\bm s\b/.test(words) ? KMH_PER_METRE_PER_SECOND : 1
 }
 
 /** Returns the day in the phone's time zone, or null when `seconds` is not a Unix time. */

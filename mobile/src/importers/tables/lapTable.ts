@@ -1,6 +1,6 @@
 import { parseLapTime } from '@/domain/lapTime'
 import { MAX_LENGTHS, type NumberRange, RANGES } from '@/domain/limits'
-import { TRACK_CONDITIONS, type TrackConditions } from '@/domain/records'
+import { TRACK_CONDITIONS, type TrackConditions, WHEEL_POSITIONS } from '@/domain/records'
 import { convertToMetric, QUANTITY_UNITS } from '@/domain/units'
 import { createImportedLap } from '@/importers/importedLap'
 import {
@@ -37,7 +37,6 @@ type LapRowReader = RowReader<LapField>
 
 const MIN_SAMPLE_STEP_COUNT = 60
 const TIME_OF_DAY_PATTERN = /^(\d{1,2} ?[:h] ?\d{2}(:\d{2})?(\s?[ap]\.?m\.?)?)?$/i
-const PRESSURE_FIELDS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
 
 const CONDITION_PATTERNS: Record<TrackConditions, RegExp> = {
   dry: /\b(dry|sunny|clear|cloudy|overcast|sec|seche|soleil|ensoleille|nuageux)\b/,
@@ -50,8 +49,8 @@ const matchLapColumns = createColumnMatcher(LAP_COLUMN_NAMES)
 export const matchLapHeader: HeaderMatcher<LapField> = (cells) => {
   const columns = matchLapColumns(cells)
   if (columns.unqualifiedTime?.index === columns.time?.index) delete columns.unqualifiedTime
-  const hasPressures = PRESSURE_FIELDS.every((field) => columns[field])
-  if (!hasPressures) PRESSURE_FIELDS.forEach((field) => delete columns[field])
+  const hasPressures = WHEEL_POSITIONS.every((field) => columns[field])
+  if (!hasPressures) WHEEL_POSITIONS.forEach((field) => delete columns[field])
   return columns.time ? columns : null
 }
 
@@ -125,8 +124,8 @@ const readMeasurement = (
 }
 
 const readPressuresKpa = (reader: LapRowReader): number[] | null => {
-  if (PRESSURE_FIELDS.every((field) => reader.isBlank(field))) return null
-  return PRESSURE_FIELDS.flatMap(
+  if (WHEEL_POSITIONS.every((field) => reader.isBlank(field))) return null
+  return WHEEL_POSITIONS.flatMap(
     (field) =>
       (reader.isBlank(field)
         ? reader.reject(field, 'missingValue')
