@@ -50,55 +50,71 @@ const getCoverHeight = (sheet: BuildSheet): number =>
   (sheet.facts.length > 0 ? LAYOUT.factsHeight : 0) +
   LAYOUT.scoresHeight
 
+/** Fills pages from top to bottom. */
+class Paginator {
+  private page: TableSlice[] = []
+  readonly pages = [this.page]
+
+  constructor(private usedHeight: number) {}
+
+  addTable(table: SheetTable): void {
+    const openingHeight = estimateOpeningHeight(table)
+    this.startPageUnlessFits(openingHeight)
+    if (table.groups.length === 0) {
+      this.page.push({ table, isContinuation: false, groups: [] })
+      this.usedHeight += openingHeight
+    }
+    table.groups.forEach((group) => this.addGroup(table, group))
+  }
+
+  private addGroup(table: SheetTable, { label, detail, rows }: SheetGroup): void {
+    const labelHeight = label === null ? 0 : LAYOUT.groupHeight
+    let groupSlice: SheetGroup | null = null
+    for (const cells of rows) {
+      const rowHeight = estimateRowHeight(cells, table.columns)
+      const headingHeight = this.page.at(-1)?.table === table ? 0 : SLICE_HEADING_HEIGHT
+      const isNewPage = this.startPageUnlessFits(
+        headingHeight + (groupSlice ? 0 : labelHeight) + rowHeight,
+      )
+      if (!groupSlice || isNewPage) {
+        // A group's total appears once, so that nobody adds it twice.
+        groupSlice = { label, detail: groupSlice ? '' : detail, rows: [] }
+        this.openTableSlice(table).groups.push(groupSlice)
+        this.usedHeight += labelHeight
+      }
+      groupSlice.rows.push(cells)
+      this.usedHeight += rowHeight
+    }
+  }
+
+  /** Returns the table's slice on the current page, and adds it if the page has none. */
+  private openTableSlice(table: SheetTable): TableSlice {
+    const lastSlice = this.page.at(-1)
+    if (lastSlice?.table === table) return lastSlice
+    const isContinuation = this.pages.at(-2)?.at(-1)?.table === table
+    const slice = { table, isContinuation, groups: [] }
+    this.page.push(slice)
+    this.usedHeight += SLICE_HEADING_HEIGHT
+    return slice
+  }
+
+  private startPageUnlessFits(height: number): boolean {
+    if (this.usedHeight + height <= LAYOUT.contentHeight) return false
+    this.page = []
+    this.pages.push(this.page)
+    this.usedHeight = 0
+    return true
+  }
+}
+
 /**
  * Distributes the tables over pages, the first of which also holds the cover. WebKit, which prints
  * on iOS, neither repeats a table header nor keeps a row whole, so the breaks are computed here.
  */
 export const paginateTables = (sheet: BuildSheet): TableSlice[][] => {
-  let page: TableSlice[] = []
-  const pages = [page]
-  let usedHeight = getCoverHeight(sheet)
-
-  const startPageUnlessFits = (height: number): boolean => {
-    if (usedHeight + height <= LAYOUT.contentHeight) return false
-    page = []
-    pages.push(page)
-    usedHeight = 0
-    return true
-  }
-
-  for (const table of sheet.tables) {
-    startPageUnlessFits(estimateOpeningHeight(table))
-    if (table.groups.length === 0) {
-      page.push({ table, isContinuation: false, groups: [] })
-      usedHeight += estimateOpeningHeight(table)
-    }
-    let slice: TableSlice | null = null
-    for (const group of table.groups) {
-      const groupHeight = group.label === null ? 0 : LAYOUT.groupHeight
-      let groupSlice: SheetGroup | null = null
-      for (const cells of group.rows) {
-        const rowHeight = estimateRowHeight(cells, table.columns)
-        const isNewPage = startPageUnlessFits(
-          rowHeight + (groupSlice ? 0 : groupHeight) + (slice ? 0 : SLICE_HEADING_HEIGHT),
-        )
-        if (!slice || isNewPage) {
-          slice = { table, isContinuation: Boolean(slice), groups: [] }
-          page.push(slice)
-          usedHeight += SLICE_HEADING_HEIGHT
-        }
-        if (!groupSlice || isNewPage) {
-          // A group's total appears once, so that nobody adds it twice.
-          groupSlice = { label: group.label, detail: groupSlice ? '' : group.detail, rows: [] }
-          slice.groups.push(groupSlice)
-          usedHeight += groupHeight
-        }
-        groupSlice.rows.push(cells)
-        usedHeight += rowHeight
-      }
-    }
-  }
-  return pages
+  const paginator = new Paginator(getCoverHeight(sheet))
+  sheet.tables.forEach((table) => paginator.addTable(table))
+  return paginator.pages
 }
 
 export const countPages = (sheet: BuildSheet): number =>
