@@ -50,7 +50,7 @@ BODY_STYLE_BY_BODY_TYPE: dict[str, BodyStyle] = {
 }
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(frozen=True)
 class Trim:
     """One trim in one combination of body type, drive type and transmission."""
 

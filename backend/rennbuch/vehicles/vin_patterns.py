@@ -5,7 +5,7 @@ import re
 import sys
 from collections import defaultdict
 from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass, fields, replace
 from functools import cache
 from pathlib import Path
 from typing import Any
@@ -72,7 +72,7 @@ def index_patterns() -> dict[str, list[VinPattern]]:
     for row in _read_rows("vin_patterns.csv"):
         positions = POSITION_REGEX.findall(row["pattern"] + row["plant"])
         pattern = VinPattern(
-            years=_parse_years(row),
+            years=_parse_years(row["year_from"], row["year_to"]),
             character_sets=tuple(map(_parse_character_set, positions)),
             attributes=VinAttributes(**_parse_attributes(row)),
         )
@@ -85,7 +85,11 @@ def index_patterns() -> dict[str, list[VinPattern]]:
 @cache
 def load_corrections() -> tuple[VinCorrection, ...]:
     return tuple(
-        VinCorrection(_parse_years(row), re.compile(row["vin_regex"]), _parse_attributes(row))
+        VinCorrection(
+            _parse_years(row["year_from"], row["year_to"]),
+            re.compile(row["vin_regex"]),
+            _parse_attributes(row),
+        )
         for row in _read_rows("vin_corrections.csv")
     )
 
@@ -95,17 +99,18 @@ def _read_rows(file_name: str) -> Iterator[dict[str, str]]:
         yield from csv.DictReader(csv_file)
 
 
-def _parse_years(row: dict[str, str]) -> range:
-    return range(int(row["year_from"]), int(row["year_to"]) + 1)
+@cache
+def _parse_years(year_from: str, year_to: str) -> range:
+    return range(int(year_from), int(year_to) + 1)
 
 
 def _parse_attributes(row: dict[str, str]) -> dict[str, Any]:
     """Returns the non-empty attribute cells. Interning stores each repeated text once."""
     parsers = {"displacement_l": float, "cylinders": int}
     return {
-        name: parsers.get(name, sys.intern)(row[name])
-        for name in VinAttributes.__match_args__
-        if row.get(name)
+        field.name: parsers.get(field.name, sys.intern)(row[field.name])
+        for field in fields(VinAttributes)
+        if row.get(field.name)
     }
 
 
