@@ -1,4 +1,4 @@
-"""A vehicle's derived figures, by the same formulas as the app's."""
+"""A vehicle's name and derived figures, by the same rules as the app's."""
 
 from dataclasses import dataclass
 from math import floor
@@ -6,14 +6,18 @@ from statistics import fmean
 
 from rennbuch.sync.records import BuildPartData, ServiceEntryData, VehicleData
 from rennbuch.systems import SYSTEM_ATTRIBUTES, AttributeKey, VehicleSystem
-from rennbuch.vehicles.trims import build_display_name
 
 BASE_SCORE = 50
 MAX_SCORE = 100
+BASE_TRIM_NAME = "Base"
 
 
 def format_vehicle_name(model: str, trim: str) -> str:
-    return build_display_name(model, trim) if trim else model
+    """Returns the name without the make: "335i", "Golf R", "911 Carrera S"."""
+    if trim in ("", BASE_TRIM_NAME):
+        return model
+    is_model_family = model.endswith((" Series", "-Class"))
+    return trim if is_model_family else f"{model} {trim}"
 
 
 @dataclass(frozen=True)

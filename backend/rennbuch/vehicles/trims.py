@@ -13,11 +13,11 @@ from typing import Literal
 from pydantic import TypeAdapter
 
 from rennbuch.sync.records import BodyStyle, Make
+from rennbuch.vehicles.build import format_vehicle_name
 
 TRIM_TABLE_PATH = Path(__file__).parent / "data" / "trims.csv"
 HP_PER_KW = 1.341
 LB_FT_PER_NM = 0.7376
-BASE_TRIM_NAME = "Base"
 
 BodyType = Literal[
     "sedan",
@@ -98,14 +98,6 @@ def build_fitment_key(*segments: str) -> str:
     return "_".join(re.sub(r"[^a-z0-9]+", "-", segment.lower()).strip("-") for segment in segments)
 
 
-def build_display_name(model: str, trim: str) -> str:
-    """Returns the name without the make: "335i", "Golf R", "911 Carrera S"."""
-    if trim == BASE_TRIM_NAME:
-        return model
-    is_model_family = model.endswith((" Series", "-Class"))
-    return trim if is_model_family else f"{model} {trim}"
-
-
 @cache
 def _index_trims_by_fitment_key() -> dict[str, tuple[Trim, ...]]:
     index: defaultdict[str, tuple[Trim, ...]] = defaultdict(tuple)
@@ -120,7 +112,7 @@ def _expand_row(row: dict[str, str]) -> Iterator[dict[str, object]]:
     )
     for body_type, drive_type, transmission in variants:
         yield row | {
-            "display_name": build_display_name(row["model"], row["trim"]),
+            "display_name": format_vehicle_name(row["model"], row["trim"]),
             "body_style": row["body_style"] or BODY_STYLE_BY_BODY_TYPE.get(body_type),
             "body_type": body_type,
             "drive_type": drive_type,

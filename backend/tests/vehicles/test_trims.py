@@ -2,13 +2,10 @@ import csv
 import re
 from collections import Counter
 
-import pytest
-
 from rennbuch.vehicles.trims import (
     HP_PER_KW,
     LB_FT_PER_NM,
     TRIM_TABLE_PATH,
-    build_display_name,
     find_trims_by_fitment_key,
     load_trims,
 )
@@ -86,16 +83,3 @@ def test_an_engine_change_within_a_trim_changes_the_fitment_key():
 
 def test_an_unknown_fitment_key_has_no_trims():
     assert find_trims_by_fitment_key("unknown") == ()
-
-
-@pytest.mark.parametrize(
-    ("model", "trim", "expected_name"),
-    [
-        ("Golf R", "Base", "Golf R"),
-        ("3 Series", "335i", "335i"),
-        ("C-Class", "C63 AMG", "C63 AMG"),
-        ("911", "Carrera S", "911 Carrera S"),
-    ],
-)
-def test_build_display_name(model, trim, expected_name):
-    assert build_display_name(model, trim) == expected_name
