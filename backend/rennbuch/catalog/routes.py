@@ -8,7 +8,7 @@ from rennbuch.catalog.images import IMAGE_FILE_NAME_PATTERN, IMAGE_MEDIA_TYPES, 
 from rennbuch.catalog.listing import list_catalog_page
 from rennbuch.catalog.models import IMAGE_URL_PREFIX
 from rennbuch.catalog.schemas import CatalogItem, CatalogPage, CatalogQuery
-from rennbuch.catalog.service import PartNotFoundError, get_part
+from rennbuch.catalog.service import PartNotFoundError, get_listed_part
 from rennbuch.database import DatabaseSession
 from rennbuch.errors import NotFoundError
 from rennbuch.schemas import Locale
@@ -40,7 +40,7 @@ async def get_catalog_part(
         part_uuid = UUID(part_id)
     except ValueError as error:
         raise PartNotFoundError("part_id is not a UUID") from error
-    return CatalogItem.from_part(await get_part(session, part_uuid), locale)
+    return CatalogItem.from_part(await get_listed_part(session, part_uuid), locale)
 
 
 @router.get(f"{IMAGE_URL_PREFIX}/{{file_name}}", include_in_schema=False)

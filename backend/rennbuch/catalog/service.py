@@ -68,8 +68,7 @@ async def list_fitting_parts(session: AsyncSession, fitment_key: str) -> list[Fi
     return sorted(map(FittingPart._make, rows), key=lambda part: part.sku)
 
 
-async def get_part(session: AsyncSession, part_id: UUID) -> CatalogPart:
-    """Returns a listed part, or raises PartNotFoundError."""
+async def get_listed_part(session: AsyncSession, part_id: UUID) -> CatalogPart:
     part = await session.get(CatalogPart, part_id)
     if part is None or not part.is_listed:
         raise PartNotFoundError(f"no listed part has id={part_id}")

@@ -32,7 +32,7 @@ def enqueue_mail(
 ) -> None:
     """Renders a mail and writes it to the outbox; it is sent only if the transaction commits.
 
-    `template="orders/mail/receipt"` names `orders/mail/receipt.<locale>.txt`, whose first line is
+    `template="orders/mail/refund"` names `orders/mail/refund.<locale>.txt`, whose first line is
     the subject. Pass `user_id` for mail to a customer, so that erasing their data drops it.
     """
     text = environment.get_template(f"{template}.{locale}.txt").render(

@@ -35,7 +35,7 @@ SECURITY_HEADERS = {
     "X-Frame-Options": "DENY",
 }
 
-# A template's name is its path in the package: "web_garage/templates/vehicles.html".
+# A template's name is its path in the package: "web_garage/templates/garage.html".
 environment = Environment(
     loader=PackageLoader("rennbuch", "."),
     autoescape=True,

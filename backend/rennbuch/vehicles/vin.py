@@ -11,6 +11,7 @@ FIRST_MODEL_YEAR = 1995
 YEAR_CODES = "ABCDEFGHJKLMNPRSTVWXY123456789"
 YEAR_OF_FIRST_CODE = 1980
 
+CHECK_DIGIT_INDEX = 8
 CHECK_DIGIT_WEIGHTS = (8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2)
 CHARACTER_VALUES = dict(
     zip(
@@ -47,8 +48,9 @@ def parse_vin(text: str) -> str:
     if not VIN_REGEX.fullmatch(text):
         raise InvalidVinError(f"vin must be {VIN_LENGTH} characters of A-Z and 0-9, except I, O, Q")
     vin = text.upper()
-    if vin[8] != calculate_check_digit(vin):
-        raise InvalidVinError(f"check digit {vin[8]} in position 9 does not match the vin")
+    check_digit = vin[CHECK_DIGIT_INDEX]
+    if check_digit != calculate_check_digit(vin):
+        raise InvalidVinError(f"check digit {check_digit} in position 9 does not match the vin")
     return vin
 
 

@@ -42,7 +42,7 @@ async def test_bad_password_is_refused_without_being_echoed(anonymous_client, pa
     assert password not in response.json()["message"]
 
 
-async def test_whole_of_a_long_password_counts(anonymous_client):
+async def test_long_password_is_not_truncated(anonymous_client):
     await post_credentials(anonymous_client, "register", "new@example.com", "x" * 100 + "a")
 
     response = await post_credentials(anonymous_client, "login", "new@example.com", "x" * 100 + "b")
@@ -56,7 +56,7 @@ async def test_login_ignores_letter_case_and_surrounding_spaces(anonymous_client
     assert response.json()["userId"] == str(user.id)
 
 
-async def test_unknown_email_and_wrong_password_get_the_same_answer(anonymous_client, user):
+async def test_unknown_email_and_wrong_password_get_the_same_response(anonymous_client, user):
     unknown = await post_credentials(anonymous_client, "login", "nobody@example.com")
     wrong = await post_credentials(anonymous_client, "login", user.email, "wrong password")
 
@@ -106,7 +106,7 @@ async def test_oversized_body_is_refused(anonymous_client):
 @pytest.mark.parametrize(
     "email", ["éric@example.com", "eric@exämple.com", "eric@xn--exmple-cua.com"]
 )
-async def test_address_that_mail_cannot_reach_is_refused(anonymous_client, email):
+async def test_non_ascii_email_is_refused(anonymous_client, email):
     body = {"email": email, "password": PASSWORD}
 
     assert (await anonymous_client.post("/auth/register", json=body)).status_code == 422

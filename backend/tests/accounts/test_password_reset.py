@@ -41,7 +41,7 @@ async def test_reset_signs_out_every_device(anonymous_client, client, reset_url)
     assert (await client.get("/sync")).status_code == 401
 
 
-async def test_link_works_once(anonymous_client, reset_url):
+async def test_link_is_single_use(anonymous_client, reset_url):
     await submit_form(anonymous_client, reset_url, {"password": NEW_PASSWORD})
 
     response = await submit_form(anonymous_client, reset_url, {"password": "a third password"})
@@ -55,7 +55,7 @@ async def test_short_password_is_refused(anonymous_client, reset_url):
     assert "Use at least 8 characters." in response.text
 
 
-async def test_unknown_email_gets_the_same_answer_and_no_mail(request_reset, user, deliver_mail):
+async def test_unknown_email_gets_the_same_response_and_no_mail(request_reset, user, deliver_mail):
     known, unknown = await request_reset(user.email), await request_reset("nobody@example.com")
 
     assert (unknown.status_code, unknown.content) == (known.status_code, known.content)

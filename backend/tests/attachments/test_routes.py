@@ -56,7 +56,7 @@ async def test_size_limit_is_exact(client, excess_bytes, expected_status):
     assert (await upload_file(client, "bill.jpg", content)).status_code == expected_status
 
 
-async def test_stream_without_a_length_is_cut_off_at_the_limit(client):
+async def test_stream_without_a_length_is_refused_at_the_limit(client):
     chunks = iter([b"x" * 1024 * 1024] * 60)
 
     async def stream_body():

@@ -22,7 +22,7 @@ async def test_listing_omits_an_unlisted_part(create_part, list_skus):
     assert await list_skus() == []
 
 
-async def test_system_filter(create_part, list_skus):
+async def test_system_filter_keeps_one_system(create_part, list_skus):
     await create_part(sku="PADS", system="Braking")
     await create_part(sku="INTAKE", system="Engine")
 
@@ -57,7 +57,7 @@ async def test_stock_quantity_is_never_negative(create_part, get_page):
         ("price_descending", ["C", "B", "A"]),
     ],
 )
-async def test_sort_order(create_part, list_skus, sort, expected_skus):
+async def test_parts_are_listed_in_the_requested_order(create_part, list_skus, sort, expected_skus):
     await create_part(sku="A", price_cents=100, power_delta_kw=2, attribute_deltas={"boost": 1})
     await create_part(sku="B", price_cents=200, power_delta_kw=1, attribute_deltas={"boost": 9})
     await create_part(sku="C", price_cents=300, power_delta_kw=3, attribute_deltas={"boost": 5})

@@ -8,27 +8,27 @@ from rennbuch.rate_limits.dependencies import get_client_address
 from rennbuch.rate_limits.service import RateLimitError, consume_rate_limit
 
 
-async def consume(session, key="key", window=timedelta(hours=1)):
+async def count_request(session, key="key", window=timedelta(hours=1)):
     return await consume_rate_limit(session, key, limit=2, resets_at=get_current_time() + window)
 
 
 async def test_request_over_the_limit_is_refused(session):
-    assert [await consume(session), await consume(session)] == [1, 0]
+    assert [await count_request(session), await count_request(session)] == [1, 0]
 
     with pytest.raises(RateLimitError):
-        await consume(session)
+        await count_request(session)
 
 
 async def test_keys_are_counted_separately(session):
-    await consume(session, "first")
+    await count_request(session, "first")
 
-    assert await consume(session, "second") == 1
+    assert await count_request(session, "second") == 1
 
 
 async def test_count_restarts_after_the_window(session):
-    await consume(session, window=timedelta(seconds=-1))
+    await count_request(session, window=timedelta(seconds=-1))
 
-    assert await consume(session) == 1
+    assert await count_request(session) == 1
 
 
 @pytest.mark.parametrize(

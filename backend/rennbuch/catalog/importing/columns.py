@@ -1,7 +1,7 @@
 """The columns of the catalog CSV. docs/catalog.md describes them."""
 
 from collections.abc import Callable
-from dataclasses import dataclass
+from dataclasses import KW_ONLY, dataclass
 from functools import partial
 
 from rennbuch.catalog.importing import cells, numbers
@@ -13,6 +13,7 @@ class Column:
     name: str
     parse: Callable[[str], object]
     example: str
+    _: KW_ONLY
     # A required cell is never blank, and a new part needs every required column.
     is_required: bool = False
     aliases: tuple[str, ...] = ()
@@ -23,23 +24,45 @@ parse_description = partial(cells.parse_text, max_length=2000)
 
 # Keyed by the CatalogPart attribute that the column sets.
 COLUMNS = {
-    "sku": Column("sku", cells.parse_sku, "EXAMPLE-001", True, ("ugs", "part number")),
-    "brand": Column("brand", partial(cells.parse_name, max_length=80), "Brand", True, ("marque",)),
-    "name_en": Column("name_en", parse_part_name, "Stage 2 ECU tune", True, ("nom en",)),
-    "name_fr": Column("name_fr", parse_part_name, "Reprogrammation Stage 2", True, ("nom fr",)),
-    "system": Column("system", cells.parse_system, "Engine", True, ("systeme",)),
+    "sku": Column(
+        "sku", cells.parse_sku, "EXAMPLE-001", is_required=True, aliases=("ugs", "part number")
+    ),
+    "brand": Column(
+        "brand",
+        partial(cells.parse_name, max_length=80),
+        "Brand",
+        is_required=True,
+        aliases=("marque",),
+    ),
+    "name_en": Column(
+        "name_en", parse_part_name, "Stage 2 ECU tune", is_required=True, aliases=("nom en",)
+    ),
+    "name_fr": Column(
+        "name_fr", parse_part_name, "Reprogrammation Stage 2", is_required=True, aliases=("nom fr",)
+    ),
+    "system": Column(
+        "system", cells.parse_system, "Engine", is_required=True, aliases=("systeme",)
+    ),
     "price_cents": Column(
-        "price", numbers.parse_price_cents, "1049.00", True, ("price cad", "prix", "prix cad")
+        "price",
+        numbers.parse_price_cents,
+        "1049.00",
+        is_required=True,
+        aliases=("price cad", "prix", "prix cad"),
     ),
     "stock_on_hand": Column(
-        "stock", numbers.parse_stock_quantity, "12", True, ("stock qty", "quantity", "quantite")
+        "stock",
+        numbers.parse_stock_quantity,
+        "12",
+        is_required=True,
+        aliases=("stock qty", "quantity", "quantite"),
     ),
     "fitment_keys": Column(
         "fitment_keys",
         cells.parse_fitment_keys,
         "volkswagen_golf-r_mk7_*|audi_s3_8v_*",
-        True,
-        ("fitment", "compatibilite"),
+        is_required=True,
+        aliases=("fitment", "compatibilite"),
     ),
     "description_en": Column("description_en", parse_description, "Needs 93 octane."),
     "description_fr": Column("description_fr", parse_description, "Exige l’essence à indice 93."),

@@ -26,7 +26,7 @@ from rennbuch.catalog.importing.report import ImportProblemError
         ("1.24999E+03", 124_999),
     ],
 )
-def test_price_spelling(text, expected_cents):
+def test_price_is_parsed_in_each_notation(text, expected_cents):
     assert parse_price_cents(text) == expected_cents
 
 
@@ -47,7 +47,7 @@ def test_price_spelling(text, expected_cents):
         ("-5", "price_out_of_range"),
     ],
 )
-def test_invalid_price(text, expected_code):
+def test_invalid_price_is_refused_with_its_cause(text, expected_code):
     with pytest.raises(ImportProblemError) as error:
         parse_price_cents(text)
 
@@ -69,11 +69,11 @@ def test_price_round_trips_through_spreadsheet_formats(cents, locale):
 @pytest.mark.parametrize(
     ("text", "expected_quantity"), [("0", 0), ("12,0", 12), ("1 200", 1200), ("1,200", 1200)]
 )
-def test_stock_spelling(text, expected_quantity):
+def test_stock_is_parsed_in_each_notation(text, expected_quantity):
     assert parse_stock_quantity(text) == expected_quantity
 
 
 @pytest.mark.parametrize("text", ["-1", "2.5", "1,000", "1000001", "many"])
-def test_invalid_stock(text):
+def test_invalid_stock_is_refused(text):
     with pytest.raises(ImportProblemError):
         parse_stock_quantity(text)

@@ -31,7 +31,7 @@ def read_file(tmp_path):
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "cp1252", "utf-16"])
 @pytest.mark.parametrize("delimiter", [",", ";", "\t"])
-def test_excel_encodings_and_delimiters(read_file, encoding, delimiter):
+def test_excel_encodings_and_delimiters_are_detected(read_file, encoding, delimiter):
     name = "Cœur d’échappement, « sport »"
     content = format_csv(build_row(name_fr=name, price="1 499,50 $"), delimiter=delimiter)
 
@@ -51,7 +51,7 @@ def test_decoding_preserves_accents(tmp_path_factory, text, encoding):
         assert next(reader.read_rows()).values["description_fr"] == description
 
 
-def test_accent_after_a_long_ascii_beginning(read_file, monkeypatch):
+def test_accent_after_a_long_ascii_prefix_is_decoded(read_file, monkeypatch):
     monkeypatch.setattr(reader_module, "ENCODING_SAMPLE_BYTES", 200)
     ascii_rows = [build_row(sku=f"A{index}", name_fr="Silencieux") for index in range(9)]
 
@@ -112,13 +112,13 @@ def test_problem_names_the_spreadsheet_row_the_column_and_the_value(read_file):
         ({"listed": "maybe"}, "not_yes_or_no"),
     ],
 )
-def test_invalid_cell(read_file, cells, expected_code):
+def test_invalid_cell_is_reported_with_its_cause(read_file, cells, expected_code):
     _, report = read_file(format_csv(build_row(**cells)))
 
     assert [problem.code for problem in report.problems] == [expected_code]
 
 
-def test_attribute_spellings(read_file):
+def test_attribute_names_ignore_case_and_spaces(read_file):
     rows, _ = read_file(format_csv(build_row(attribute_deltas="Fade resistance: 9; weight −2")))
 
     assert rows[0]["attribute_deltas"] == {"fadeResistance": 9, "weight": -2}
@@ -158,7 +158,7 @@ def test_unknown_column_is_reported_as_ignored(read_file):
         (b"PK\x03\x04\x14\x00\xe9\xff", "workbook"),
     ],
 )
-def test_unreadable_file(read_file, content, expected_code):
+def test_unreadable_file_is_refused_with_its_cause(read_file, content, expected_code):
     with pytest.raises(ImportProblemError) as error:
         read_file(content)
 
