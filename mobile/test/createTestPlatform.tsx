@@ -2,7 +2,6 @@ import { TextInput } from 'react-native'
 
 import type { DatePickerProps, Network, Platform } from '@/platform/types'
 import { createApplePayMock } from '@test/createApplePayMock'
-import { createPrinterMock } from '@test/createPrinterMock'
 
 const DatePickerMock = ({ onSelect }: DatePickerProps) => (
   <TextInput testID="date-input" onChangeText={onSelect} />
@@ -37,7 +36,11 @@ export const createTestPlatform = (network: Network): Platform => {
       pickImportFile: jest.fn(async () => null),
     },
     DatePicker: DatePickerMock,
-    printer: createPrinterMock(),
+    printer: {
+      loadFonts: jest.fn(async () => []),
+      sharePdf: jest.fn(async () => undefined),
+      shareCsv: jest.fn(async () => undefined),
+    },
     applePay: createApplePayMock(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     crashReporter: { reportError: jest.fn() },
