@@ -51,6 +51,7 @@ test.each([
   ['zundfels', ['pads']],
   ['track pads', ['pads']],
   ['plaquettes pour freins', ['pads']],
+  ['plaquettes en frein', ['pads']],
   ['stage 1', ['tune']],
   ['stage 2', []],
   ['windshield', []],

@@ -24,7 +24,10 @@ export interface CatalogFilter {
 export type SystemNames = Record<VehicleSystem, string>
 
 const MIN_CORRECTED_TERM_LENGTH = 4
-const STOP_WORDS = new Set('a and for of the with avec d de des du et l la le les pour'.split(' '))
+// The same words as in the server's catalog/search.py.
+const STOP_WORDS = new Set(
+  'a and for of the with au avec d de des du en et l la le les pour'.split(' '),
+)
 
 const SORT_VALUES: Record<CatalogSort, (part: CatalogPart) => number> = {
   score_gain: (part) => -Object.values(part.attributeDeltas).reduce((sum, delta) => sum + delta, 0),
