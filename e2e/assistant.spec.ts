@@ -19,6 +19,14 @@ test('a symptom gets an answer from the build, with a part that opens', async ({
   await expect(phone.getButton('Add to cart')).toBeVisible()
 })
 
+test('the disclaimer is shown before the first question', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+
+  await phone.openTab('Assistant')
+
+  await expect(phone.getByText('Not professional mechanical advice.')).toBeVisible()
+})
+
 test('a follow-up refers to the previous answer after a restart', async ({ launchPhone }) => {
   const phone = await launchPhone({ records: SAMPLE_GARAGE, settings: { locale: 'fr' } })
   await askQuestion(phone, 'prépare mon char pour la piste avec 3 000 $')

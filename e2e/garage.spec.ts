@@ -7,6 +7,14 @@ import { swipeLeft } from './support/swipe'
 
 const VIN_LABEL = 'Vehicle identification number'
 const STOCK_CAR = { type: 'vehicle', record: createVehicle({ stockPowerKw: 200 }) } as const
+const INSTALLED_INTAKE = {
+  type: 'buildPart',
+  record: createBuildPart({
+    state: 'installed',
+    powerDeltaKw: 15,
+    attributeDeltas: { airflow: 10 },
+  }),
+} as const
 
 const getFigure = (phone: Phone, quantity: 'power' | 'torque') =>
   phone.page.getByTestId(`${quantity}-figure`).filter({ visible: true })
@@ -130,4 +138,38 @@ test('a swipe on a purchased part installs it', async ({ launchPhone }) => {
   await phone.press('Mark installed')
 
   await expect(phone.getByText('Installed 1')).toBeVisible()
+})
+
+test('a swipe on an installed part removes it and its power', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: [STOCK_CAR, INSTALLED_INTAKE] })
+  await phone.press(/Golf R/)
+  await phone.press(/^Build list/)
+
+  await swipeLeft(phone.getButton(/^Intake/))
+  await phone.press('Remove')
+  await phone.press('Mark removed')
+
+  await expect(phone.getByText('Removed 1')).toBeVisible()
+  await expect(phone.page.getByTestId('projected-power')).toContainText('200kW')
+})
+
+test('a swipe deletes a part', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: [STOCK_CAR, INSTALLED_INTAKE] })
+  await phone.press(/Golf R/)
+  await phone.press(/^Build list/)
+
+  await swipeLeft(phone.getButton(/^Intake/))
+  await phone.press('Delete')
+
+  await expect(phone.getByText('Still stock')).toBeVisible()
+})
+
+test('a system shows its installed parts and what each one changed', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: [STOCK_CAR, INSTALLED_INTAKE] })
+  await phone.press(/Golf R/)
+
+  await phone.press(/^Engine, score/)
+
+  await expect(phone.page.getByLabel('Airflow: base 50, added 10, total 60')).toBeVisible()
+  await expect(phone.getButton(/^Intake/)).toContainText(/\+15\skW.*Airflow\s\+10/)
 })

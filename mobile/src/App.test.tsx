@@ -1,10 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { render, screen } from '@testing-library/react-native'
+import { act, render, screen, waitFor } from '@testing-library/react-native'
+import { RefreshControl } from 'react-native'
 
 import App from '@/App'
 import { SETTINGS_STORAGE_KEY } from '@/domain/settings'
+import { createFakeServer } from '@dev/fakeServer/fakeServer'
 import { createVehicle } from '@test/recordFactories'
 import { press, renderApp, select } from '@test/renderApp'
+import { TEST_USER_ID } from '@test/seedGarage'
 
 test('the language chosen in onboarding is kept after a restart', async () => {
   const { restart } = await renderApp({ settings: { hasCompletedOnboarding: false } })
@@ -25,6 +28,20 @@ test('unreadable settings repeat onboarding and keep the garage', async () => {
 
   await press('Start without an account')
   expect(await screen.findByText('Golf R')).toBeOnTheScreen()
+})
+
+test('pull-to-refresh on the Garage pulls a change made in the web garage', async () => {
+  const server = createFakeServer()
+  // Without a socket, no notification starts a sync.
+  const openSocket = jest.fn(() => ({ send() {}, close() {}, addEventListener() {} }))
+  const network = { ...server.network, openSocket }
+  await renderApp({ server, isSignedIn: true, platform: { network } })
+  await waitFor(() => expect(openSocket).toHaveBeenCalled())
+  server.state.saveRecord(TEST_USER_ID, 'vehicle', createVehicle())
+
+  await act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh())
+
+  expect(screen.getByText('Golf R')).toBeOnTheScreen()
 })
 
 test('an error while rendering is reported and offers Retry', async () => {
