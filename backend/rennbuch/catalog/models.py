@@ -18,11 +18,6 @@ ImportSource = Literal["upload", "feed"]
 ImportStatus = Literal["checking", "rejected", "ready", "importing", "imported"]
 
 
-def build_image_url(image_file_name: str | None) -> str | None:
-    """Returns a path relative to the API, so it is valid whatever address the client uses."""
-    return f"{IMAGE_URL_PREFIX}/{image_file_name}" if image_file_name else None
-
-
 class CatalogPart(Base):
     """A part is never deleted, because orders refer to it. It is unlisted instead."""
 
@@ -70,7 +65,8 @@ class CatalogPart(Base):
 
     @property
     def image_url(self) -> str | None:
-        return build_image_url(self.image_file_name)
+        """A path relative to the API, so it is valid whatever address the client uses."""
+        return f"{IMAGE_URL_PREFIX}/{self.image_file_name}" if self.image_file_name else None
 
 
 class CatalogImport(Base):

@@ -6,7 +6,7 @@ from sqlalchemy import BindParameter, ColumnElement, Text, and_, cast, or_, sele
 from sqlalchemy.dialects.postgresql import ARRAY, array
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from rennbuch.catalog.models import CatalogPart, build_image_url
+from rennbuch.catalog.models import CatalogPart
 from rennbuch.catalog.search import SearchTerm, build_word_substring, compact_text
 from rennbuch.errors import NotFoundError
 from rennbuch.systems import AttributeKey, VehicleSystem
@@ -35,10 +35,6 @@ class FittingPart(NamedTuple):
     exclusive_group: str | None
     required_groups: list[str]
     image_file_name: str | None
-
-    @property
-    def image_url(self) -> str | None:
-        return build_image_url(self.image_file_name)
 
 
 def build_fitment_filter(fitment_key: str | BindParameter[str]) -> ColumnElement[bool]:
