@@ -30,13 +30,15 @@ class ParsedBatch:
     is_stored_as_sent: bool = True
 
 
-def create_version(record_id: str, updated_at: str, data: RecordData | None) -> RecordVersion:
+def create_version(
+    record_type: RecordType, record_id: str, updated_at: str, data: RecordData | None
+) -> RecordVersion:
     if data is None:
         return RecordVersion(record_id, updated_at)
     return RecordVersion(
         record_id,
         updated_at,
-        data.__pydantic_serializer__.to_python(data, mode="json"),
+        record_type.adapter.serializer.to_python(data, mode="json"),
         data.get_vehicle_id(),
         data.get_attachment_id(),
     )
@@ -67,7 +69,7 @@ def get_first_invalid_field(error: ValidationError) -> str:
 def parse_data(record_type: RecordType, record: SyncRecord) -> RecordData | None:
     if record.deleted_at:
         return None
-    data: RecordData = record_type.schema.__pydantic_validator__.validate_python(record.data or {})
+    data: RecordData = record_type.adapter.validator.validate_python(record.data or {})
     return data
 
 
@@ -80,11 +82,12 @@ def parse_batch(raw_records: Iterable[object]) -> ParsedBatch:
             if record_type.is_read_only:
                 batch.rejections[index] = create_rejection(raw_record, "read_only_record")
                 continue
-            version = create_version(record.id, record.updated_at, parse_data(record_type, record))
+            data = parse_data(record_type, record)
         except ValidationError as error:
             field_name = get_first_invalid_field(error)
             batch.rejections[index] = create_rejection(raw_record, "invalid_record", field_name)
             continue
+        version = create_version(record_type, record.id, record.updated_at, data)
         batch.versions[record_type][index] = version
         if version.data is None or version.data != record.data:
             batch.is_stored_as_sent = False

@@ -50,7 +50,7 @@ async def apply_versions(
     """Returns the results by the same indexes as `pushed_versions`."""
     if not pushed_versions:
         return {}
-    stored_versions, deleted_vehicle_ids = await writer.load(
+    stored_versions, deleted_vehicle_ids = await writer.load_stored_versions(
         {record_type: versions.values() for record_type, versions in pushed_versions.items()}
     )
     now = format_timestamp(get_current_time())
@@ -69,10 +69,10 @@ async def apply_versions(
                     pushed, stored, now=now, is_vehicle_deleted=is_vehicle_deleted
                 )
             if resolution.version_to_write:
-                writer.add(record_type, resolution.version_to_write, stored)
+                writer.add_version(record_type, resolution.version_to_write, stored)
                 stored = stored_versions[record_type][pushed.id] = resolution.version_to_write
             results[index] = create_result(record_type, pushed.id, resolution, stored)
-    await writer.flush()
+    await writer.flush_versions()
     return results
 
 
@@ -96,7 +96,7 @@ async def apply_push(session: AsyncSession, user_id: UUID, request: PushRequest)
         results |= await apply_versions(
             writer, versions, erased_at=erased_at, is_account_full=is_account_full
         )
-    await writer.finish()
+    await writer.finish_transaction()
 
     attachment_ids = {
         version.attachment_id

@@ -37,7 +37,7 @@ def match_any(record_ids: Iterable[str]) -> ColumnElement[Any]:
     return any_(func.string_to_array(",".join(record_ids), ","))
 
 
-def format_column(column: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
+def format_timestamp_column(column: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
     return func.to_char(column, TIMESTAMP_FORMAT)
 
 
@@ -47,11 +47,11 @@ def select_versions(record_type: RecordType) -> AnySelect:
     return select(
         literal(record_type.name),
         model.id,
-        format_column(model.updated_at),
+        format_timestamp_column(model.updated_at),
         model.data,
         model.vehicle_id,
         model.attachment_id,
-        format_column(model.capped_updated_at),
+        format_timestamp_column(model.capped_updated_at),
         model.revision,
     ).where(model.user_id == bindparam("user_id"))
 

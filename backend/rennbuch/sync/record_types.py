@@ -1,5 +1,8 @@
 from dataclasses import dataclass
+from functools import cached_property
 from typing import Literal
+
+from pydantic import TypeAdapter
 
 from rennbuch.sync import models, records
 
@@ -12,6 +15,10 @@ class RecordType:
     model: type[models.RecordRow]
     schema: type[records.RecordData]
     is_read_only: bool = False
+
+    @cached_property
+    def adapter(self) -> TypeAdapter[records.RecordData]:
+        return TypeAdapter(self.schema)
 
 
 VEHICLE = RecordType("vehicle", models.VehicleRow, records.VehicleData)

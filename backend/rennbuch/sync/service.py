@@ -69,20 +69,23 @@ async def write_record(
 ) -> bool:
     record_type = RECORD_TYPES_BY_SCHEMA[schema]
     writer = RecordWriter(session, await lock_user(session, user_id))
-    version = create_version(record_id, format_timestamp(get_current_time()), data)
-    stored_versions, deleted_vehicle_ids = await writer.load({record_type: [version]})
+    version = create_version(record_type, record_id, format_timestamp(get_current_time()), data)
+    stored_versions, deleted_vehicle_ids = await writer.load_stored_versions(
+        {record_type: [version]}
+    )
     stored = stored_versions[record_type].get(record_id)
-    is_deleted = stored.data is None if stored else data is None
-    if is_deleted or version.vehicle_id in deleted_vehicle_ids:
+    is_already_deleted = stored is not None and stored.data is None
+    has_nothing_to_delete = stored is None and data is None
+    if is_already_deleted or has_nothing_to_delete or version.vehicle_id in deleted_vehicle_ids:
         return False
 
     version.updated_at = calculate_next_timestamp(stored, version.updated_at)
     version.capped_updated_at = stored.capped_updated_at if stored else None
     if version.data and isinstance(data, DatedRecordData) and data.created_at is None:
         version.data["createdAt"] = version.updated_at
-    writer.add(record_type, version, stored)
-    await writer.flush()
-    await writer.finish()
+    writer.add_version(record_type, version, stored)
+    await writer.flush_versions()
+    await writer.finish_transaction()
     return True
 
 

@@ -73,7 +73,7 @@ async def insert_versions(
 
 
 class RecordWriter:
-    """Collects one transaction's writes: `load`, `add` and `flush` in rounds, then `finish`."""
+    """One transaction's writes: load, add and flush versions in rounds, then finish once."""
 
     def __init__(self, session: AsyncSession, locked_user: User) -> None:
         self.session = session
@@ -83,7 +83,7 @@ class RecordWriter:
         self.replaced_ids: dict[RecordType, set[str]] = defaultdict(set)
         self.released_attachment_ids: set[str] = set()
 
-    async def load(
+    async def load_stored_versions(
         self, versions_by_type: Mapping[RecordType, Collection[RecordVersion]]
     ) -> tuple[VersionsByType, set[str]]:
         """Returns the stored versions of these records, and the ids of their deleted vehicles."""
@@ -97,7 +97,7 @@ class RecordWriter:
         vehicles = stored_versions[VEHICLE].values()
         return stored_versions, {vehicle.id for vehicle in vehicles if vehicle.data is None}
 
-    def add(
+    def add_version(
         self, record_type: RecordType, version: RecordVersion, stored: RecordVersion | None
     ) -> None:
         self.pending_versions[record_type][version.id] = version
@@ -107,7 +107,7 @@ class RecordWriter:
         if version.data is None and stored.attachment_id:
             self.released_attachment_ids.add(stored.attachment_id)
 
-    async def flush(self) -> None:
+    async def flush_versions(self) -> None:
         # Vehicles come first, so the tombstones of their children are written by the same loop.
         for record_type in RECORD_TYPES:
             if versions := self.pending_versions.pop(record_type, None):
@@ -138,9 +138,9 @@ class RecordWriter:
             is_child = record_type.model.vehicle_id == match_any(deletion_times)
             for child in await load_versions(self.session, self.user.id, record_type, is_child):
                 deleted_at = calculate_next_timestamp(child, deletion_times[str(child.vehicle_id)])
-                self.add(record_type, RecordVersion(child.id, deleted_at), child)
+                self.add_version(record_type, RecordVersion(child.id, deleted_at), child)
 
-    async def finish(self) -> None:
+    async def finish_transaction(self) -> None:
         if self.released_attachment_ids:
             await delete_unreferenced_attachments(
                 self.session, self.user.id, self.released_attachment_ids
