@@ -34,10 +34,16 @@ SYSTEM_ATTRIBUTES: dict[VehicleSystem, tuple[AttributeKey, ...]] = {
     "Chassis": ("stiffness", "cornering", "weight"),
 }
 
-AttributeDelta = Annotated[int, Field(ge=-100, le=100)]
+MAX_ATTRIBUTE_DELTA = 100
+MAX_POWER_DELTA_KW = 1000
+MAX_TORQUE_DELTA_NM = 2000
+MAX_REQUIRED_GROUP_COUNT = 20
+PART_GROUP_PATTERN = r"^[a-z0-9_]{1,40}$"
+
+AttributeDelta = Annotated[int, Field(ge=-MAX_ATTRIBUTE_DELTA, le=MAX_ATTRIBUTE_DELTA)]
 # Without FailFast, a map of unknown keys builds one error for each, at 2 kB an error.
 AttributeDeltas = Annotated[dict[AttributeKey, AttributeDelta], FailFast()]
-PowerDeltaKw = Annotated[float, Field(ge=-1000, le=1000)]
-TorqueDeltaNm = Annotated[float, Field(ge=-2000, le=2000)]
-PartGroup = Annotated[str, StringConstraints(pattern=r"^[a-z0-9_]{1,40}$")]
-PartGroups = Annotated[list[PartGroup], Field(max_length=20)]
+PowerDeltaKw = Annotated[float, Field(ge=-MAX_POWER_DELTA_KW, le=MAX_POWER_DELTA_KW)]
+TorqueDeltaNm = Annotated[float, Field(ge=-MAX_TORQUE_DELTA_NM, le=MAX_TORQUE_DELTA_NM)]
+PartGroup = Annotated[str, StringConstraints(pattern=PART_GROUP_PATTERN)]
+PartGroups = Annotated[list[PartGroup], Field(max_length=MAX_REQUIRED_GROUP_COUNT)]

@@ -10,16 +10,20 @@ from rennbuch.catalog.images import IMAGE_FILE_NAME_PATTERN
 from rennbuch.catalog.importing.report import ImportProblemError, shorten_value
 from rennbuch.catalog.schemas import MAX_FITMENT_KEY_LENGTH
 from rennbuch.catalog.search import compact_text
-from rennbuch.systems import AttributeKey, VehicleSystem
+from rennbuch.systems import (
+    MAX_ATTRIBUTE_DELTA,
+    MAX_REQUIRED_GROUP_COUNT,
+    PART_GROUP_PATTERN,
+    AttributeKey,
+    VehicleSystem,
+)
 from rennbuch.vehicles.trims import load_trims
 
 MAX_FITMENT_KEY_COUNT = 10_000
-MAX_REQUIRED_GROUP_COUNT = 20
-MAX_ATTRIBUTE_DELTA = 100
 
 SKU_PATTERN = re.compile(r"[A-Z0-9][A-Z0-9._/-]{0,63}")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d(?:[.,]\d+)?E\+\d+")
-GROUP_PATTERN = re.compile(r"[a-z0-9_]{1,40}")
+GROUP_PATTERN = re.compile(PART_GROUP_PATTERN)
 INVALID_FITMENT_CHARACTER_PATTERN = re.compile(r"[^a-z0-9_.*|;,\s-]")
 LIST_SEPARATOR_PATTERN = re.compile(r"[|;,\n]")
 ATTRIBUTE_PATTERN = re.compile(r"([^:=+\d-]{1,40}+)[:=]?\s*([+-]?)\s*(\d{1,3})")

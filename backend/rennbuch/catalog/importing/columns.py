@@ -6,6 +6,7 @@ from functools import partial
 
 from rennbuch.catalog.importing import cells, numbers
 from rennbuch.catalog.search import compact_text
+from rennbuch.systems import MAX_POWER_DELTA_KW, MAX_TORQUE_DELTA_NM
 
 
 @dataclass(frozen=True)
@@ -66,8 +67,12 @@ COLUMNS = {
     ),
     "description_en": Column("description_en", parse_description, "Needs 93 octane."),
     "description_fr": Column("description_fr", parse_description, "Exige l’essence à indice 93."),
-    "power_delta_kw": Column("power_delta_kw", partial(numbers.parse_delta, limit=1000), "46.5"),
-    "torque_delta_nm": Column("torque_delta_nm", partial(numbers.parse_delta, limit=2000), "95"),
+    "power_delta_kw": Column(
+        "power_delta_kw", partial(numbers.parse_delta, limit=MAX_POWER_DELTA_KW), "46.5"
+    ),
+    "torque_delta_nm": Column(
+        "torque_delta_nm", partial(numbers.parse_delta, limit=MAX_TORQUE_DELTA_NM), "95"
+    ),
     "attribute_deltas": Column(
         "attribute_deltas", cells.parse_attribute_deltas, "boost +22|fuelling +14"
     ),
