@@ -5,8 +5,9 @@ from uuid import uuid5
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.orders.models import Order, OrderItem
+from rennbuch.sync.models import BuildPartRow
 from rennbuch.sync.records import BuildPartData, LocalizedNames
-from rennbuch.sync.service import list_records, save_record
+from rennbuch.sync.service import load_records, save_record
 
 
 async def add_purchased_parts(session: AsyncSession, order: Order) -> None:
@@ -17,9 +18,12 @@ async def add_purchased_parts(session: AsyncSession, order: Order) -> None:
     user_id, vehicle_id = order.user_id, order.vehicle_id
     if not user_id or not vehicle_id:
         return
+    part_ids = [str(item.part_id) for item in order.items]
+    is_ordered = BuildPartRow.data["catalogPartId"].as_string().in_(part_ids)
+    is_on_vehicle = BuildPartRow.vehicle_id == vehicle_id
     planned_parts = {
         part.data.catalog_part_id: part
-        for part in await list_records(session, user_id, BuildPartData, vehicle_id=vehicle_id)
+        for part in await load_records(session, user_id, BuildPartData, is_on_vehicle, is_ordered)
         if part.data.state == "planned" and part.data.order_id is None
     }
     for item in order.items:
@@ -40,9 +44,11 @@ async def revert_purchased_parts(session: AsyncSession, order: Order) -> None:
     """Returns the order's uninstalled parts to the plan. An installed part stays as it is."""
     if not order.user_id or not order.vehicle_id:
         return
-    parts = await list_records(session, order.user_id, BuildPartData, vehicle_id=order.vehicle_id)
+    is_of_order = BuildPartRow.data["orderId"].as_string() == str(order.id)
+    is_on_vehicle = BuildPartRow.vehicle_id == order.vehicle_id
+    parts = await load_records(session, order.user_id, BuildPartData, is_on_vehicle, is_of_order)
     for part in parts:
-        if part.data.order_id == str(order.id) and part.data.state == "purchased":
+        if part.data.state == "purchased":
             part.data.state = "planned"
             part.data.order_id = part.data.order_number = None
             await save_record(session, order.user_id, part.id, part.data)
