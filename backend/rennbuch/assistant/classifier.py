@@ -43,11 +43,15 @@ class LinearClassifier:
         self.idf = np.array(
             [1 + log(len(examples) / counts[feature]) for feature in vocabulary], np.float32
         )
-        self.weights = np.zeros((len(vocabulary), max(labels) + 1), np.float32)
+        self.weights: NDArray[np.floating] = np.zeros(
+            (len(vocabulary), max(labels) + 1), np.float32
+        )
         self.intercepts = np.zeros(max(labels) + 1, np.float32)
         vectors = [self.encode_features(features) for features in examples]
         self.train_margins(vectors, labels)
         self.add_similarities(vectors, labels)
+        # Scores need three digits, and this matrix is the largest object of an API process.
+        self.weights = self.weights.astype(np.float16)
 
     def encode_features(self, features: Features) -> SparseVector:
         """Returns the TF-IDF vector of unit length. Unknown features are left out."""
