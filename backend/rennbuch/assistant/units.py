@@ -2,13 +2,15 @@
 
 from typing import Literal
 
+from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
+
 Unit = Literal["km", "mi", "kW", "hp", "Nm", "lbFt", "kPa", "psi", "bar", "celsius", "fahrenheit"]
 
 # displayed = metric * factor + offset. A unit that is not listed is the metric one.
 FACTORS: dict[Unit, float] = {
     "mi": 1 / 1.609344,
-    "hp": 1.341,
-    "lbFt": 0.7376,
+    "hp": HP_PER_KW,
+    "lbFt": LB_FT_PER_NM,
     "psi": 1 / 6.894757,
     "bar": 0.01,
     "fahrenheit": 1.8,

@@ -29,8 +29,8 @@ from rennbuch.pages.page import CurrentPage, Page, PageNumber
 from rennbuch.sync.records import BuildPartData, VehicleData
 from rennbuch.sync.service import find_record, list_records
 from rennbuch.vehicles.build import Build
+from rennbuch.vehicles.queries import load_odometer_km
 from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
-from rennbuch.web_garage.queries import load_odometer_km
 
 PAGE_SIZE = 50
 # How long after the slot the garage can still read the customer's vehicle.

@@ -12,10 +12,10 @@ from rennbuch.pages.csrf import verify_csrf_token
 from rennbuch.pages.page import CurrentPage
 from rennbuch.sync.records import BodyStyle, PaintColor, RecordId, VehicleData
 from rennbuch.sync.service import delete_record
+from rennbuch.vehicles.queries import load_odometer_km
 from rennbuch.vehicles.trims import HP_PER_KW, LB_FT_PER_NM
 from rennbuch.web_garage.editor_pages import router as editor_router
 from rennbuch.web_garage.illustrations import render_illustration
-from rennbuch.web_garage.queries import load_odometer_km
 from rennbuch.web_garage.service import get_vehicle, list_build_summaries, load_build
 
 HOME_PATH = "/garage"

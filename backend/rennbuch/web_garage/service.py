@@ -8,7 +8,7 @@ from rennbuch.errors import NotFoundError
 from rennbuch.sync.records import BuildPartData, VehicleData
 from rennbuch.sync.service import Record, find_record, list_records
 from rennbuch.vehicles.build import Build, format_vehicle_name
-from rennbuch.web_garage.queries import OutputDelta, sum_output_deltas
+from rennbuch.vehicles.queries import OutputDelta, sum_output_deltas
 
 
 @dataclass(frozen=True)

@@ -74,6 +74,15 @@ async def test_odometer_follows_the_latest_dated_reading(browser, client):
     assert "84,000 km" in await read_text(browser, f"/garage/vehicles/{vehicle['id']}")
 
 
+async def test_garage_leaves_a_deleted_part_out_of_the_sum(browser, client):
+    vehicle = create_vehicle(stockPowerKw=100, stockTorqueNm=200)
+    part = create_build_part(vehicle, powerDeltaKw=7.5)
+    await push_records(client, vehicle, part)
+    await push_records(client, create_tombstone(part))
+
+    assert "Power 134 hp Torque 148 lb-ft" in await read_text(browser, "/garage")
+
+
 async def test_odometer_is_the_highest_reading_of_the_latest_day(browser, client):
     vehicle = create_vehicle()
     entries = [create_service_entry(vehicle, odometerKm=km) for km in (99_990, 100_010, 99_995)]
