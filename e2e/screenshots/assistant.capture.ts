@@ -8,8 +8,10 @@ const openAssistant = async (phone: Phone) => {
 }
 
 const sendQuestion = async (phone: Phone, english: string, french: string) => {
-  const isFrench = phone.translate('assistant.send') === 'Envoyer'
-  await phone.fill(phone.translate('assistant.inputLabel'), isFrench ? french : english)
+  await phone.fill(
+    phone.translate('assistant.inputLabel'),
+    phone.locale === 'fr' ? french : english,
+  )
   await phone.press(phone.translate('assistant.send'))
 }
 

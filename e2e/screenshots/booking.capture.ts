@@ -9,19 +9,15 @@ import { getApiUrl, test } from '../support/fixtures'
 import type { Phone } from '../support/Phone'
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
+import { openWebPage } from '../support/webPage'
 
 const OVERDUE_OIL_CHANGE = createServiceEntry({ date: '2025-05-02', odometerKm: 41_000 })
 const GARAGE_BUTTON = new RegExp(`^${LAVAL_GARAGE.name}`)
 const LOWER_GARAGE_BUTTON = /^Late Apex/
 
-/** The French variants show a phone's width and the dark theme; the English ones a desktop. */
 const openBackOffice = async (phone: Phone, email?: string): Promise<Page> => {
-  const page = await phone.page.context().newPage()
-  const isFrench = phone.translate('common.back') === 'Retour'
-  await (isFrench
-    ? page.emulateMedia({ colorScheme: 'dark' })
-    : page.setViewportSize({ width: 1280, height: 900 }))
-  await signInToBackOffice(page, { email, locale: isFrench ? 'fr' : 'en' })
+  const page = await openWebPage(phone)
+  await signInToBackOffice(page, { email, locale: phone.locale })
   return page
 }
 

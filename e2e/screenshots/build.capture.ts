@@ -1,5 +1,6 @@
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 import { swipeLeft } from '../support/swipe'
 
 captureScreens('modified car', async ({ launchPhone, capture }) => {
@@ -8,6 +9,8 @@ captureScreens('modified car', async ({ launchPhone, capture }) => {
   await phone.press(/Golf R/)
   await phone.press(new RegExp(`^${translate('parts.systems.Engine')}`))
   await capture(phone, 'build-system')
+  await scrollDown(phone)
+  await capture(phone, 'build-system-end')
   await phone.goBack()
   await phone.press(new RegExp(`^${translate('build.title')}`))
   await swipeLeft(phone.getButton(/Track pads|Plaquettes de piste/))
@@ -22,6 +25,21 @@ captureScreens('modified car', async ({ launchPhone, capture }) => {
   await phone.press(translate('common.cancel'))
   await phone.press(translate('build.editPart'))
   await capture(phone, 'build-part-edit')
+  await scrollDown(phone)
+  await capture(phone, 'build-part-edit-end')
+  await phone.goBack()
+  await phone.goBack()
+
+  await phone.press(/stage 2/i)
+  await phone.press(translate('build.actions.remove'))
+  await capture(phone, 'build-remove')
+  await phone.goBack()
+  await phone.goBack()
+  await phone.press(/cat-back/i)
+  await capture(phone, 'build-part-planned')
+  await phone.goBack()
+  await phone.press(translate('build.addPart'))
+  await capture(phone, 'build-add-part')
 })
 
 captureScreens('stock car', async ({ launchPhone, capture }) => {

@@ -1,12 +1,16 @@
-import { createVehicle } from '@test/recordFactories'
+import type { CatalogPage } from '@/services/catalogService'
+import { createBuildPart, createVehicle } from '@test/recordFactories'
 
+import { findSeededPart } from '../support/checkout'
 import { expect } from '../support/fixtures'
 import type { Phone } from '../support/Phone'
-import { SAMPLE_GARAGE } from '../support/sampleGarage'
+import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
 
 const LONG_PRESS_MS = 700
 const CATALOG_REQUEST = /\/catalog\?/
+const PART_REQUEST = /\/catalog\/[^/]+\?/
+const EMPTY_PAGE: CatalogPage = { items: [], nextCursor: null, totalCount: 0 }
 
 const getCards = (phone: Phone) => phone.page.getByRole('button', { name: /\$/ })
 
@@ -21,11 +25,15 @@ captureScreens('catalog', async ({ launchPhone, capture }) => {
   await phone.openTab('Catalog')
   await getCards(phone).first().waitFor()
   await capture(phone, 'catalog')
+  await phone.press(new RegExp(`^${phone.translate('catalog.sortBy')}`))
+  await capture(phone, 'catalog-sort')
+  await phone.select(phone.translate('catalog.sorts.score_gain'))
 
   await (await findPart(phone, 'big brake')).click({ delay: LONG_PRESS_MS })
   await capture(phone, 'catalog-preview')
   await phone.press(phone.translate('catalog.addToPlan'))
   await phone.getByText(phone.translate('catalog.addedToPlan')).waitFor()
+  await capture(phone, 'catalog-added-to-plan')
 
   await phone.restart()
   await phone.openTab('Catalog')
@@ -60,9 +68,57 @@ captureScreens('catalog without parts', async ({ launchPhone, capture }) => {
   await phone.openTab('Catalog')
   await phone.getByText(phone.translate('common.errorTitle')).waitFor()
   await capture(phone, 'catalog-error')
+  await phone.setOffline(true)
+  await capture(phone, 'catalog-offline-unsaved')
+
+  await phone.setOffline(false)
+  await phone.page.route(CATALOG_REQUEST, (route) => route.fulfill({ json: EMPTY_PAGE }))
+  await phone.restart()
+  await phone.openTab('Catalog')
+  await phone.getByText(phone.translate('catalog.noPartsTitle')).waitFor()
+  await capture(phone, 'catalog-empty')
 
   const typedInCar = createVehicle({ fitmentKey: null })
   const otherPhone = await launchPhone({ records: [{ type: 'vehicle', record: typedInCar }] })
   await otherPhone.openTab('Catalog')
   await capture(otherPhone, 'catalog-no-fitment')
+})
+
+captureScreens('catalog part states', async ({ launchPhone, capture, api }) => {
+  const { id: catalogPartId } = await findSeededPart(api, 'Racing brake fluid, 1 L')
+  const part = createBuildPart({ name: 'RBF 660', state: 'planned', catalogPartId })
+  const phone = await launchPhone({
+    records: [
+      { type: 'vehicle', record: GOLF_R },
+      { type: 'buildPart', record: part },
+    ],
+  })
+  const { page, translate } = phone
+  const openPart = async () => {
+    await phone.restart()
+    await phone.press(/Golf R/)
+    await phone.press(new RegExp(`^${translate('build.title')}`))
+    await phone.press(/^RBF 660/)
+    await phone.press(translate('build.viewInCatalog'))
+  }
+
+  // Without a saved listing, the part's screen depends on its own request.
+  await page.route(CATALOG_REQUEST, (route) => route.abort())
+  await page.route(PART_REQUEST, () => undefined)
+  await openPart()
+  await capture(phone, 'catalog-part-loading')
+  await phone.setOffline(true)
+  await capture(phone, 'catalog-part-offline')
+  await phone.setOffline(false)
+
+  await page.route(PART_REQUEST, (route) => route.abort())
+  await openPart()
+  await phone.getButton(translate('common.retry')).waitFor()
+  await capture(phone, 'catalog-part-error')
+  await page.route(PART_REQUEST, (route) =>
+    route.fulfill({ status: 404, json: { code: 'part_not_found', message: '' } }),
+  )
+  await phone.press(translate('common.retry'))
+  await phone.getByText(translate('catalog.discontinuedTitle')).waitFor()
+  await capture(phone, 'catalog-part-discontinued')
 })

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test'
 import { signInToBackOffice } from '../support/backOffice'
 import { getApiUrl } from '../support/fixtures'
 import { captureScreens } from '../support/screenshots'
+import { openWebPage } from '../support/webPage'
 
 const VALID_CSV = 'sku,price,stock,colour\nHW-BBK-1001,3399.00,7,red\nHW-BBK-1002,3499.00,0,red'
 const INVALID_CSV = 'sku;prix;stock\nHW-BBK-1001;3.399;7\nHW-BBK-1002;3499;sept\nHW-NEW;5;5'
@@ -16,13 +17,9 @@ const previewFile = async (page: Page, content: string) => {
 }
 
 captureScreens('back-office parts', async ({ launchPhone, capture }) => {
-  const { page, translate } = await launchPhone()
-  const isFrench = translate('common.back') === 'Retour'
-  // The French variants show a phone's width and the dark theme; the English ones a desktop.
-  await (isFrench
-    ? page.emulateMedia({ colorScheme: 'dark' })
-    : page.setViewportSize({ width: 1280, height: 900 }))
-  await signInToBackOffice(page, { locale: isFrench ? 'fr' : 'en' })
+  const phone = await launchPhone()
+  const page = await openWebPage(phone)
+  await signInToBackOffice(page, { locale: phone.locale })
 
   await page.goto(`${getApiUrl()}/back-office/parts?q=1001&system=Braking`)
   await capture(page, 'back-office-parts')

@@ -11,6 +11,8 @@ import {
 } from '../support/checkout'
 import { CARRERA_S, GOLF_R } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
+import { openWebPage } from '../support/webPage'
 
 captureScreens('checkout', async ({ launchPhone, capture, api }) => {
   const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
@@ -27,7 +29,6 @@ captureScreens('checkout', async ({ launchPhone, capture, api }) => {
     ],
   })
   const { translate } = phone
-  const isFrench = translate('checkout.title') !== 'Checkout'
   const captureAfter = async (text: string, name: string) => {
     await phone.getByText(text).first().waitFor()
     await capture(phone, name)
@@ -36,7 +37,7 @@ captureScreens('checkout', async ({ launchPhone, capture, api }) => {
 
   await openCart(phone)
   await captureAfter(translate('checkout.blockers.cartProblem'), 'cart-changed')
-  const name = isFrench ? soldOutPart.nameFr : soldOutPart.nameEn
+  const name = phone.locale === 'fr' ? soldOutPart.nameFr : soldOutPart.nameEn
   await phone.press(translate('checkout.cart.remove', { name }))
   await phone.press(translate('checkout.cart.acceptPrices'))
   await phone.getButton(translate('common.undo')).waitFor({ state: 'hidden' })
@@ -63,12 +64,17 @@ captureScreens('checkout', async ({ launchPhone, capture, api }) => {
   const approvalPage = await payInInstalments(phone)
   await captureAfter(translate('checkout.order.headlines.pending'), 'order-pending')
   await capture(approvalPage, 'order-approval-page')
+  await phone.press(translate('checkout.order.cancel'))
+  await capture(phone, 'order-cancel-confirmation')
+  await phone.press(translate('checkout.order.keep'))
   await phone.goBack()
   await openCart(phone)
   await captureAfter(translate('checkout.payment.viewOrder'), 'cart-pending')
   await phone.press(translate('checkout.payment.viewOrder'))
   await approvalPage.getByRole('button').first().click()
   await captureAfter(translate('checkout.order.headlines.paid'), 'order-paid')
+  await scrollDown(phone)
+  await capture(phone, 'order-paid-end')
   const orderTitle = await phone.getByText(/^(Order|Commande) \d+$/).innerText()
   await phone.goBack()
   await captureAfter(translate('checkout.cart.emptyTitle'), 'cart-empty')
@@ -77,9 +83,8 @@ captureScreens('checkout', async ({ launchPhone, capture, api }) => {
   await phone.getByText(translate('checkout.order.statuses.failed')).click()
   await captureAfter(translate('checkout.order.headlines.failed'), 'order-failed')
 
-  const backOffice = await phone.page.context().newPage()
-  await backOffice.setViewportSize({ width: 1200, height: 860 })
-  await signInToBackOffice(backOffice, { locale: isFrench ? 'fr' : 'en' })
+  const backOffice = await openWebPage(phone)
+  await signInToBackOffice(backOffice, { locale: phone.locale })
   await capture(backOffice, 'back-office-orders')
   await backOffice.getByRole('link', { name: orderTitle.replace(/\D/g, ''), exact: true }).click()
   await capture(backOffice, 'back-office-order')
@@ -91,4 +96,23 @@ captureScreens('checkout', async ({ launchPhone, capture, api }) => {
   await phone.goBack()
   await phone.getByText(orderTitle).click()
   await captureAfter(translate('checkout.order.headlines.refunded'), 'order-refunded')
+})
+
+captureScreens('cart states', async ({ launchPhone, capture, api }) => {
+  const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
+  const phone = await launchPhone({
+    records: [{ type: 'vehicle', record: GOLF_R }, createCartRecord(fluid)],
+  })
+  const { translate } = phone
+  await openCart(phone)
+  await capture(phone, 'cart-signed-out')
+  await phone.press(translate('checkout.history.title'))
+  await capture(phone, 'orders-signed-out')
+
+  await phone.restart()
+  await signIn(phone, await registerAccount(api))
+  await phone.page.route('**/orders/quote', (route) => route.abort())
+  await openCart(phone)
+  await phone.getByText(translate('checkout.cart.refreshFailed')).waitFor()
+  await capture(phone, 'cart-error')
 })

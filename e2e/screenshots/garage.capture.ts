@@ -1,6 +1,7 @@
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
 import { SAMPLE_LOGS } from '../support/sampleLogs'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 
 captureScreens('first launch', async ({ launchPhone, capture }) => {
   const phone = await launchPhone({ settings: { hasCompletedOnboarding: false } })
@@ -18,9 +19,13 @@ captureScreens('garage', async ({ launchPhone, capture }) => {
   await capture(phone, 'garage')
   await phone.press(phone.translate('settings.title'))
   await capture(phone, 'settings')
+  await scrollDown(phone)
+  await capture(phone, 'settings-end')
   await phone.goBack()
   await phone.press(/Golf R/)
   await capture(phone, 'garage-dashboard')
+  await scrollDown(phone)
+  await capture(phone, 'garage-dashboard-end')
   await phone.press(phone.translate('common.more'))
   await capture(phone, 'garage-dashboard-menu')
   await phone.press(phone.translate('garage.deleteCar'))

@@ -2,6 +2,7 @@ import { createBillPhoto } from '../support/sampleBill'
 import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
 import { SAMPLE_LOGS } from '../support/sampleLogs'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 
 captureScreens('service log', async ({ launchPhone, capture }) => {
   const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
@@ -9,9 +10,13 @@ captureScreens('service log', async ({ launchPhone, capture }) => {
   const billPhoto = await createBillPhoto(phone.page)
   await phone.openTab('Service')
   await capture(phone, 'service-list')
+  await scrollDown(phone)
+  await capture(phone, 'service-list-end')
 
   await phone.press(new RegExp(`^${translate('service.remindersAndOdometer')}`))
   await capture(phone, 'service-reminders')
+  await scrollDown(phone)
+  await capture(phone, 'service-reminders-end')
   await phone.goBack()
 
   await phone.press(new RegExp(`^${translate('common.serviceTypes.brakes')}, `))
@@ -20,6 +25,9 @@ captureScreens('service log', async ({ launchPhone, capture }) => {
 
   await phone.press(translate('service.addEntry'))
   await capture(phone, 'service-add-entry')
+  await phone.openPicker(translate('common.date'))
+  await capture(phone, 'service-date-picker')
+  await phone.press(translate('common.done'))
   await phone.fill(translate('common.odometer'), '845000')
   await phone.fill(translate('service.cost'), '178,85')
   await phone.press('Atelier Nord')
@@ -38,6 +46,8 @@ captureScreens('service log', async ({ launchPhone, capture }) => {
     new RegExp(`^${translate('common.serviceTypes.oil')}, .*${translate('service.bill.attached')}`),
   )
   await capture(phone, 'service-entry')
+  await phone.press(translate('service.editEntry'))
+  await capture(phone, 'service-edit-entry')
 })
 
 captureScreens('empty service log', async ({ launchPhone, capture }) => {

@@ -1,4 +1,4 @@
-import { registerAccount, signIn } from '../support/account'
+import { openSyncStatus, registerAccount, signIn } from '../support/account'
 import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
 
@@ -35,4 +35,58 @@ captureScreens('overlays', async ({ launchPhone, capture }) => {
   await phone.press(new RegExp(translate('common.picker.takePhoto')))
   await phone.getByText(translate('common.picker.permissionTitle')).waitFor()
   await capture(phone, 'service-camera-denied')
+})
+
+captureScreens('missing record', async ({ launchPhone, capture, api }) => {
+  const account = await registerAccount(api)
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const { translate } = phone
+  await signIn(phone, account)
+  await phone.press(/Golf R/)
+  await phone.press(new RegExp(`^${translate('build.title')}`))
+
+  const deletedAt = new Date().toISOString()
+  await api.post('/sync', {
+    headers: account.headers,
+    data: { records: [{ type: 'vehicle', id: GOLF_R.id, updatedAt: deletedAt, deletedAt }] },
+  })
+  await phone.getByText(translate('garage.missingRecordTitle')).last().waitFor()
+  await capture(phone, 'missing-record')
+})
+
+captureScreens('expired session', async ({ launchPhone, capture, api }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const { page, translate } = phone
+  await signIn(phone, await registerAccount(api))
+  await openSyncStatus(phone)
+  await page.route(/\/(sync\?|auth\/refresh)/, (route) =>
+    route.fulfill({ status: 401, json: { code: 'invalid_token', message: '' } }),
+  )
+  await phone.press(translate('account.sync.syncNow'))
+  await phone.getButton(translate('account.signIn')).waitFor()
+  await capture(phone, 'account-session-expired')
+})
+
+captureScreens('storage failures', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const { page, translate } = phone
+  await phone.openTab('Service')
+  await phone.press(translate('service.addEntry'))
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('localStorage is full', 'QuotaExceededError')
+    }
+  })
+  await phone.press(translate('common.save'))
+  await phone.getByText(translate('common.saveFailed')).waitFor()
+  await capture(phone, 'storage-full')
+
+  await page.addInitScript(() => {
+    Storage.prototype.key = () => {
+      throw new Error('localStorage cannot list its keys')
+    }
+  })
+  await phone.restart()
+  await phone.getByText(translate('common.crash.storage')).waitFor()
+  await capture(phone, 'storage-unreadable')
 })

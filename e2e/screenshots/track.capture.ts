@@ -1,6 +1,9 @@
+import { createLap } from '@test/recordFactories'
+
 import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
 import { SAMPLE_LOGS } from '../support/sampleLogs'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 
 captureScreens('track log', async ({ launchPhone, capture }) => {
   const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
@@ -16,6 +19,10 @@ captureScreens('track log', async ({ launchPhone, capture }) => {
   await phone.select(translate('track.orders.byDay'))
   await chart.click()
   await capture(phone, 'track-detail-filtered')
+  await phone.press(translate('track.conditions'))
+  await capture(phone, 'track-filter')
+  await phone.select(translate('common.conditions.wet'))
+  await capture(phone, 'track-detail-no-match')
 
   await phone.press(translate('track.clearFilters'))
   await phone.select(translate('track.orders.fastest'))
@@ -24,7 +31,13 @@ captureScreens('track log', async ({ launchPhone, capture }) => {
   await capture(phone, 'track-lap')
   await phone.getByText(translate('track.build.removed')).scrollIntoViewIfNeeded()
   await capture(phone, 'track-lap-build')
+  await phone.press(translate('track.editLap'))
+  await scrollDown(phone)
+  await capture(phone, 'track-edit-lap')
   await phone.goBack()
+  await phone.goBack()
+  await scrollDown(phone, 1200)
+  await capture(phone, 'track-detail-laps')
 
   await phone.press(translate('track.addLap'))
   await phone.getField(translate('track.lapTime')).pressSequentially('151904')
@@ -59,4 +72,20 @@ captureScreens('first lap', async ({ launchPhone, capture }) => {
   await capture(phone, 'track-detail-one-lap')
   await phone.press(translate('track.editTrack'))
   await capture(phone, 'track-edit-track')
+})
+
+captureScreens('track without laps', async ({ launchPhone, capture }) => {
+  const { id, createdAt, updatedAt } = createLap()
+  const track = { id, createdAt, updatedAt, name: 'Club Nord', lengthKm: 1.9, builtIn: false }
+  const phone = await launchPhone({
+    records: [
+      { type: 'vehicle', record: GOLF_R },
+      { type: 'track', record: track },
+    ],
+  })
+  await phone.openTab('Track')
+  await phone.setOffline(true)
+  await capture(phone, 'track-offline')
+  await phone.press(/^Club Nord/)
+  await capture(phone, 'track-detail-empty')
 })

@@ -9,6 +9,7 @@ import {
 import type { Phone } from '../support/Phone'
 import { CARRERA_S, GOLF_R, GOLF_R_PARTS } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 import { createCsvFile, listHistoryRecords } from '../support/transferFixtures'
 
 const SESSION_CSV = createRaceChronoCsv([
@@ -37,11 +38,6 @@ const chooseFile = (phone: Phone, name: string, text: string) =>
     createCsvFile(name, text),
   )
 
-const scrollDown = async ({ page }: Phone, distance: number) => {
-  await page.mouse.move(160, 300)
-  await page.mouse.wheel(0, distance)
-}
-
 const restart = (phone: Phone) => phone.press(phone.translate('transfer.import.chooseAnotherFile'))
 
 captureScreens('export', async ({ launchPhone, capture }) => {
@@ -61,11 +57,11 @@ captureScreens('export', async ({ launchPhone, capture }) => {
   await capture(phone, 'export')
   await scrollDown(phone, 600)
   await capture(phone, 'export-preview')
-  await scrollDown(phone, 2000)
+  await scrollDown(phone)
   await capture(phone, 'export-spreadsheets')
   await phone.restart()
   await openExport(/Carrera S/)
-  await scrollDown(phone, 2000)
+  await scrollDown(phone)
   await capture(phone, 'export-stock-car')
 })
 
@@ -94,7 +90,7 @@ captureScreens('lap import', async ({ launchPhone, capture }) => {
 
   await chooseFile(phone, 'session_20260613_tremblant.csv', SESSION_CSV)
   await capture(phone, 'import-laps-preview')
-  await scrollDown(phone, 2000)
+  await scrollDown(phone)
   await capture(phone, 'import-laps-selection')
   await phone.press(new RegExp(translate('transfer.counts.laps', { count: 3 })))
   await capture(phone, 'import-done')
@@ -126,6 +122,6 @@ captureScreens('service import', async ({ launchPhone, capture }) => {
     translate('transfer.import.questions.distanceUnit'),
     new RegExp(translate('transfer.import.questions.distanceUnits.km')),
   )
-  await scrollDown(phone, 2000)
+  await scrollDown(phone)
   await capture(phone, 'import-service-selection')
 })

@@ -1,6 +1,7 @@
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
 import { createSamplePhoto } from '../support/samplePhoto'
 import { captureScreens } from '../support/screenshots'
+import { scrollDown } from '../support/scroll'
 
 captureScreens('add by VIN', async ({ launchPhone, capture }) => {
   const phone = await launchPhone()
@@ -16,6 +17,8 @@ captureScreens('add by VIN', async ({ launchPhone, capture }) => {
   await phone.select(translate('vehicle.paintColors.red'))
   await phone.getField(translate('vehicle.vin')).scrollIntoViewIfNeeded()
   await capture(phone, 'vehicle-vin-decoded')
+  await scrollDown(phone)
+  await capture(phone, 'vehicle-vin-decoded-end')
   await phone.setOffline(true)
   await phone.fill(translate('vehicle.vin'), 'WBSBL93414PN00001')
   await capture(phone, 'vehicle-vin-offline')
@@ -43,4 +46,17 @@ captureScreens('edit', async ({ launchPhone, capture }) => {
   await capture(phone, 'vehicle-photo-dashboard')
   await phone.goBack()
   await capture(phone, 'vehicle-photo-garage')
+})
+
+captureScreens('VIN request states', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone()
+  const { page, translate } = phone
+  await phone.press(translate('garage.addFirstCar'))
+  await page.route('**/vin/*', () => undefined)
+  await phone.fill(translate('vehicle.vin'), 'WBS8M9C51J5K00000')
+  await capture(phone, 'vehicle-vin-loading')
+  await page.route('**/vin/*', (route) => route.abort())
+  await phone.fill(translate('vehicle.vin'), 'WBSBL93414PN00001')
+  await phone.getButton(translate('common.retry')).waitFor()
+  await capture(phone, 'vehicle-vin-error')
 })

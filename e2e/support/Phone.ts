@@ -17,12 +17,14 @@ const SAFE_AREA_INSETS = { top: 47, bottom: 34 }
 
 /** The preview in a browser context of its own, with the actions that an owner can take. */
 export class Phone {
+  readonly locale: Settings['locale']
   readonly translate: Translate
 
   private constructor(
     readonly page: Page,
     settings: Settings,
   ) {
+    this.locale = settings.locale
     this.translate = createTranslate(settings.locale)
   }
 

@@ -15,7 +15,11 @@ const auditTexts = (): string[] => {
         violations.push(`"${match[0]}" is split across lines`)
       }
     }
-    if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth > 0) {
+    const isOverflowing = element.scrollWidth > element.clientWidth + 1
+    const isClamped =
+      getComputedStyle(element).webkitLineClamp !== 'none' &&
+      element.scrollHeight > element.clientHeight + 1
+    if ((isOverflowing || isClamped) && element.clientWidth > 0) {
       violations.push(`"${node.textContent}" is truncated`)
     }
   }
