@@ -56,6 +56,8 @@ captureScreens('booking', async ({ launchPhone, capture, api }) => {
   await page.getByRole('row').filter({ hasText: account.email }).getByRole('link').click()
   await page.locator('[name=note]').fill('Porte 2 / Door 2')
   await capture(page, 'back-office-booking')
+  await page.locator('table').scrollIntoViewIfNeeded()
+  await capture(page, 'back-office-booking-parts')
   await page.locator('[value=confirmed]').click()
 
   await phone.page.bringToFront()

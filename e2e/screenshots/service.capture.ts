@@ -10,8 +10,6 @@ captureScreens('service log', async ({ launchPhone, capture }) => {
   const billPhoto = await createBillPhoto(phone.page)
   await phone.openTab('Service')
   await capture(phone, 'service-list')
-  await scrollDown(phone)
-  await capture(phone, 'service-list-end')
 
   await phone.press(new RegExp(`^${translate('service.remindersAndOdometer')}`))
   await capture(phone, 'service-reminders')
@@ -48,6 +46,10 @@ captureScreens('service log', async ({ launchPhone, capture }) => {
   await capture(phone, 'service-entry')
   await phone.press(translate('service.editEntry'))
   await capture(phone, 'service-edit-entry')
+  await phone.goBack()
+  await phone.goBack()
+  await scrollDown(phone)
+  await capture(phone, 'service-list-end')
 })
 
 captureScreens('empty service log', async ({ launchPhone, capture }) => {
