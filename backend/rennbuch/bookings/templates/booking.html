@@ -65,7 +65,7 @@
     </section>
     {% if vehicle and vehicle.installed_parts %}
     <div class="table-card">
-      <table>
+      <table class="stacked">
         <thead>
           <tr><th>{{ t("bookings.vehicle.part") }}</th><th>{{ t("bookings.vehicle.system") }}</th><th>{{ t("bookings.vehicle.installed_at") }}</th></tr>
         </thead>
@@ -73,8 +73,8 @@
           {% for part in vehicle.installed_parts | sort(attribute="system") %}
           <tr>
             <td>{{ part.localized_names[locale] if part.localized_names else part.name }}</td>
-            <td class="secondary">{{ t("pages.systems." ~ part.system) }}</td>
-            <td class="secondary">{{ part.installed_at | date if part.installed_at else "" }}</td>
+            <td class="secondary" data-label="{{ t("bookings.vehicle.system") }}">{{ t("pages.systems." ~ part.system) }}</td>
+            <td class="secondary" data-label="{{ t("bookings.vehicle.installed_at") }}">{{ part.installed_at | date if part.installed_at else "" }}</td>
           </tr>
           {% endfor %}
         </tbody>

@@ -22,7 +22,7 @@
     </div>
     {{ ui.pagination(schedule_path ~ "?week=" ~ (week - 1) if week else none, schedule_path ~ "?week=" ~ (week + 1) if week < max_week else none) }}
   </div>
-  <table>
+  <table class="stacked">
     <tbody>
       {% for day in days %}
       <tr>
@@ -52,7 +52,7 @@
 <section class="card stack" id="weekly">
   <h2>{{ t("bookings.slots.weekly_title") }}</h2>
   {% if schedule.weekly_times | select | list %}
-  <table>
+  <table class="stacked">
     <tbody>
       {% for times in schedule.weekly_times %}
       {% set weekday = loop.index0 %}

@@ -27,7 +27,7 @@
 <p class="secondary">{{ t("catalog.imports.changes_shown", shown=report.sample_changes | length, count=change_count | number) }}</p>
 {% endif %}
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr>
         <th>{{ t("catalog.sku") }}</th>
@@ -40,10 +40,10 @@
       {% for change in report.sample_changes %}
       {% set is_new = change.previous_price_cents is none %}
       <tr>
-        <td>{{ change.sku }}</td>
+        <td data-label="{{ t("catalog.sku") }}">{{ change.sku }}</td>
         <td>{{ catalog.part_name(change) }} {% if is_new %}<span class="badge success">{{ t("catalog.imports.new_part") }}</span>{% endif %}</td>
-        <td class="numeric">{{ value_change(not is_new and change.previous_price_cents | money, change.price_cents | money) }}</td>
-        <td class="numeric">{{ value_change(not is_new and change.previous_stock_on_hand | number, change.stock_on_hand | number) }}</td>
+        <td class="numeric" data-label="{{ t("catalog.price") }}"><span>{{ value_change(not is_new and change.previous_price_cents | money, change.price_cents | money) }}</span></td>
+        <td class="numeric" data-label="{{ t("catalog.stock") }}"><span>{{ value_change(not is_new and change.previous_stock_on_hand | number, change.stock_on_hand | number) }}</span></td>
       </tr>
       {% endfor %}
     </tbody>

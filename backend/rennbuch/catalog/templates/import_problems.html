@@ -3,7 +3,7 @@
   {{ t("catalog.imports.problems_shown", shown=report.problems | length) if report.problems | length < report.problem_count }}
 </p>
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr>
         <th class="numeric">{{ t("catalog.imports.row") }}</th>
@@ -15,9 +15,9 @@
     <tbody>
       {% for problem in report.problems %}
       <tr>
-        <td class="numeric">{{ problem.row_number or "" }}</td>
-        <td>{{ problem.column or "" }}</td>
-        <td>{{ problem.value or "" }}</td>
+        <td class="numeric" data-label="{{ t("catalog.imports.row") }}">{{ problem.row_number or "" }}</td>
+        <td data-label="{{ t("catalog.imports.column") }}">{{ problem.column or "" }}</td>
+        <td data-label="{{ t("catalog.imports.value") }}">{{ problem.value or "" }}</td>
         <td>{{ problem.describe(locale) }}</td>
       </tr>
       {% endfor %}

@@ -28,7 +28,7 @@
 {% if imports %}
 <h2>{{ t("catalog.imports.history") }}</h2>
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr><th>{{ t("catalog.imports.file") }}</th><th>{{ t("catalog.imports.date") }}</th><th>{{ t("catalog.imports.status") }}</th></tr>
     </thead>
@@ -36,8 +36,8 @@
       {% for catalog_import in imports %}
       <tr>
         <td><a href="/back-office/parts/imports/{{ catalog_import.id }}">{{ catalog.import_name(catalog_import) }}</a></td>
-        <td>{{ catalog_import.created_at | date_time }}</td>
-        <td>{{ catalog.import_badge(catalog_import) }}</td>
+        <td data-label="{{ t("catalog.imports.date") }}">{{ catalog_import.created_at | date_time }}</td>
+        <td data-label="{{ t("catalog.imports.status") }}">{{ catalog.import_badge(catalog_import) }}</td>
       </tr>
       {% endfor %}
     </tbody>

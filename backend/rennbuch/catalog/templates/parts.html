@@ -23,7 +23,7 @@
 {% if parts %}
 <p class="secondary">{{ t("catalog.part_count", count=total_count | number) }}</p>
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr>
         <th colspan="2">{{ t("catalog.part") }}</th>
@@ -41,10 +41,10 @@
           <a href="/back-office/parts/{{ part.id }}">{{ catalog.part_name(part) }}</a>
           <p class="secondary">{{ part.brand }} · {{ part.sku }}</p>
         </td>
-        <td>{{ t("pages.systems." ~ part.system) }}</td>
-        <td class="numeric">{{ part.price_cents | money }}</td>
-        <td class="numeric">{{ part.available_quantity | number }}</td>
-        <td>{{ catalog.availability_badge(part) }}</td>
+        <td data-label="{{ t("catalog.system") }}">{{ t("pages.systems." ~ part.system) }}</td>
+        <td class="numeric" data-label="{{ t("catalog.price") }}">{{ part.price_cents | money }}</td>
+        <td class="numeric" data-label="{{ t("catalog.available") }}">{{ part.available_quantity | number }}</td>
+        <td data-label="{{ t("catalog.availability") }}">{{ catalog.availability_badge(part) }}</td>
       </tr>
       {% endfor %}
     </tbody>

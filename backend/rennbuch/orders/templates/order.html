@@ -2,6 +2,7 @@
 {% import "pages/templates/components.html" as ui with context %}
 {% block title %}{{ t("orders.order_title", number=order.number) }}{% endblock %}
 {% block content %}
+<p><a class="text-link" href="/back-office/orders">‹ {{ t("back_office.sections.orders") }}</a></p>
 <header class="page-header">
   <h1>{{ t("orders.order_title", number=order.number) }}</h1>
   {% if order.status == "paid" and not order.is_refund_pending %}
@@ -12,7 +13,7 @@
 <p class="alert warning" role="status">{{ t("orders.refund_pending_notice") }}</p>
 {% endif %}
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr>
         <th>{{ t("orders.part") }}</th>
@@ -26,14 +27,14 @@
       {% for item in order.items %}
       <tr>
         <td><a href="/back-office/parts/{{ item.part_id }}">{{ item.get_name(locale) }}</a></td>
-        <td>{{ item.sku }}</td>
-        <td class="numeric">{{ item.price_cents | money }}</td>
-        <td class="numeric">{{ item.quantity }}</td>
-        <td class="numeric">{{ (item.price_cents * item.quantity) | money }}</td>
+        <td data-label="{{ t("orders.sku") }}">{{ item.sku }}</td>
+        <td class="numeric" data-label="{{ t("orders.unit_price") }}">{{ item.price_cents | money }}</td>
+        <td class="numeric" data-label="{{ t("orders.quantity") }}">{{ item.quantity }}</td>
+        <td class="numeric" data-label="{{ t("orders.amount") }}">{{ (item.price_cents * item.quantity) | money }}</td>
       </tr>
       {% endfor %}
       {% macro amount_row(label, cents) %}
-      <tr><td colspan="4" class="numeric">{{ label }}</td><td class="numeric">{{ cents | money }}</td></tr>
+      <tr class="amount-row"><td colspan="4" class="numeric">{{ label }}</td><td class="numeric">{{ cents | money }}</td></tr>
       {% endmacro %}
       {{ amount_row(t("orders.subtotal"), order.subtotal_cents) }}
       {{ amount_row(t("orders.shipping"), order.shipping_cents) }}
@@ -42,7 +43,7 @@
       {% endfor %}
     </tbody>
     <tfoot>
-      <tr>
+      <tr class="amount-row">
         <td colspan="4" class="numeric"><strong>{{ t("orders.total") }}</strong></td>
         <td class="numeric"><strong>{{ order.total_cents | money }}</strong></td>
       </tr>

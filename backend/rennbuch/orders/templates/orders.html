@@ -14,7 +14,7 @@
 </form>
 {% if orders %}
 <div class="table-card">
-  <table>
+  <table class="stacked">
     <thead>
       <tr>
         <th>{{ t("orders.order") }}</th>
@@ -28,12 +28,12 @@
     <tbody>
       {% for order in orders %}
       <tr>
-        <td><a href="/back-office/orders/{{ order.id }}">{{ order.number }}</a></td>
-        <td>{{ order.created_at | date_time(time_zone) }}</td>
-        <td>{{ order.user.email if order.user else t("orders.erased_customer") }}</td>
-        <td>{% include "orders/templates/status_badge.html" %}</td>
-        <td class="numeric">{{ order.items | sum(attribute="quantity") }}</td>
-        <td class="numeric">{{ order.total_cents | money }}</td>
+        <td data-label="{{ t("orders.order") }}"><a href="/back-office/orders/{{ order.id }}">{{ order.number }}</a></td>
+        <td data-label="{{ t("orders.placed") }}">{{ order.created_at | date_time(time_zone) }}</td>
+        <td data-label="{{ t("orders.customer") }}">{{ order.user.email if order.user else t("orders.erased_customer") }}</td>
+        <td data-label="{{ t("orders.status") }}">{% include "orders/templates/status_badge.html" %}</td>
+        <td class="numeric" data-label="{{ t("orders.items") }}">{{ order.items | sum(attribute="quantity") }}</td>
+        <td class="numeric" data-label="{{ t("orders.total") }}">{{ order.total_cents | money }}</td>
       </tr>
       {% endfor %}
     </tbody>

@@ -17,6 +17,7 @@
   --error: light-dark(#c4262e, #ff7a7f);
   --error-container: light-dark(#fbe3e4, #3a1719);
   --gauge-baseline: light-dark(#a9aeb7, #5a606b);
+  --image-background: #ececea;
   --title-font: 'Barlow Condensed', 'Arial Narrow', system-ui, sans-serif;
 }
 * {
@@ -50,6 +51,7 @@ h2,
 }
 h1 {
   font-size: 2.125rem;
+  text-wrap: balance;
 }
 h2 {
   font-size: 1.375rem;
@@ -154,5 +156,14 @@ main.medium {
   .site-navigation {
     order: 1;
     width: 100%;
+  }
+}
+@media (width < 26rem) {
+  .site-navigation {
+    gap: 0.875rem;
+  }
+  .site-navigation a {
+    padding-inline: 0;
+    font-size: min(1rem, 4.4vw);
   }
 }

@@ -72,7 +72,7 @@ td > a:not(.button) {
   width: 3rem;
   height: 3rem;
   border-radius: 0.5rem;
-  background: var(--surface-variant);
+  background: var(--image-background);
   object-fit: contain;
   vertical-align: middle;
 }
@@ -117,7 +117,7 @@ td > a:not(.button) {
   width: 100%;
   max-height: 16rem;
   border-radius: 0.75rem;
-  background: var(--surface-variant);
+  background: var(--image-background);
   object-fit: contain;
 }
 progress {
@@ -126,4 +126,44 @@ progress {
 }
 .figure.large {
   font-size: 2.125rem;
+}
+/* On a phone, each row of a stacked table is a list of its cells, named by their data-label. */
+@media (width < 40rem) {
+  .stacked thead {
+    display: none;
+  }
+  .stacked tr {
+    display: grid;
+    gap: 0.25rem;
+    padding: 0.75rem 1rem;
+  }
+  .card .stacked tr {
+    padding-inline: 0;
+  }
+  .stacked tbody tr:first-child {
+    border-top: 0;
+  }
+  .stacked :is(td, th) {
+    width: auto;
+    padding: 0;
+    overflow-wrap: anywhere;
+  }
+  .stacked td:empty {
+    display: none;
+  }
+  .stacked td[data-label],
+  .stacked .amount-row {
+    display: flex;
+    align-items: baseline;
+    justify-content: space-between;
+    gap: 1rem;
+  }
+  .stacked td[data-label] {
+    text-align: end;
+  }
+  .stacked td[data-label]::before {
+    flex: none;
+    color: var(--text-secondary);
+    content: attr(data-label);
+  }
 }

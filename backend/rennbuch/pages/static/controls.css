@@ -83,6 +83,29 @@
   color: inherit;
   font: inherit;
 }
+.field select {
+  padding-right: 2.5rem;
+  background: var(--surface)
+    url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24'%3E%3Cpath d='m6 9 6 6 6-6' fill='none' stroke='%238b9099' stroke-width='2'/%3E%3C/svg%3E")
+    right 0.75rem center / 1.25rem no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+.field input[type='file'] {
+  padding: 0.4375rem;
+}
+.field ::file-selector-button {
+  min-height: 2.25rem;
+  margin-right: 0.75rem;
+  padding-inline: 0.75rem;
+  border: 0;
+  border-radius: 0.5rem;
+  background: var(--surface-variant);
+  color: inherit;
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
 .field input[type='color'] {
   height: 3.25rem;
   padding: 0.375rem 0.5rem;
