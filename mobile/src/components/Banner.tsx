@@ -39,7 +39,10 @@ const Banner = ({ message, tone = 'neutral', icon, action }: BannerProps) => {
         {message}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          onPress={() => action.onPress()}
+          style={[styles.action, isTextLarge ? styles.stackedAction : styles.trailingAction]}
+        >
           <Text variant="secondaryStrong" color={TONES[tone].content} style={styles.actionLabel}>
             {action.label}
           </Text>
@@ -54,6 +57,8 @@ const styles = StyleSheet.create({
   message: { flex: 1, paddingVertical: 10 },
   fullWidth: { minWidth: '100%' },
   action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  trailingAction: { alignItems: 'flex-end' },
+  stackedAction: { paddingBottom: spacing.md },
   actionLabel: { textDecorationLine: 'underline' },
 })
 

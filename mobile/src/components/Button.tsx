@@ -5,13 +5,7 @@ import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
 import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { ColorName } from '@/theme/colors'
-import {
-  BUTTON_HEIGHT,
-  CONTROL_MAX_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  radius,
-  spacing,
-} from '@/theme/metrics'
+import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 const VARIANTS = {
@@ -53,6 +47,7 @@ const Button = ({
       onPress={() => onPress()}
       style={[
         styles.button,
+        isTextLarge && styles.largeTextButton,
         container
           ? { backgroundColor: colors[isDisabled ? 'surfaceVariant' : container] }
           : styles.textButton,
@@ -61,13 +56,7 @@ const Button = ({
     >
       {isLoading && <ActivityIndicator color={colors[contentColor]} />}
       {!isLoading && !isTextLarge && icon && <Icon name={icon} size={22} color={contentColor} />}
-      <Text
-        variant="bodyStrong"
-        color={contentColor}
-        align="center"
-        maxFontSizeMultiplier={CONTROL_MAX_FONT_SCALE}
-        style={styles.label}
-      >
+      <Text variant="bodyStrong" color={contentColor} align="center" style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -85,6 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.control,
   },
+  largeTextButton: { paddingVertical: spacing.sm },
   textButton: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
 })

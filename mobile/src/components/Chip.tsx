@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native'
 import Icon, { type IconName } from '@/components/Icon'
 import Text from '@/components/Text'
 import Touchable, { type TouchableProps } from '@/components/Touchable'
-import { CONTROL_MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
+
+const COMPACT_LABEL_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 }
 
 interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onLayout'> {
   label: string
@@ -12,7 +15,8 @@ interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'onLayo
   isSelected?: boolean
   icon?: IconName
   trailingIcon?: IconName
-  maxFontScale?: number
+  /** Keeps the label on one line and near its default size, as a header needs. */
+  isCompact?: boolean
 }
 
 const Chip = ({
@@ -21,11 +25,12 @@ const Chip = ({
   isSelected,
   icon,
   trailingIcon,
-  maxFontScale = CONTROL_MAX_FONT_SCALE,
+  isCompact = false,
   role = 'button',
   ...touchableProps
 }: ChipProps) => {
   const { colors } = useTheme()
+  const isTextLarge = useIsTextLarge()
   const contentColor = isSelected ? 'background' : 'text'
 
   return (
@@ -40,18 +45,18 @@ const Chip = ({
       <View
         style={[
           styles.chip,
+          isCompact && styles.compactChip,
           isSelected
             ? { backgroundColor: colors.text, borderColor: colors.text }
             : { backgroundColor: colors.surface, borderColor: colors.outline },
         ]}
       >
-        {icon && <Icon name={icon} size={18} color={contentColor} />}
+        {icon && !isTextLarge && <Icon name={icon} size={18} color={contentColor} />}
         <Text
           variant="secondaryMedium"
           color={contentColor}
-          numberOfLines={1}
-          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
+          {...(isCompact && COMPACT_LABEL_PROPS)}
         >
           {label}
         </Text>
@@ -62,7 +67,12 @@ const Chip = ({
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: MIN_TOUCH_SIZE, flexShrink: 1, justifyContent: 'center' },
+  touchTarget: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingVertical: spacing.xs,
+  },
   chip: {
     minHeight: 36,
     minWidth: MIN_TOUCH_SIZE,
@@ -71,9 +81,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderRadius: radius.pill,
+    borderRadius: radius.sheet,
   },
+  compactChip: { paddingLeft: spacing.md, paddingRight: spacing.sm },
   label: { flexShrink: 1 },
 })
 

@@ -1,9 +1,11 @@
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 import { Modal } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import Button from '@/components/Button'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import type { ConfirmationRequest } from '@/context/ConfirmationContext'
 import { useTranslate } from '@/context/SettingsContext'
 import { radius, spacing } from '@/theme/metrics'
@@ -19,6 +21,10 @@ interface ConfirmationDialogProps {
 const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
   const { colors } = useTheme()
   const translate = useTranslate()
+  const inset = useIsTextLarge() ? spacing.lg : spacing.xl
+  const { top, bottom } = useSafeAreaInsets()
+  // Not a percentage: on iOS, Paper wraps the content in a view that has no height of its own.
+  const maxHeight = useWindowDimensions().height - top - bottom - spacing.sm
 
   return (
     <Modal
@@ -28,16 +34,24 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
       overlayAccessibilityLabel={translate('common.close')}
       contentContainerStyle={[
         styles.dialog,
-        { backgroundColor: colors.surface, borderColor: colors.outline },
+        { marginHorizontal: inset, backgroundColor: colors.surface, borderColor: colors.outline },
       ]}
     >
-      <View role="alertdialog" style={styles.content}>
-        <ScrollView persistentScrollbar bounces={false} contentContainerStyle={styles.texts}>
+      {/* The buttons scroll with the message, so that they are never shown without its end. */}
+      <ScrollView
+        role="alertdialog"
+        persistentScrollbar
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        style={[styles.scrollView, { maxHeight }]}
+        contentContainerStyle={{ gap: inset, padding: inset }}
+      >
+        <Stack gap="sm">
           <Text variant="title" role="heading">
             {request.title}
           </Text>
           <Text color="textSecondary">{request.message}</Text>
-        </ScrollView>
+        </Stack>
         <Stack gap="sm">
           <Button
             variant={request.isDestructive ? 'destructive' : 'primary'}
@@ -50,20 +64,14 @@ const ConfirmationDialog = ({ request, onAnswer }: ConfirmationDialogProps) => {
             onPress={() => onAnswer(false)}
           />
         </Stack>
-      </View>
+      </ScrollView>
     </Modal>
   )
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    maxHeight: '90%',
-    marginHorizontal: spacing.xl,
-    borderWidth: 1,
-    borderRadius: radius.sheet,
-  },
-  content: { flexShrink: 1, gap: spacing.xl, padding: spacing.xl },
-  texts: { gap: spacing.sm },
+  dialog: { borderWidth: 1, borderRadius: radius.sheet },
+  scrollView: { flexGrow: 0, borderRadius: radius.sheet },
 })
 
 export default ConfirmationDialog

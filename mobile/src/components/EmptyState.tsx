@@ -5,6 +5,7 @@ import Button from '@/components/Button'
 import Icon, { type IconName } from '@/components/Icon'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsLayoutNarrow } from '@/components/useIsLayoutNarrow'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
@@ -32,14 +33,29 @@ const EmptyState = ({
   secondaryAction,
 }: EmptyStateProps) => {
   const { colors } = useTheme()
+  // The smaller picture and margins keep the action on the first screen.
+  const isNarrow = useIsLayoutNarrow()
 
   return (
-    <Stack gap="xl" style={styles.container}>
+    <Stack
+      gap={isNarrow ? 'lg' : 'xl'}
+      style={[styles.container, !isNarrow && styles.insetContainer]}
+    >
       {illustration}
       {icon && (
-        <View style={[styles.outerCircle, { backgroundColor: colors.surfaceVariant }]}>
-          <View style={[styles.innerCircle, { backgroundColor: colors.surface }]}>
-            <Icon name={icon} size={44} color="accentText" />
+        <View
+          style={[
+            styles.outerCircle,
+            { backgroundColor: colors.surfaceVariant, padding: isNarrow ? spacing.sm : spacing.lg },
+          ]}
+        >
+          <View
+            style={[
+              styles.innerCircle,
+              { backgroundColor: colors.surface, padding: isNarrow ? spacing.md : spacing.xl },
+            ]}
+          >
+            <Icon name={icon} size={isNarrow ? 36 : 44} color="accentText" />
           </View>
         </View>
       )}
@@ -60,9 +76,10 @@ const EmptyState = ({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.lg },
-  outerCircle: { alignSelf: 'center', padding: spacing.lg, borderRadius: radius.pill },
-  innerCircle: { padding: spacing.xl, borderRadius: radius.pill },
+  container: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.sm },
+  insetContainer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.lg },
+  outerCircle: { alignSelf: 'center', borderRadius: radius.pill },
+  innerCircle: { borderRadius: radius.pill },
 })
 
 export default EmptyState

@@ -1,9 +1,11 @@
 import * as SplashScreen from 'expo-splash-screen'
 import { useEffect } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import EmptyState from '@/components/EmptyState'
 import { useTranslate } from '@/context/SettingsContext'
+import { PAGE_MARGIN } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 interface FatalErrorNoticeProps {
@@ -15,23 +17,27 @@ interface FatalErrorNoticeProps {
 const FatalErrorNotice = ({ cause, onRetry }: FatalErrorNoticeProps) => {
   const translate = useTranslate()
   const { colors } = useTheme()
+  const { top, bottom } = useSafeAreaInsets()
 
   useEffect(() => SplashScreen.hide(), [])
 
   return (
-    <View style={[styles.screen, { backgroundColor: colors.background }]}>
+    <ScrollView
+      style={{ backgroundColor: colors.background }}
+      contentContainerStyle={[styles.content, { paddingTop: top, paddingBottom: bottom }]}
+    >
       <EmptyState
         icon="car-wrench"
         title={translate('common.crash.title')}
         message={translate(`common.crash.${cause}`)}
         action={{ label: translate('common.retry'), onPress: onRetry }}
       />
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  content: { flexGrow: 1, paddingHorizontal: PAGE_MARGIN },
 })
 
 export default FatalErrorNotice

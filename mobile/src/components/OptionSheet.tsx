@@ -1,11 +1,8 @@
-import { StyleSheet, View } from 'react-native'
-
 import Icon from '@/components/Icon'
-import ListGroup from '@/components/ListGroup'
 import ListRow from '@/components/ListRow'
 import type { SelectionProps } from '@/components/option'
 import Sheet from '@/components/Sheet'
-import { PAGE_MARGIN } from '@/theme/metrics'
+import SheetRows from '@/components/SheetRows'
 
 interface OptionSheetProps<Value> extends SelectionProps<Value> {
   onClose: () => void
@@ -19,30 +16,24 @@ const OptionSheet = <Value,>({
   onClose,
 }: OptionSheetProps<Value>) => (
   <Sheet title={label} onClose={onClose}>
-    <View role="radiogroup" aria-label={label} style={styles.rows}>
-      <ListGroup>
-        {options.map((option) => (
-          <ListRow
-            key={String(option.value)}
-            role="radio"
-            aria-checked={option.value === value}
-            title={option.label}
-            subtitle={option.description}
-            icon={option.icon}
-            trailing={option.value === value && <Icon name="check" color="accentText" />}
-            onPress={() => {
-              onClose()
-              onChange(option.value)
-            }}
-          />
-        ))}
-      </ListGroup>
-    </View>
+    <SheetRows role="radiogroup" aria-label={label} hasIcons={options.some(({ icon }) => icon)}>
+      {options.map((option) => (
+        <ListRow
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          title={option.label}
+          subtitle={option.description}
+          icon={option.icon}
+          trailing={option.value === value && <Icon name="check" color="accentText" />}
+          onPress={() => {
+            onClose()
+            onChange(option.value)
+          }}
+        />
+      ))}
+    </SheetRows>
   </Sheet>
 )
-
-const styles = StyleSheet.create({
-  rows: { marginHorizontal: -PAGE_MARGIN },
-})
 
 export default OptionSheet

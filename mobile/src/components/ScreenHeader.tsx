@@ -13,14 +13,23 @@ export interface ScreenHeaderProps {
   /** A tab's first screen has a large title and no back button. */
   isTabRoot?: boolean
   actions?: ReactNode
+  /** Aligns the last action's outline, rather than its icon, with the page margin. */
+  isLastActionFilled?: boolean
 }
 
-const ScreenHeader = ({ title, isTabRoot, actions }: ScreenHeaderProps) => {
+const ScreenHeader = ({ title, isTabRoot, actions, isLastActionFilled }: ScreenHeaderProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
 
   return (
-    <Row gap="none" style={[styles.header, isTabRoot && styles.tabRootHeader]}>
+    <Row
+      gap="none"
+      style={[
+        styles.header,
+        isTabRoot && styles.tabRootHeader,
+        isLastActionFilled && styles.insetHeader,
+      ]}
+    >
       {!isTabRoot && (
         <IconButton
           icon="chevron-left"
@@ -30,7 +39,7 @@ const ScreenHeader = ({ title, isTabRoot, actions }: ScreenHeaderProps) => {
       )}
       <Text
         variant={isTabRoot ? 'largeTitle' : 'title'}
-        role="heading"
+        role={title ? 'heading' : undefined}
         numberOfLines={1}
         maxFontSizeMultiplier={isTabRoot ? 1 : 1.3}
         style={isTabRoot ? styles.largeTitle : styles.title}
@@ -46,9 +55,10 @@ const ScreenHeader = ({ title, isTabRoot, actions }: ScreenHeaderProps) => {
 
 const styles = StyleSheet.create({
   header: { minHeight: 52, paddingHorizontal: spacing.xs },
-  tabRootHeader: { minHeight: 60, paddingLeft: PAGE_MARGIN, paddingRight: spacing.md },
+  tabRootHeader: { minHeight: 60, paddingLeft: PAGE_MARGIN },
+  insetHeader: { paddingRight: PAGE_MARGIN },
   title: { flex: 1 },
-  largeTitle: { flexGrow: 1, flexShrink: 0, paddingRight: spacing.md },
+  largeTitle: { flexGrow: 1, flexShrink: 0, paddingRight: spacing.sm },
   tabRootActions: { flexShrink: 1 },
 })
 

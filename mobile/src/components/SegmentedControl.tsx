@@ -4,6 +4,7 @@ import Icon from '@/components/Icon'
 import type { SelectionProps } from '@/components/option'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
@@ -11,13 +12,18 @@ const INSET = 3
 
 const SegmentedControl = <Value,>({ label, options, value, onChange }: SelectionProps<Value>) => {
   const { colors, isDark } = useTheme()
+  const isTextLarge = useIsTextLarge()
   const selectedBackground = isDark ? colors.gaugeBaseline : colors.surface
 
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      style={[styles.control, { backgroundColor: colors.surfaceVariant }]}
+      style={[
+        styles.control,
+        isTextLarge && styles.wrappingControl,
+        { backgroundColor: colors.surfaceVariant },
+      ]}
     >
       {options.map((option) => {
         const isSelected = option.value === value
@@ -28,15 +34,16 @@ const SegmentedControl = <Value,>({ label, options, value, onChange }: Selection
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isTextLarge ? styles.contentWidth : styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: selectedBackground }]}>
-              {option.icon && <Icon name={option.icon} size={18} color={contentColor} />}
+              {option.icon && !isTextLarge && (
+                <Icon name={option.icon} size={18} color={contentColor} />
+              )}
               <Text
                 variant="secondaryStrong"
                 color={contentColor}
                 align="center"
-                maxFontSizeMultiplier={1.5}
                 style={styles.label}
               >
                 {option.label}
@@ -51,14 +58,17 @@ const SegmentedControl = <Value,>({ label, options, value, onChange }: Selection
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', borderRadius: radius.control },
-  touchTarget: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: INSET },
+  wrappingControl: { flexWrap: 'wrap' },
+  touchTarget: { minHeight: MIN_TOUCH_SIZE, padding: INSET },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
+    padding: spacing.xs,
     borderRadius: radius.control - INSET,
   },
   label: { flexShrink: 1 },

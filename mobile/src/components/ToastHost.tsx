@@ -6,12 +6,14 @@ import Icon from '@/components/Icon'
 import Text from '@/components/Text'
 import type { ToastContent } from '@/components/toast'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { darkColors } from '@/theme/colors'
 import { MIN_TOUCH_SIZE, PAGE_MARGIN, radius, spacing } from '@/theme/metrics'
 import { darkTheme, ThemeContext } from '@/theme/theme'
 
 /** Clears the tab bar and a screen's footer button. */
 const BOTTOM_OFFSET = 130
+const LARGE_TEXT_BOTTOM_OFFSET = 194
 
 const renderMessage = ({ props, isVisible, hide }: ToastConfigParams<ToastContent>) => {
   const { message, tone = 'success', action } = props
@@ -46,12 +48,13 @@ const toastConfig: ToastConfig = { message: renderMessage }
 
 const ToastHost = () => {
   const insets = useSafeAreaInsets()
+  const bottomOffset = useIsTextLarge() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET
   return (
     <Toast
       config={toastConfig}
       type="message"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + bottomOffset}
     />
   )
 }
@@ -68,7 +71,12 @@ const styles = StyleSheet.create({
     backgroundColor: darkColors.outline,
   },
   message: { flex: 1, paddingVertical: spacing.lg },
-  action: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 })
 
 export default ToastHost

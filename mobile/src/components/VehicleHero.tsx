@@ -4,6 +4,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
 
 import HeroPanel from '@/components/HeroPanel'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useSvgId } from '@/components/useSvgId'
 import VehicleIllustration from '@/components/VehicleIllustration'
 import type { Vehicle } from '@/domain/records'
@@ -27,6 +28,8 @@ interface PhotoProps {
 const Photo = ({ uri, hasFooter }: PhotoProps) => {
   const gradientId = useSvgId()
   const color = HERO_GRADIENT.edge
+  // Large text reaches the middle of the photo, so then all of it is darkened.
+  const minOpacity = useIsTextLarge() ? 0.6 : 0
 
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>
@@ -41,10 +44,10 @@ const Photo = ({ uri, hasFooter }: PhotoProps) => {
           <Defs>
             <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
               <Stop offset="0" stopColor={color} stopOpacity={0.85} />
-              <Stop offset="0.28" stopColor={color} stopOpacity={0.65} />
-              <Stop offset="0.48" stopColor={color} stopOpacity={0} />
-              <Stop offset="0.64" stopColor={color} stopOpacity={hasFooter ? 0.75 : 0} />
-              <Stop offset="1" stopColor={color} stopOpacity={hasFooter ? 0.95 : 0} />
+              <Stop offset="0.34" stopColor={color} stopOpacity={0.62} />
+              <Stop offset="0.52" stopColor={color} stopOpacity={minOpacity} />
+              <Stop offset="0.66" stopColor={color} stopOpacity={hasFooter ? 0.75 : minOpacity} />
+              <Stop offset="1" stopColor={color} stopOpacity={hasFooter ? 0.95 : minOpacity} />
             </LinearGradient>
           </Defs>
           <Rect width="1" height="1" fill={`url(#${gradientId})`} />

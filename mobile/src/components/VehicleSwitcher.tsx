@@ -28,7 +28,7 @@ const VehicleSwitcher = () => {
         label={width < MIN_WIDTH_FOR_YEAR ? getVehicleName(selectedVehicle) : name}
         aria-label={translate('garage.selectedCar', { name })}
         trailingIcon="chevron-down"
-        maxFontScale={1.2}
+        isCompact
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

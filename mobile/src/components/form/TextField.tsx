@@ -10,7 +10,7 @@ import {
 
 import Field, { type FieldProps, fieldStyles } from '@/components/form/Field'
 import Text from '@/components/Text'
-import { spacing } from '@/theme/metrics'
+import { MIN_TOUCH_SIZE, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { FONT_FAMILIES } from '@/theme/typography'
 
@@ -82,7 +82,7 @@ const TextField = ({
           {...inputProps}
         />
         {unit ? <Text variant="secondary">{unit}</Text> : null}
-        {trailing}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     </Field>
   )
@@ -98,6 +98,7 @@ const styles = StyleSheet.create({
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 16,
   },
+  trailing: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', marginRight: -spacing.md },
   multiline: { minHeight: 88, textAlignVertical: 'top' },
 })
 

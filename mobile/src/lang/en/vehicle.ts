@@ -78,7 +78,7 @@ export const vehicle = {
   },
   saveToGarage: 'Save to garage',
   needsVin: 'Enter a valid VIN to save.',
-  needsTrim: 'Choose your car to save.',
+  needsTrim: 'Identify your car to save.',
   errors: {
     invalid_vin: 'This VIN is not valid.',
     unsupported_make: 'Only Audi, VW, BMW, Porsche and Mercedes-Benz are supported.',

@@ -85,7 +85,7 @@ export const vehicle: typeof english = {
   },
   saveToGarage: 'Ajouter au garage',
   needsVin: 'Entrez un NIV valide pour enregistrer.',
-  needsTrim: 'Choisissez votre voiture pour enregistrer.',
+  needsTrim: 'Identifiez votre voiture pour enregistrer.',
   errors: {
     invalid_vin: 'Ce NIV n’est pas valide.',
     unsupported_make:

@@ -4,6 +4,7 @@ import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native'
 import Banner from '@/components/Banner'
 import Screen from '@/components/Screen'
 import Skeleton from '@/components/Skeleton'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useRecordActions } from '@/components/useRecordActions'
 import VehicleSwitcher from '@/components/VehicleSwitcher'
 import { useTranslate } from '@/context/SettingsContext'
@@ -30,6 +31,7 @@ interface ConversationProps {
 
 const Conversation = ({ vehicle, draft, onDraftChange }: ConversationProps) => {
   const translate = useTranslate()
+  const isTextLarge = useIsTextLarge()
   const isOnline = useIsOnline()
   const isHistoryLoaded = useIsHistoryLoaded()
   const { deleteWithUndo } = useRecordActions()
@@ -65,6 +67,14 @@ const Conversation = ({ vehicle, draft, onDraftChange }: ConversationProps) => {
       translate('assistant.cleared'),
     )
 
+  // With large text, a fixed banner would leave the thread no room, so it scrolls with the content.
+  const disclaimer = (
+    <View style={styles.section}>
+      <Banner message={translate('assistant.disclaimer')} />
+    </View>
+  )
+  const header = isTextLarge ? disclaimer : null
+
   const renderContent = () => {
     if (!isHistoryLoaded) {
       return (
@@ -75,9 +85,23 @@ const Conversation = ({ vehicle, draft, onDraftChange }: ConversationProps) => {
     }
     if (messages.length === 0 && !isPending) {
       const onAsk = canAsk ? askQuestion : undefined
-      return <Welcome vehicleName={vehicleName} suggestions={suggestions} onAsk={onAsk} />
+      return (
+        <Welcome
+          header={header}
+          vehicleName={vehicleName}
+          suggestions={suggestions}
+          onAsk={onAsk}
+        />
+      )
     }
-    return <Thread messages={messages} pendingQuestion={pendingQuestion} onClear={clearThread} />
+    return (
+      <Thread
+        header={header}
+        messages={messages}
+        pendingQuestion={pendingQuestion}
+        onClear={clearThread}
+      />
+    )
   }
 
   return (
@@ -85,6 +109,7 @@ const Conversation = ({ vehicle, draft, onDraftChange }: ConversationProps) => {
       isTabRoot
       isScrollable={false}
       title={translate('common.tabs.Assistant')}
+      isLastActionFilled
       actions={<VehicleSwitcher />}
       footer={
         <>
@@ -109,9 +134,7 @@ const Conversation = ({ vehicle, draft, onDraftChange }: ConversationProps) => {
         </>
       }
     >
-      <View style={styles.section}>
-        <Banner message={translate('assistant.disclaimer')} />
-      </View>
+      {!isTextLarge && disclaimer}
       {renderContent()}
     </Screen>
   )

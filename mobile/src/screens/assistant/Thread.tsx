@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import { useEffect, useRef } from 'react'
+import { type ReactElement, useEffect, useRef } from 'react'
 import { ActivityIndicator, StyleSheet } from 'react-native'
 
 import Button from '@/components/Button'
@@ -22,13 +22,14 @@ interface Exchange {
 }
 
 interface ThreadProps {
+  header: ReactElement | null
   /** Oldest first. */
   messages: readonly ChatMessage[]
   pendingQuestion: string | null
   onClear: () => void
 }
 
-const Thread = ({ messages, pendingQuestion, onClear }: ThreadProps) => {
+const Thread = ({ header, messages, pendingQuestion, onClear }: ThreadProps) => {
   const { colors } = useTheme()
   const translate = useTranslate()
   const listRef = useRef<FlashListRef<Exchange>>(null)
@@ -73,6 +74,7 @@ const Thread = ({ messages, pendingQuestion, onClear }: ThreadProps) => {
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={header}
       ListFooterComponent={
         pendingQuestion === null ? (
           <Button variant="text" label={translate('assistant.clear')} onPress={onClear} />

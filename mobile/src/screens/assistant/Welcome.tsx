@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import Icon from '@/components/Icon'
@@ -11,6 +12,7 @@ import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
 
 interface WelcomeProps {
+  header: ReactNode
   vehicleName: string
   suggestions: string[]
   /** Absent while no question can be sent. */
@@ -18,37 +20,41 @@ interface WelcomeProps {
 }
 
 /** The empty thread, with questions to start from. */
-const Welcome = ({ vehicleName, suggestions, onAsk }: WelcomeProps) => {
+const Welcome = ({ header, vehicleName, suggestions, onAsk }: WelcomeProps) => {
   const translate = useTranslate()
 
   return (
     <ScrollView
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[screenStyles.listContent, styles.content]}
+      contentContainerStyle={styles.scrollContent}
     >
-      <Stack gap="sm" style={styles.introduction}>
-        <Icon name={FEATURE_ICONS.Assistant} size={40} color="accentText" />
-        <Text variant="headline" role="heading" align="center">
-          {translate('assistant.welcomeTitle', { vehicle: vehicleName })}
-        </Text>
-        <Text color="textSecondary" align="center">
-          {translate('assistant.welcomeMessage')}
-        </Text>
+      {header}
+      <Stack gap="lg" style={[screenStyles.listContent, styles.content]}>
+        <Stack gap="sm" style={styles.introduction}>
+          <Icon name={FEATURE_ICONS.Assistant} size={40} color="accentText" />
+          <Text variant="headline" role="heading" align="center">
+            {translate('assistant.welcomeTitle', { vehicle: vehicleName })}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {translate('assistant.welcomeMessage')}
+          </Text>
+        </Stack>
+        {onAsk && (
+          <ListGroup>
+            {suggestions.map((question) => (
+              <ListRow key={question} title={question} hasChevron onPress={() => onAsk(question)} />
+            ))}
+          </ListGroup>
+        )}
       </Stack>
-      {onAsk && (
-        <ListGroup>
-          {suggestions.map((question) => (
-            <ListRow key={question} title={question} hasChevron onPress={() => onAsk(question)} />
-          ))}
-        </ListGroup>
-      )}
     </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.lg, paddingTop: spacing.lg },
+  scrollContent: { flexGrow: 1 },
+  content: { justifyContent: 'center', paddingTop: spacing.lg },
   introduction: { alignItems: 'center', paddingHorizontal: spacing.sm },
 })
 

@@ -7,6 +7,7 @@ import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { BookingPhase } from '@/domain/bookings'
 import { formatSlot } from '@/domain/bookingSlots'
@@ -27,6 +28,7 @@ const BookingRow = ({ booking, phase }: BookingRowProps) => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const formatter = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const { width, fontScale } = useWindowDimensions()
   const hasTrailingBadge = width / fontScale >= MIN_WIDTH_FOR_TRAILING_BADGE
 
@@ -36,8 +38,8 @@ const BookingRow = ({ booking, phase }: BookingRowProps) => {
 
   return (
     <Touchable onPress={() => navigation.navigate('Booking', { bookingId: booking.id })}>
-      <Row style={styles.row}>
-        <IconTile icon={icon} color={TONES[tone].content} />
+      <Row style={[styles.row, isTextLarge && styles.rowWithoutIcon]}>
+        {!isTextLarge && <IconTile icon={icon} color={TONES[tone].content} />}
         <Stack gap="none" fill>
           <Text variant="bodyStrong">{formatSlot(booking.localSlotStart, formatter)}</Text>
           <Text variant="secondary">
@@ -53,6 +55,7 @@ const BookingRow = ({ booking, phase }: BookingRowProps) => {
 
 const styles = StyleSheet.create({
   row: { padding: spacing.md },
+  rowWithoutIcon: { paddingLeft: spacing.lg },
   badgeRow: { marginTop: spacing.xs },
 })
 

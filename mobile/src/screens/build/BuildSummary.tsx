@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native'
+
 import Card from '@/components/Card'
 import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { calculateInvestedCents, calculatePlannedCents, projectPlan } from '@/domain/build'
 import { calculatePower } from '@/domain/power'
@@ -18,16 +21,18 @@ interface BuildSummaryProps {
 const BuildSummary = ({ vehicle, parts }: BuildSummaryProps) => {
   const translate = useTranslate()
   const formatter = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const projectedParts = projectPlan(parts)
   const projected = calculatePower(vehicle, projectedParts)
   const powerDeltaKw = projected.powerKw - calculatePower(vehicle, parts).powerKw
   const plannedCents = calculatePlannedCents(parts)
   const hasPlan = parts.some(({ state }) => state === 'planned' || state === 'purchased')
+  const columnStyle = isTextLarge ? styles.stackedColumn : styles.column
 
   return (
     <Card>
-      <Row align="flex-start">
-        <Stack gap="none" fill accessible>
+      <Row align="flex-start" wrap={isTextLarge}>
+        <Stack gap="none" style={columnStyle} accessible>
           <Text variant="label">{translate('build.invested')}</Text>
           <Text variant="figureMedium">
             {formatter.formatRoundedMoney(calculateInvestedCents(parts))}
@@ -40,7 +45,7 @@ const BuildSummary = ({ vehicle, parts }: BuildSummaryProps) => {
             </Text>
           )}
         </Stack>
-        <Stack gap="none" fill accessible testID="projected-power">
+        <Stack gap="none" style={columnStyle} accessible testID="projected-power">
           <Text variant="label">{translate(hasPlan ? 'build.withPlan' : 'common.power')}</Text>
           <Row gap="xs" align="baseline" wrap>
             <Text variant="figureMedium">{formatter.formatValue('power', projected.powerKw)}</Text>
@@ -58,5 +63,10 @@ const BuildSummary = ({ vehicle, parts }: BuildSummaryProps) => {
     </Card>
   )
 }
+
+const styles = StyleSheet.create({
+  column: { flex: 1 },
+  stackedColumn: { width: '100%' },
+})
 
 export default BuildSummary

@@ -13,6 +13,7 @@ import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { calculatePartCostCents, getPartName } from '@/domain/build'
 import type { BuildPart } from '@/domain/records'
 import { describePart } from '@/screens/build/partTexts'
+import StationaryContent from '@/screens/build/StationaryContent'
 import { usePartActions } from '@/screens/build/usePartActions'
 import type { ColorName } from '@/theme/colors'
 import { SYSTEM_ICONS } from '@/theme/icons'
@@ -70,6 +71,7 @@ const SwipeablePartRow = ({
     <ListItem isFirst={isFirst} isLast={isLast}>
       <SwipeRow
         ref={swipeRow}
+        style={styles.swipeRow}
         disableRightSwipe
         closeOnRowPress={false}
         recalculateHiddenLayout
@@ -84,7 +86,7 @@ const SwipeablePartRow = ({
           {renderAction(stateAction, part.state === 'installed' ? 'textSecondary' : 'success')}
           {renderAction(deleteAction, 'error')}
         </View>
-        <View testID="swipe-row" style={{ backgroundColor: colors.surface }}>
+        <StationaryContent>
           <ListRow
             icon={SYSTEM_ICONS[part.system]}
             title={getPartName(part, formatter.locale)}
@@ -102,13 +104,14 @@ const SwipeablePartRow = ({
               actions.find(({ label }) => label === event.nativeEvent.actionName)?.onPress()
             }
           />
-        </View>
+        </StationaryContent>
       </SwipeRow>
     </ListItem>
   )
 }
 
 const styles = StyleSheet.create({
+  swipeRow: { overflow: 'hidden' },
   actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
   action: { width: ACTION_WIDTH, alignItems: 'center', justifyContent: 'center', gap: 2 },
 })

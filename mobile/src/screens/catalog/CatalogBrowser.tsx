@@ -105,7 +105,9 @@ const CatalogBrowser = ({ vehicle, fitmentKey, system, onSystemChange }: Catalog
           onChange={onSystemChange}
         />
         {isReady && listing.outdatedCause && (
-          <OutdatedBanner cause={listing.outdatedCause} onRetry={listing.refresh} />
+          <View style={styles.banner}>
+            <OutdatedBanner cause={listing.outdatedCause} onRetry={listing.refresh} />
+          </View>
         )}
       </Stack>
       <FlashList
@@ -161,6 +163,7 @@ const CatalogBrowser = ({ vehicle, fitmentKey, system, onSystemChange }: Catalog
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: PAGE_MARGIN },
+  banner: { paddingBottom: spacing.xs },
   item: { paddingBottom: spacing.sm },
 })
 

@@ -15,6 +15,7 @@ import StaleBanner from '@/screens/checkout/StaleBanner'
 import { useApiClient } from '@/services/apiClient'
 import { listOrders } from '@/services/orderService'
 import { spacing } from '@/theme/metrics'
+import { useIsOnline } from '@/utils/connectivity'
 
 const CARD_HEIGHT = 168
 
@@ -22,6 +23,7 @@ const OrdersScreen = () => {
   const navigation = useNavigation()
   const translate = useTranslate()
   const listContentStyle = useListContentStyle()
+  const isOnline = useIsOnline()
   const client = useApiClient()
   const { account } = useAccount()
   const query = useInfiniteQuery({
@@ -60,7 +62,9 @@ const OrdersScreen = () => {
         onEndReached={loadNextPage}
         contentContainerStyle={[listContentStyle, styles.list]}
         ListHeaderComponent={
-          <StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />
+          query.isError || !isOnline ? (
+            <StaleBanner hasRequestFailed={query.isError} onRetry={query.refetch} />
+          ) : null
         }
         ListFooterComponent={query.isFetchingNextPage ? <Skeleton heights={[CARD_HEIGHT]} /> : null}
         ListEmptyComponent={

@@ -37,6 +37,7 @@ const GarageScreen = () => {
       isTabRoot
       isScrollable={false}
       title={translate('common.tabs.Garage')}
+      isLastActionFilled={vehicles.length > 0}
       actions={
         <>
           <SyncStatusButton />

@@ -7,7 +7,7 @@ import IconTile from '@/components/IconTile'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
-import { useIsTextLarge } from '@/components/useIsTextLarge'
+import { useIsLayoutNarrow } from '@/components/useIsLayoutNarrow'
 import { useTranslate } from '@/context/SettingsContext'
 import type { BuildPart, Vehicle } from '@/domain/records'
 import { useOpenTab } from '@/navigation/useOpenTab'
@@ -25,7 +25,7 @@ interface ShortcutProps {
 }
 
 const Shortcut = ({ icon, title, caption, onPress }: ShortcutProps) => {
-  const flexBasis = useIsTextLarge() ? '100%' : '45%'
+  const flexBasis = useIsLayoutNarrow() ? '100%' : '45%'
 
   return (
     <Touchable onPress={onPress} style={[styles.shortcut, { flexBasis }]}>

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native'
 import Icon from '@/components/Icon'
 import Row from '@/components/Row'
 import Touchable from '@/components/Touchable'
-import { useIsTextLarge } from '@/components/useIsTextLarge'
+import { useIsLayoutNarrow } from '@/components/useIsLayoutNarrow'
 import VehicleHeading from '@/components/VehicleHeading'
 import VehicleHero from '@/components/VehicleHero'
 import type { Vehicle } from '@/domain/records'
@@ -20,7 +20,7 @@ interface VehicleCardProps {
 
 const VehicleCard = ({ vehicle, onPress }: VehicleCardProps) => {
   const { colors } = useTheme()
-  const isTextLarge = useIsTextLarge()
+  const isNarrow = useIsLayoutNarrow()
 
   return (
     <Touchable
@@ -31,9 +31,9 @@ const VehicleCard = ({ vehicle, onPress }: VehicleCardProps) => {
         vehicle={vehicle}
         style={styles.hero}
         header={
-          <Row align="flex-start" wrap={isTextLarge} rowGap="none">
+          <Row align="flex-start" wrap={isNarrow} rowGap="none">
             <VehicleHeading vehicle={vehicle} />
-            <Row style={isTextLarge ? styles.stackedReminder : styles.reminder}>
+            <Row style={isNarrow ? styles.stackedReminder : styles.reminder}>
               <ThemeContext value={lightTheme}>
                 <ReminderBadge vehicle={vehicle} />
               </ThemeContext>

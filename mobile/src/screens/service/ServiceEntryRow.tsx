@@ -46,7 +46,7 @@ const ServiceEntryRow = ({ entry }: ServiceEntryRowProps) => {
       }
     >
       {summary ? (
-        <Text variant="secondary" numberOfLines={1}>
+        <Text variant="secondary" numberOfLines={2}>
           {summary}
         </Text>
       ) : null}

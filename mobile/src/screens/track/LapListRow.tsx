@@ -3,9 +3,11 @@ import { StyleSheet } from 'react-native'
 
 import Icon from '@/components/Icon'
 import ListItem from '@/components/ListItem'
+import Row from '@/components/Row'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { getToday } from '@/domain/calendarDate'
 import type { LapRow } from '@/domain/lapList'
@@ -26,6 +28,7 @@ const LapListRow = (props: LapListRowProps) => {
   const { lap, position, isLastInGroup, bestLap, hasDate, onPress } = props
   const translate = useTranslate()
   const { formatDate } = useFormatter()
+  const isTextLarge = useIsTextLarge()
   const isBest = lap.id === bestLap.id
   const isCurrentYear = lap.date.startsWith(getToday().slice(0, 4))
 
@@ -36,6 +39,20 @@ const LapListRow = (props: LapListRowProps) => {
     hasDate && formatDate(lap.date, isCurrentYear ? 'monthDay' : 'full'),
     lap.tire,
   ])
+
+  const gapLabel = (
+    <Row gap="sm">
+      <Icon name={CONDITION_ICONS[lap.conditions]} size={18} color="textSecondary" />
+      <Text
+        variant="secondaryStrong"
+        color={isBest ? 'bestLap' : 'textSecondary'}
+        align="right"
+        style={styles.gap}
+      >
+        {gap}
+      </Text>
+    </Row>
+  )
 
   return (
     <ListItem
@@ -52,23 +69,17 @@ const LapListRow = (props: LapListRowProps) => {
           {position}
         </Text>
         <Stack gap="none" fill>
-          <Text variant="figure" color={isBest ? 'bestLap' : 'text'}>
-            {time}
-          </Text>
-          <Text variant="secondary" numberOfLines={2}>
+          <Row wrap justify="space-between" rowGap="none">
+            <Text variant="figure" color={isBest ? 'bestLap' : 'text'}>
+              {time}
+            </Text>
+            {isTextLarge && gapLabel}
+          </Row>
+          <Text variant="secondary" numberOfLines={isTextLarge ? 3 : 2}>
             {details || conditions}
           </Text>
         </Stack>
-        <Icon name={CONDITION_ICONS[lap.conditions]} size={18} color="textSecondary" />
-        <Text
-          variant="secondaryStrong"
-          color={isBest ? 'bestLap' : 'textSecondary'}
-          align="right"
-          maxFontSizeMultiplier={1.3}
-          style={styles.gap}
-        >
-          {gap}
-        </Text>
+        {!isTextLarge && gapLabel}
       </Touchable>
     </ListItem>
   )

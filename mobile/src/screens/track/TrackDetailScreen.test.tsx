@@ -65,6 +65,16 @@ test('the conditions filter narrows the rows but not the overall statistics', as
   expect(screen.getByLabelText('Best lap, 1:45.200')).toBeOnTheScreen()
 })
 
+test('a filter that matches no lap hides the order control', async () => {
+  await openTrackDetail([{ timeMs: 105_200 }, { timeMs: 120_000 }])
+
+  await press('Conditions')
+  await select('Wet')
+
+  expect(screen.getByText('No lap matches these filters.')).toBeOnTheScreen()
+  expect(screen.queryByText('Fastest first')).toBeNull()
+})
+
 describe('with a tune installed between two days', () => {
   const tune = createBuildPart({
     name: 'ECU tune',

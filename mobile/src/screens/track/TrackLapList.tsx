@@ -114,15 +114,17 @@ const TrackLapList = ({ vehicleId, track, laps, statistics }: TrackLapListProps)
             />
           )}
           {points.length > 1 && <ProgressCard points={points} onOpenLap={openLap} />}
-          <SegmentedControl
-            label={translate('track.order')}
-            options={LAP_ORDERS.map((value) => ({
-              value,
-              label: translate(`track.orders.${value}`),
-            }))}
-            value={order}
-            onChange={setOrder}
-          />
+          {filteredLaps.length > 0 && (
+            <SegmentedControl
+              label={translate('track.order')}
+              options={LAP_ORDERS.map((value) => ({
+                value,
+                label: translate(`track.orders.${value}`),
+              }))}
+              value={order}
+              onChange={setOrder}
+            />
+          )}
         </Stack>
       }
     />

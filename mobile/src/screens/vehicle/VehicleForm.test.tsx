@@ -63,6 +63,15 @@ test('a European VIN preselects the make and leaves the year open', async () => 
   expect(screen.getByRole('button', { name: 'Year, Choose' })).toBeOnTheScreen()
 })
 
+test('a valid VIN that cannot be decoded offline is not called invalid', async () => {
+  const { setOnline } = await renderApp()
+  await setOnline(false)
+
+  await enterVin('WBS8M9C51J5K00000')
+
+  expect(screen.getByText('Identify your car to save.')).toBeOnTheScreen()
+})
+
 test('the pickers save an import with its VIN while offline', async () => {
   const { setOnline } = await renderApp()
   await setOnline(false)

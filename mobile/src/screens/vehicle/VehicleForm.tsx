@@ -13,6 +13,7 @@ import VehicleHeading from '@/components/VehicleHeading'
 import VehicleHero from '@/components/VehicleHero'
 import { useTranslate } from '@/context/SettingsContext'
 import type { Vehicle } from '@/domain/records'
+import { findVinProblem } from '@/domain/vin'
 import { useOpenDashboard } from '@/navigation/useOpenDashboard'
 import AppearanceField from '@/screens/vehicle/AppearanceField'
 import FigureFields from '@/screens/vehicle/FigureFields'
@@ -94,6 +95,7 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
     }
   })
 
+  const needsVin = source === 'vin' && findVinProblem(values.vin) !== null
   const trimFields = resolution && (
     <TrimChoiceFields
       resolution={resolution}
@@ -108,7 +110,7 @@ const VehicleForm = ({ vehicle }: VehicleFormProps) => {
         <>
           {!identity && (
             <Text variant="caption" align="center">
-              {translate(source === 'vin' ? 'vehicle.needsVin' : 'vehicle.needsTrim')}
+              {translate(needsVin ? 'vehicle.needsVin' : 'vehicle.needsTrim')}
             </Text>
           )}
           <Button
