@@ -25,7 +25,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from rennbuch.sync.record_types import RECORD_TYPES, RECORD_TYPES_BY_NAME, RecordType
 from rennbuch.sync.resolution import RecordVersion
 
-# PostgreSQL's spelling of `format_timestamp`, in a session whose time zone is UTC.
+# PostgreSQL's spelling of `format_timestamp`, for a timestamp that is converted to UTC.
 TIMESTAMP_FORMAT = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 AnySelect = Select[*tuple[Any, ...]]
@@ -38,7 +38,7 @@ def match_any(record_ids: Iterable[str]) -> ColumnElement[Any]:
 
 
 def format_timestamp_column(column: SQLColumnExpression[datetime | None]) -> ColumnElement[str]:
-    return func.to_char(column, TIMESTAMP_FORMAT)
+    return func.to_char(func.timezone("UTC", column), TIMESTAMP_FORMAT)
 
 
 def select_versions(record_type: RecordType) -> AnySelect:

@@ -1,3 +1,5 @@
+from sqlalchemy import text
+
 from rennbuch.sync.records import BuildPartData, TrackData, VehicleData
 from rennbuch.sync.service import delete_record, find_record, list_records, save_record
 from tests.helpers import (
@@ -63,3 +65,13 @@ async def test_find_omits_another_users_record(other_client, session, user):
     await push_records(other_client, vehicle)
 
     assert await find_record(session, user.id, VehicleData, vehicle["id"]) is None
+
+
+async def test_stored_time_is_read_in_utc_whatever_the_session_time_zone(client, user, session):
+    vehicle = create_vehicle()
+    await push_records(client, vehicle)
+    await session.execute(text("SET LOCAL timezone = 'America/Toronto'"))
+
+    record = await find_record(session, user.id, VehicleData, vehicle["id"])
+
+    assert record.updated_at == vehicle["updatedAt"]
