@@ -1,10 +1,11 @@
 import { APP_VERSION } from '@/config/appVersion'
-import { type PullPage, pullRecords } from '@/services/syncService'
+import type { PullPage } from '@/services/syncService'
 import { RECORD_TYPE_OPTIONS } from '@/store/recordTypes'
 import { createUntimedChange, type StoredRecord } from '@/store/storedRecord'
 import type { SyncMetadata } from '@/store/syncMetadata'
 import type { Transaction } from '@/store/transaction'
 import { correctClock } from '@/sync/clockCorrection'
+import { fetchPage, type Prefetch, prefetchPage } from '@/sync/pullRequest'
 import { mergeRemoteRecord, removeOrReject } from '@/sync/remoteChanges'
 import { commitUnlessAborted, type SyncContext } from '@/sync/syncContext'
 
@@ -64,7 +65,8 @@ export const pullChanges = async (
   context: SyncContext,
   onProgress?: (progress: RestoreProgress) => void,
 ): Promise<void> => {
-  const { database, apiClient, getTime, signal } = context
+  const { database } = context
+  let prefetch: Prefetch | null = null
   let hasMore = true
   let receivedCount = 0
   let totalCount = 0
@@ -75,11 +77,12 @@ export const pullChanges = async (
         transaction.updateMetadata({ cursor: null, needsFullPull: false, appVersion: APP_VERSION }),
       )
     }
-    const sentAtMs = getTime()
-    const since = database.metadata.cursor ?? undefined
+    const { cursor } = database.metadata
     const countRemaining = onProgress !== undefined && totalCount === 0
-    const page = await pullRecords(apiClient, { since, countRemaining }, signal)
-    const sample = { serverTimeMs: Date.parse(page.serverTime), sentAtMs, receivedAtMs: getTime() }
+    const response: Prefetch['response'] =
+      prefetch?.cursor === cursor ? prefetch.response : fetchPage(context, cursor, countRemaining)
+    const { page, sample } = await response
+    prefetch = page.hasMore ? await prefetchPage(context, page.cursor) : null
     await commitUnlessAborted(context, (transaction) => {
       correctClock(transaction, database.cache.getStoredGroup('pushQueue'), sample)
       applyPage(context, transaction, page)

@@ -1,5 +1,6 @@
 import { createNetworkError, type FakeServer } from '@dev/fakeServer/fakeServer'
 import { createErrorResponse } from '@dev/fakeServer/routeTypes'
+import { createLap } from '@test/recordFactories'
 import { TEST_USER_ID } from '@test/seedGarage'
 import {
   createSyncedDevices,
@@ -83,9 +84,11 @@ test('a retry after a lost response does not overwrite a later edit', async () =
 
 test('a kill during a restore resumes after the last stored page', async () => {
   server.state.pullPageSize = 1
+  server.state.saveRecord(TEST_USER_ID, 'lap', createLap())
   const newPhone = await launchSignedInDevice(server)
   const removeOverride = server.overrideRoute('GET', '/sync', async ({ query }, handle) => {
-    if (query.since) {
+    // The third page is requested after the first is stored, and before the second is.
+    if (query.since === '2') {
       removeOverride()
       await newPhone.launch()
     }
@@ -97,7 +100,19 @@ test('a kill during a restore resumes after the last stored page', async () => {
   await syncInOrder(newPhone)
 
   expect(server.requests[0]?.query.since).toBe('1')
-  expect(newPhone.store.getRecords('lap')).toHaveLength(1)
+  expect(newPhone.store.getRecords('lap')).toHaveLength(2)
+})
+
+test('a page is stored although the request for the next one fails', async () => {
+  server.state.pullPageSize = 1
+  const newPhone = await launchSignedInDevice(server)
+  server.overrideRoute('GET', '/sync', ({ query }, handle) =>
+    query.since ? createErrorResponse(422, 'invalid_request') : handle(),
+  )
+
+  const isSynced = await newPhone.sync()
+
+  expect([isSynced, getModel(newPhone)]).toEqual([false, 'Golf R'])
 })
 
 test('full storage fails a pull with its own code, and the page is pulled again', async () => {
