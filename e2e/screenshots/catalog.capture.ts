@@ -50,7 +50,9 @@ captureScreens('catalog', async ({ launchPhone, capture }) => {
   await capture(phone, 'catalog-part')
   await phone.getByText(/KL-ECU3/).scrollIntoViewIfNeeded()
   await capture(phone, 'catalog-part-scrolled')
+  await phone.press(phone.translate('catalog.addToCart'))
   await phone.goBack()
+  await capture(phone, 'catalog-added-to-cart')
 
   await phone.press(phone.translate('common.clearSearch'))
   await phone.setOffline(true)

@@ -62,10 +62,6 @@ export const captureScreens = (
           launchPhone({ ...options, ...device, settings: { ...settings, ...options?.settings } }),
         capture: async (target, name) => {
           const page = 'page' in target ? target.page : target
-          if ('page' in target) {
-            // Playwright can scroll the preview's root to reach a control, which a phone cannot do.
-            await page.evaluate(() => window.scrollTo(0, 0))
-          }
           await page.waitForTimeout(SETTLE_MS)
           await page.screenshot({
             path: path.join(ROOT_DIRECTORY, 'screenshots', variantName, `${name}.png`),

@@ -63,16 +63,20 @@ const styles = StyleSheet.create({
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
     marginHorizontal: PAGE_MARGIN,
     paddingHorizontal: spacing.lg,
     borderRadius: radius.control,
     backgroundColor: darkColors.outline,
   },
-  message: { flex: 1, paddingVertical: spacing.lg },
+  // An action that would leave the message less than this width wraps under it.
+  message: { flexGrow: 1, flexBasis: '45%', paddingVertical: spacing.lg },
   action: {
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
     minWidth: MIN_TOUCH_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -160,7 +160,7 @@ main.medium {
 }
 @media (width < 26rem) {
   .site-navigation {
-    gap: 0.875rem;
+    gap: min(1rem, 3.5vw);
   }
   .site-navigation a {
     padding-inline: 0;

@@ -167,3 +167,12 @@ progress {
     content: attr(data-label);
   }
 }
+@media (width < 22rem) {
+  .card .details {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 0;
+  }
+  .card .details dd + dt {
+    margin-top: 0.5rem;
+  }
+}

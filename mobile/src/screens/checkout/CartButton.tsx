@@ -42,7 +42,7 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: 2,
-    right: 0,
+    right: 4,
     minWidth: 18,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,

@@ -21,7 +21,8 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
   const translate = useTranslate()
   const formatter = useFormatter()
   const animatedValue = useAnimatedNumber(stockValue + delta)
-  const isDeltaOnOwnLine = useIsTextLarge() && !isLarge
+  const isTextLarge = useIsTextLarge()
+  const isDeltaOnOwnLine = isTextLarge && !isLarge
   const unit = formatter.units[quantity]
   const horsepower = formatter.formatNumber(convertFromMetric(animatedValue, 'hp'))
 
@@ -36,8 +37,7 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
   return (
     <Stack
       gap="none"
-      fill={!isLarge}
-      style={isLarge && styles.large}
+      style={isLarge || isTextLarge ? styles.contentWidth : styles.equalWidth}
       accessible
       testID={`${quantity}-figure`}
     >
@@ -68,7 +68,8 @@ const PowerFigure = ({ quantity, stockValue, delta, isLarge }: PowerFigureProps)
 }
 
 const styles = StyleSheet.create({
-  large: { flexGrow: 1, flexShrink: 1 },
+  equalWidth: { flex: 1 },
+  contentWidth: { flexGrow: 1, flexShrink: 1 },
 })
 
 export default PowerFigure

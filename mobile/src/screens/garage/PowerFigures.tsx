@@ -1,6 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native'
 
 import Row from '@/components/Row'
+import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { sumPowerDeltas } from '@/domain/power'
 import type { Vehicle } from '@/domain/records'
 import PowerFigure from '@/screens/garage/PowerFigure'
@@ -13,10 +14,11 @@ interface PowerFiguresProps {
 }
 
 const PowerFigures = ({ vehicle, isLarge, style }: PowerFiguresProps) => {
+  const isTextLarge = useIsTextLarge()
   const { powerDeltaKw, torqueDeltaNm } = sumPowerDeltas(useVehicleRecords('buildPart', vehicle.id))
 
   return (
-    <Row align="flex-start" style={style}>
+    <Row align="flex-start" wrap={isTextLarge && !isLarge} style={style}>
       <PowerFigure
         quantity="power"
         stockValue={vehicle.stockPowerKw}

@@ -26,6 +26,9 @@ import { useSyncNow } from '@/sync/syncHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
 
+/** Headers, footers and rows that fill the tallest phone. */
+const INITIAL_CELL_COUNT = 16
+
 interface ServiceLogProps {
   vehicle: Vehicle
 }
@@ -102,6 +105,7 @@ const ServiceLog = ({ vehicle }: ServiceLogProps) => {
     >
       <SectionList
         sections={sections}
+        initialNumToRender={INITIAL_CELL_COUNT}
         keyExtractor={(entry) => entry.id}
         stickySectionHeadersEnabled={false}
         refreshControl={refreshControl}
