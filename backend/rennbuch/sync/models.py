@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Index, text
+from sqlalchemy import JSON, BigInteger, Index, Text, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rennbuch.database import Base
@@ -15,7 +15,8 @@ class RecordRow(Base):
 
     # No foreign key: a writer holds the user's row lock, and a check per row slows a push.
     user_id: Mapped[UUID] = mapped_column(primary_key=True)
-    id: Mapped[str] = mapped_column(primary_key=True)
+    # Compared byte by byte, which is faster than by the database's locale.
+    id: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     revision: Mapped[int] = mapped_column(BigInteger)
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]

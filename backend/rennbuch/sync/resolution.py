@@ -1,6 +1,6 @@
 """The last-write-wins rules, free of I/O. Timestamps are `IsoTimestamp` text."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime, timedelta
 from typing import Any
 
@@ -93,7 +93,9 @@ def resolve_write(
     if stored is not None and stored.data is None:
         return Resolution("conflict", "record_deleted")
 
-    version = RecordVersion(
-        pushed.id, updated_at, data, pushed.vehicle_id, pushed.attachment_id, capped_updated_at
-    )
+    version = pushed
+    if is_data_amended or capped_updated_at:
+        version = replace(
+            pushed, updated_at=updated_at, data=data, capped_updated_at=capped_updated_at
+        )
     return Resolution("applied", version_to_write=version, is_data_amended=is_data_amended)

@@ -7,6 +7,7 @@ from pydantic import (
     Field,
     GetJsonSchemaHandler,
     GetPydanticSchema,
+    InstanceOf,
     SkipValidation,
     TypeAdapter,
     with_config,
@@ -43,7 +44,7 @@ def describe_record_data(schema: CoreSchema, handler: GetJsonSchemaHandler) -> J
 
 
 UnparsedRecordData = Annotated[
-    dict[str, Any], GetPydanticSchema(get_pydantic_json_schema=describe_record_data)
+    InstanceOf[dict[str, Any]], GetPydanticSchema(get_pydantic_json_schema=describe_record_data)
 ]
 
 
