@@ -14,4 +14,4 @@ parser.add_argument("--state-file", type=Path, help="JSON file that keeps paymen
 arguments = parser.parse_args()
 
 app = create_gateway_app(os.environ["PAYMENT_GATEWAY_KEY"], Ledger(arguments.state_file))
-uvicorn.run(app, host=arguments.host, port=arguments.port, log_level="warning")
+uvicorn.run(app, host=arguments.host, port=arguments.port, workers=1, log_level="warning")

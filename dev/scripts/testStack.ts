@@ -79,7 +79,9 @@ const waitUntilHealthy = async (baseUrl: string, logPath: string): Promise<void>
  * Starts the exported preview and the whole backend on free loopback ports, with a seeded database
  * of their own. REUSE_PREVIEW=1 skips the export.
  */
-export const startTestStack = async (): Promise<TestStack> => {
+export const startTestStack = async (
+  environment: Record<string, string> = {},
+): Promise<TestStack> => {
   const databaseName = `rennbuch_e2e_${randomBytes(6).toString('hex')}`
   const [api, gateway, mail, preview] = await Promise.all([
     findFreePort(),
@@ -112,7 +114,7 @@ export const startTestStack = async (): Promise<TestStack> => {
   try {
     await prepareDatabase(options)
     const { commands, result } = concurrently(
-      createBackendCommands(options, RAISED_ADDRESS_LIMITS),
+      createBackendCommands(options, { ...RAISED_ADDRESS_LIMITS, ...environment }),
       {
         outputStream: createWriteStream(logPath),
       },
