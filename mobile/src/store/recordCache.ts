@@ -65,10 +65,13 @@ export class RecordCache {
     return this.visibleRecords.getValues(vehicleId === undefined ? type : `${type}:${vehicleId}`)
   }
 
-  set(stored: StoredRecord): void {
-    const key = getRecordKey(stored)
+  set(stored: StoredRecord, key = getRecordKey(stored)): void {
+    const previous = this.getStoredByKey(key)
     this.storedRecords.set(key, stored, getStoredGroups(stored))
-    this.updateVisibility(stored, key)
+    // An acknowledged push changes only the queue.
+    if (previous?.record !== stored.record || previous.rejectionCause !== stored.rejectionCause) {
+      this.updateVisibility(stored, key)
+    }
   }
 
   delete(reference: RecordReference): void {

@@ -104,22 +104,21 @@ export class RecordDatabase {
     build(transaction)
     await this.storage.write(transaction.changes, transaction.metadata)
 
-    const changes = [...transaction.changes.values()]
-    for (const { reference, previous, next } of changes) {
+    for (const [key, { reference, previous, next }] of transaction.changes) {
       if (next?.queuedChange && next.queuedChange !== previous?.queuedChange) {
         this.queueVersion += 1
       }
       if (next) {
-        this.cache.set(next)
+        this.cache.set(next, key)
       } else {
         this.cache.delete(reference)
       }
     }
     this.notifyListeners()
-    await this.removeUnreferencedFiles(changes)
+    await this.removeUnreferencedFiles(transaction.changes.values())
   }
 
-  private async removeUnreferencedFiles(changes: RecordChange[]): Promise<void> {
+  private async removeUnreferencedFiles(changes: Iterable<RecordChange>): Promise<void> {
     for (const { previous } of changes) {
       const fileName = previous && getFileName(previous.type, previous.record)
       if (fileName && !this.cache.isFileReferenced(fileName)) {

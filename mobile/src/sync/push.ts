@@ -1,4 +1,5 @@
 import type { RecordCache } from '@/store/recordCache'
+import { RECORD_TYPE_OPTIONS } from '@/store/recordTypes'
 import type { StoredRecord } from '@/store/storedRecord'
 import { pushBatch } from '@/sync/pushBatch'
 import type { SyncContext } from '@/sync/syncContext'
@@ -13,55 +14,80 @@ interface PushRate {
 /** Keeps a request within the timeout on a slow uplink. */
 const SLOW_RATE: PushRate = { maxBatchCharacters: 300_000, concurrency: 1 }
 /** The server works on one batch while the phone stores a result and sends the next. */
-const FAST_RATE: PushRate = { maxBatchCharacters: 500_000, concurrency: 2 }
-/** An uplink that pushes a batch at the slow rate in this time can take the fast rate. */
-const FAST_BATCH_DURATION_MS = 1500
+const FAST_RATE: PushRate = { maxBatchCharacters: 500_000, concurrency: 3 }
+/** An uplink that pushes the first batch in this time can take the fast rate within the timeout. */
+const FIRST_BATCH_CHARACTERS = 100_000
+const FAST_FIRST_BATCH_MS = 400
+
+/** The average length of a field's name, its punctuation and a value that is not text. */
+const FIELD_CHARACTERS = 15
 
 type QueueIterator = Generator<StoredRecord, void>
 
 /** Yields the records that are queued now, and skips each one that has changed since. */
 function* iterateQueue(cache: RecordCache): QueueIterator {
-  for (const stored of cache.getStoredGroup('pushQueue')) {
+  const queue = cache.getStoredGroup('pushQueue')
+  // The server writes each type to its own table, so a batch of one type costs it the least.
+  const types = Object.keys(RECORD_TYPE_OPTIONS)
+  for (const stored of types.flatMap((type) => queue.filter((item) => item.type === type))) {
     if (cache.getStored(stored) === stored) {
       yield stored
     }
   }
 }
 
+/** Several times faster than measuring the result of JSON.stringify. */
+const estimateJsonLength = (value: unknown): number => {
+  if (typeof value === 'string') {
+    return value.length
+  }
+  let length = 0
+  if (typeof value === 'object' && value !== null) {
+    for (const field of Object.values(value)) {
+      length += FIELD_CHARACTERS + estimateJsonLength(field)
+    }
+  }
+  return length
+}
+
 /** Returns an empty batch when `queue` is exhausted. */
-const takeBatch = (queue: QueueIterator, { maxBatchCharacters }: PushRate): StoredRecord[] => {
+const takeBatch = (queue: QueueIterator, maxCharacters: number): StoredRecord[] => {
   const batch: StoredRecord[] = []
   let characterCount = 0
-  while (batch.length < MAX_BATCH_RECORDS && characterCount <= maxBatchCharacters) {
+  while (batch.length < MAX_BATCH_RECORDS && characterCount <= maxCharacters) {
     const { done, value: stored } = queue.next()
     if (done) {
       break
     }
     batch.push(stored)
-    characterCount += JSON.stringify(stored.record).length
+    characterCount += estimateJsonLength(stored.record)
   }
   return batch
 }
 
 /** Concurrent calls can share `queue`. A failure closes it, which stops the others. */
-const drainQueue = async (context: SyncContext, queue: QueueIterator, rate: PushRate) => {
+const drainQueue = async (context: SyncContext, queue: QueueIterator, maxCharacters: number) => {
   try {
-    for (let batch = takeBatch(queue, rate); batch.length > 0; batch = takeBatch(queue, rate)) {
+    let batch = takeBatch(queue, maxCharacters)
+    while (batch.length > 0) {
       await pushBatch(context, batch)
+      batch = takeBatch(queue, maxCharacters)
     }
   } finally {
     queue.return()
   }
 }
 
-/** Times a first batch at the slow rate, then pushes the rest at the rate that the uplink allows. */
+/** Times a small first batch, then pushes the rest at the rate that the uplink allows. */
 const pushQueuedRecords = async (context: SyncContext): Promise<void> => {
   const queue = iterateQueue(context.database.cache)
   const startMs = context.getTime()
-  await pushBatch(context, takeBatch(queue, SLOW_RATE))
-  const rate = context.getTime() - startMs < FAST_BATCH_DURATION_MS ? FAST_RATE : SLOW_RATE
+  await pushBatch(context, takeBatch(queue, FIRST_BATCH_CHARACTERS))
+  const rate = context.getTime() - startMs < FAST_FIRST_BATCH_MS ? FAST_RATE : SLOW_RATE
 
-  const tasks = Array.from({ length: rate.concurrency }, () => drainQueue(context, queue, rate))
+  const tasks = Array.from({ length: rate.concurrency }, () =>
+    drainQueue(context, queue, rate.maxBatchCharacters),
+  )
   // A failure is thrown only when no request is in flight, so that none overlaps the next sync.
   await Promise.allSettled(tasks)
   await Promise.all(tasks)

@@ -68,13 +68,14 @@ export const pushBatch = async (context: SyncContext, batch: StoredRecord[]): Pr
   const { results, missingAttachmentIds, skippableRange } = await sendBatch(context, batch)
   // An edit can name a file that the server dropped when another phone replaced it.
   const filesToUpload = await selectExistingFiles(context, missingAttachmentIds)
+  const reportError = (error: Error) => context.crashReporter.reportError(error, { area: 'sync' })
   await commitUnlessAborted(context, (transaction) => {
     batch.forEach((sent, index) => {
       const result = results[index]
       if (!result) {
         throw new Error(`push response has no result at index=${index}`)
       }
-      applyPushResult(context, transaction, sent, result, filesToUpload)
+      applyPushResult(reportError, transaction, sent, result, filesToUpload)
     })
     if (skippableRange && skippableRange.start === transaction.metadata.cursor) {
       // Keeps the next pull from downloading this batch.

@@ -3,7 +3,6 @@ import { getFileName } from '@/store/recordTypes'
 import { type RejectionCause, type StoredRecord, withUpdatedAt } from '@/store/storedRecord'
 import type { Transaction } from '@/store/transaction'
 import { mergeRemoteRecord, rejectRecord } from '@/sync/remoteChanges'
-import type { SyncContext } from '@/sync/syncContext'
 
 const getRejectionCause = ({ status, code }: PushResult): RejectionCause => {
   if (status === 'invalid') {
@@ -17,7 +16,7 @@ const getRejectionCause = ({ status, code }: PushResult): RejectionCause => {
 
 /** Takes `sent` out of the push queue, as accepted or as rejected. */
 export const applyPushResult = (
-  { crashReporter }: SyncContext,
+  reportError: (error: Error) => void,
   transaction: Transaction,
   sent: StoredRecord,
   result: PushResult,
@@ -28,7 +27,6 @@ export const applyPushResult = (
     // The record was edited or deleted during the request. Its new version is still queued.
     return
   }
-  const reportError = (error: Error) => crashReporter.reportError(error, { area: 'sync' })
   const isAccepted = result.status === 'applied' || result.status === 'superseded'
   if (result.status === 'invalid') {
     reportError(new Error(`push of type=${sent.type} was refused with field=${result.field}`))
