@@ -52,7 +52,7 @@ def create_operation_id(route: APIRoute) -> str:
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app = FastAPI(
         title="Rennbuch API",
-        version="1.0.0",
+        version="1.1.0",
         docs=None,
         max_body_size=DEFAULT_MAX_BODY_BYTES,
         generate_unique_id_function=create_operation_id,
