@@ -74,6 +74,10 @@ async def push_records(client, *records, **options):
     return response.json()["results"]
 
 
+async def pull_page(client, cursor=""):
+    return (await client.get("/sync", params={"since": cursor})).json()
+
+
 async def pull_records(client):
     """Returns all of the account's records and tombstones by id."""
     records = {}

@@ -5,17 +5,13 @@ from typer.testing import CliRunner
 
 from rennbuch.cli import app
 from rennbuch.restore import SKIPPED_ORDER_NUMBER_COUNT
-from tests.helpers import create_vehicle, list_stored_files, push_records, upload_file
+from tests.helpers import create_vehicle, list_stored_files, pull_page, push_records, upload_file
 
 
 async def finish_restore():
     result = await asyncio.to_thread(CliRunner().invoke, app, ["finish-restore"])
     assert result.exit_code == 0, result.exception
     return result.output
-
-
-async def pull_page(client, cursor=""):
-    return (await client.get("/sync", params={"since": cursor})).json()
 
 
 async def test_cursor_from_before_the_restore_restarts_the_pull(client):

@@ -38,7 +38,8 @@ const chooseFile = (phone: Phone, name: string, text: string) =>
     createCsvFile(name, text),
   )
 
-const restart = (phone: Phone) => phone.press(phone.translate('transfer.import.chooseAnotherFile'))
+const chooseAnotherFile = (phone: Phone) =>
+  phone.press(phone.translate('transfer.import.chooseAnotherFile'))
 
 captureScreens('export', async ({ launchPhone, capture }) => {
   const largeHistory = createLargeHistory()
@@ -75,7 +76,7 @@ captureScreens('lap import', async ({ launchPhone, capture }) => {
   await phone.fill(translate('transfer.import.pasteLabel'), '1:52.340\n1:53.1\n1:5x.2\n1:52.871')
   await phone.press(translate('transfer.import.previewPasted'))
   await capture(phone, 'import-laps-pasted')
-  await restart(phone)
+  await chooseAnotherFile(phone)
   await phone.fill(translate('transfer.import.pasteLabel'), '')
 
   const laps = ['M3', 'Golf R'].map((vehicle) => createHarrysLap({ vehicle, track: 'Club Nord' }))
@@ -86,7 +87,7 @@ captureScreens('lap import', async ({ launchPhone, capture }) => {
     /^Golf R/,
   )
   await capture(phone, 'import-laps-new-track')
-  await restart(phone)
+  await chooseAnotherFile(phone)
 
   await chooseFile(phone, 'session_20260613_tremblant.csv', SESSION_CSV)
   await capture(phone, 'import-laps-preview')

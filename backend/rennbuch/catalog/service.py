@@ -34,7 +34,6 @@ class FittingPart(NamedTuple):
     attribute_deltas: dict[AttributeKey, int]
     exclusive_group: str | None
     required_groups: list[str]
-    image_file_name: str | None
 
 
 def build_fitment_filter(fitment_key: str | BindParameter[str]) -> ColumnElement[bool]:

@@ -39,7 +39,6 @@ def build_fitting_part(name, group=None, price=100, system="Engine", **overrides
         "attribute_deltas": {},
         "exclusive_group": group,
         "required_groups": [],
-        "image_file_name": None,
     }
     return FittingPart(**fields | overrides)
 

@@ -5,11 +5,14 @@ from rennbuch.sync import pull
 from rennbuch.sync.records import TrackData
 from rennbuch.sync.schemas import PullResponse
 from rennbuch.sync.service import save_record
-from tests.helpers import create_lap, create_vehicle, edit_record, get_timestamp, push_records
-
-
-async def pull_page(client, cursor=""):
-    return (await client.get("/sync", params={"since": cursor})).json()
+from tests.helpers import (
+    create_lap,
+    create_vehicle,
+    edit_record,
+    get_timestamp,
+    pull_page,
+    push_records,
+)
 
 
 def get_record_ids(page):

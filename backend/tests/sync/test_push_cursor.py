@@ -1,16 +1,12 @@
 import pytest
 
-from tests.helpers import create_record, create_tombstone, create_vehicle, push_records
+from tests.helpers import create_record, create_tombstone, create_vehicle, pull_page, push_records
 
 TRACK_DATA = {"name": "Calabogie", "lengthKm": 5.05, "builtIn": False}
 
 
 def create_track():
     return create_record("track", TRACK_DATA)
-
-
-async def pull_page(client, cursor=""):
-    return (await client.get("/sync", params={"since": cursor})).json()
 
 
 async def push_with_cursor(client, record, cursor):

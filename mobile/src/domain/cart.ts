@@ -51,7 +51,7 @@ export type AddRefusal = 'outOfStock' | 'stockLimit' | 'quantityLimit' | 'cartFu
 /** The id is derived, so a repeated write updates one item instead of creating a second. */
 export const getCartItemId = (vehicleId: string, partId: string): string => `${vehicleId}_${partId}`
 
-export const getCartQuantity = (items: readonly CartItem[], partId: string): number =>
+const getCartQuantity = (items: readonly CartItem[], partId: string): number =>
   items.find((item) => item.partId === partId)?.qty ?? 0
 
 export const countCartUnits = (items: readonly CartItem[]): number =>

@@ -15,7 +15,11 @@ export const logIn = async (client: AxiosInstance, credentials: Credentials, loc
   return (await client.post<TokenResponse>('/auth/login', request)).data
 }
 
-export const register = async (client: AxiosInstance, credentials: Credentials, locale: Locale) => {
+export const registerAccount = async (
+  client: AxiosInstance,
+  credentials: Credentials,
+  locale: Locale,
+) => {
   const request: Schemas['RegisterRequest'] = { ...credentials, locale }
   return (await client.post<TokenResponse>('/auth/register', request)).data
 }

@@ -7,7 +7,7 @@ import { useTranslate } from '@/context/SettingsContext'
 
 const MAX_EMAIL_LENGTH = 254
 
-// The server decides what a valid address is. This only catches slips.
+// The server decides what a valid address is. This only catches typing errors.
 const emailSchema = z.email({ pattern: z.regexes.unicodeEmail })
 
 interface EmailFieldProps<Values extends FieldValues> extends Omit<TextFieldProps, 'label'> {

@@ -1,6 +1,6 @@
 import Banner from '@/components/Banner'
-import { useAccount } from '@/context/AccountContext'
 import { useTranslate } from '@/context/SettingsContext'
+import { useAccount } from '@/context/useAccount'
 import { useSyncStatus } from '@/sync/syncHooks'
 import { useIsOnline } from '@/utils/connectivity'
 

@@ -1,5 +1,5 @@
-import { useAccount } from '@/context/AccountContext'
 import { useTranslate } from '@/context/SettingsContext'
+import { useAccount } from '@/context/useAccount'
 import AttentionCard from '@/screens/account/AttentionCard'
 import { useResolution } from '@/screens/account/useResolution'
 import { RECORD_TYPE_OPTIONS, type RecordReference } from '@/store/recordTypes'

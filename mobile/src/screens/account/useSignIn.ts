@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query'
 import { useConfirmation } from '@/context/ConfirmationContext'
 import { useGarageClient } from '@/context/GarageContext'
 import { useSettings, useTranslate } from '@/context/SettingsContext'
-import { type Credentials, logIn, register } from '@/services/authService'
+import { type Credentials, logIn, registerAccount } from '@/services/authService'
 import type { Session } from '@/services/sessionManager'
 
 export type SignInMode = 'signIn' | 'createAccount'
@@ -71,7 +71,7 @@ export const useSignIn = () => {
     // The mutation's variables hold the password.
     gcTime: 0,
     mutationFn: async ({ mode, ...credentials }: Credentials & { mode: SignInMode }) => {
-      const requestSession = mode === 'signIn' ? logIn : register
+      const requestSession = mode === 'signIn' ? logIn : registerAccount
       const session = await requestSession(client.anonymousClient, credentials, locale)
       const isConfirmed = await resolveLocalGarage(session, mode)
       if (isConfirmed) {

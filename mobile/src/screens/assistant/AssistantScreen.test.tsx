@@ -73,7 +73,7 @@ test('a recommendation is added to the plan once', async () => {
 
   await press('Add all 2 to plan')
 
-  await waitFor(() => expect(screen.queryByText('Add all 2 to plan')).toBeNull())
+  await waitFor(() => expect(screen.queryByText('Add all 2 to plan')).not.toBeOnTheScreen())
   const parts = await readStoredRecords('buildPart')
   expect(parts.map((part) => `${part.catalogPartId} ${part.state}`).sort()).toEqual([
     'intake planned',

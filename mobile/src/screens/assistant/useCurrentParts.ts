@@ -1,9 +1,9 @@
 import { useQueries } from '@tanstack/react-query'
 
 import { useFormatter } from '@/context/SettingsContext'
+import { useApiClient } from '@/context/useApiClient'
 import type { CatalogPart } from '@/domain/catalog'
 import type { ChatMessage } from '@/domain/chat'
-import { useApiClient } from '@/services/apiClient'
 import { getErrorCode } from '@/services/apiError'
 import { getCatalogPart } from '@/services/catalogService'
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react'
 
-import { useAccount } from '@/context/AccountContext'
+import { useAccount } from '@/context/useAccount'
 import { type ChatQuota, findCurrentQuota } from '@/domain/chat'
 import { getLimitResetTime } from '@/services/assistantService'
 import { useRecords } from '@/store/recordHooks'

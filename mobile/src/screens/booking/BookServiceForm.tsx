@@ -7,9 +7,9 @@ import Screen, { useListContentStyle } from '@/components/Screen'
 import SectionHeader from '@/components/SectionHeader'
 import Stack from '@/components/Stack'
 import { useRefreshControl } from '@/components/useRefreshControl'
-import { useAccount } from '@/context/AccountContext'
 import { usePlatform } from '@/context/PlatformContext'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { useAccount } from '@/context/useAccount'
 import { sortGaragesByLastRequest } from '@/domain/bookings'
 import type { ServiceType, Vehicle } from '@/domain/records'
 import { isReminderDue } from '@/domain/reminders'
@@ -22,16 +22,13 @@ import { useBookingRequest } from '@/screens/booking/useBookingRequest'
 import { useExpandableList } from '@/screens/booking/useExpandableList'
 import { useGarages } from '@/screens/booking/useGarages'
 import { useReminders } from '@/screens/service/useReminders'
-import { getErrorStatus } from '@/services/apiError'
+import { isTransientError } from '@/services/apiError'
 import type { PartnerGarage } from '@/services/bookingService'
 import { useRecords } from '@/store/recordHooks'
 import { spacing } from '@/theme/metrics'
 import { useIsOnline } from '@/utils/connectivity'
 
 const FALLBACK_SERVICE_TYPE: ServiceType = 'inspection'
-
-/** False when the server refused the request, so that sending it again would not help. */
-const isRetryable = (error: unknown): boolean => (getErrorStatus(error) ?? 500) >= 500
 
 interface BookServiceFormProps {
   vehicle: Vehicle
@@ -86,7 +83,7 @@ const BookServiceForm = ({ vehicle, initialServiceType }: BookServiceFormProps) 
         <Banner
           tone="error"
           message={getErrorMessage(failure.error)}
-          action={isRetryable(failure.error) ? retry : undefined}
+          action={isTransientError(failure.error) ? retry : undefined}
         />
       )
     }

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query'
 
-import { useApiClient } from '@/services/apiClient'
+import { useApiClient } from '@/context/useApiClient'
 import { listGarages } from '@/services/bookingService'
 
 export const GARAGES_QUERY_KEY = ['garages']

@@ -28,7 +28,7 @@ const waitUntilSaved = () =>
   waitFor(async () => expect(await readSnapshot(intake.fitmentKeys[0]!)).not.toBeNull())
 
 const waitUntilAbsent = (text: string | RegExp) =>
-  waitFor(() => expect(screen.queryByText(text)).toBeNull())
+  waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen())
 
 test('a system chip narrows the list', async () => {
   await renderCatalog([intake, pads])

@@ -1,10 +1,10 @@
 import { useQuery } from '@tanstack/react-query'
 
 import { useSettings } from '@/context/SettingsContext'
+import { useApiClient } from '@/context/useApiClient'
 import type { CatalogPart } from '@/domain/catalog'
 import { getOutdatedCause, type OutdatedCause } from '@/screens/catalog/outdatedCause'
 import { useCatalogSnapshot } from '@/screens/catalog/useCatalogSnapshot'
-import { useApiClient } from '@/services/apiClient'
 import { getErrorCode } from '@/services/apiError'
 import { getCatalogPart } from '@/services/catalogService'
 import { useIsOnline } from '@/utils/connectivity'

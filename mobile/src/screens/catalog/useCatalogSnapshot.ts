@@ -2,13 +2,13 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query'
 
 import { usePlatform } from '@/context/PlatformContext'
 import { useSettings } from '@/context/SettingsContext'
+import { useApiClient } from '@/context/useApiClient'
 import {
   type CatalogSnapshot,
   downloadSnapshot,
   readSnapshot,
   writeSnapshot,
 } from '@/screens/catalog/catalogCache'
-import { useApiClient } from '@/services/apiClient'
 
 const SNAPSHOT_STALE_TIME_MS = 10 * 60_000
 

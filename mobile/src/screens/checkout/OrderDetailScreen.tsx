@@ -2,8 +2,9 @@ import { useQuery } from '@tanstack/react-query'
 
 import Screen from '@/components/Screen'
 import { useRefreshControl } from '@/components/useRefreshControl'
-import { useAccount } from '@/context/AccountContext'
 import { useTranslate } from '@/context/SettingsContext'
+import { useAccount } from '@/context/useAccount'
+import { useApiClient } from '@/context/useApiClient'
 import type { RouteProps } from '@/navigation/types'
 import AddressCard from '@/screens/checkout/AddressCard'
 import ItemList from '@/screens/checkout/ItemList'
@@ -15,7 +16,6 @@ import StaleBanner from '@/screens/checkout/StaleBanner'
 import TotalsCard from '@/screens/checkout/TotalsCard'
 import { useOrderVehicleTitle } from '@/screens/checkout/useOrderVehicleTitle'
 import { useReceiveOrder } from '@/screens/checkout/useReceiveOrder'
-import { useApiClient } from '@/services/apiClient'
 import { getOrder } from '@/services/orderService'
 
 /** The confirmation after checkout, and an order of the history. */

@@ -4,8 +4,8 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import EmptyState from '@/components/EmptyState'
 import ErrorState from '@/components/ErrorState'
 import Skeleton from '@/components/Skeleton'
-import { useAccount } from '@/context/AccountContext'
 import { useTranslate } from '@/context/SettingsContext'
+import { useAccount } from '@/context/useAccount'
 import { useIsOnline } from '@/utils/connectivity'
 
 interface QueryPlaceholderProps {

@@ -1,11 +1,7 @@
-import { countCartUnits, getCartQuantity } from '@/domain/cart'
+import { countCartUnits } from '@/domain/cart'
 import { useVehicleRecords } from '@/store/recordHooks'
 
 export const useCart = (vehicleId: string) => {
   const items = useVehicleRecords('cartItem', vehicleId)
-  return {
-    items,
-    count: countCartUnits(items),
-    getQuantity: (partId: string) => getCartQuantity(items, partId),
-  }
+  return { items, count: countCartUnits(items) }
 }

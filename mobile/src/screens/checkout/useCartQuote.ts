@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useIsMutating, useQuery } from '@tanstack/react-query'
 
-import { useAccount } from '@/context/AccountContext'
+import { useAccount } from '@/context/useAccount'
+import { useApiClient } from '@/context/useApiClient'
 import type { Province } from '@/domain/cartAddress'
 import { reviewCart } from '@/domain/cartReview'
 import type { Vehicle } from '@/domain/records'
 import { useCheckoutState } from '@/screens/checkout/checkoutState'
 import { PAYMENT_MUTATION_KEY, QUOTE_KEY } from '@/screens/checkout/queryKeys'
 import { useCart } from '@/screens/checkout/useCart'
-import { useApiClient } from '@/services/apiClient'
 import { getQuote, type QuoteRequest } from '@/services/orderService'
 import { useIsOnline } from '@/utils/connectivity'
 

@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native'
 import { useIsMutating, useQuery } from '@tanstack/react-query'
 
-import { useAccount } from '@/context/AccountContext'
+import { useAccount } from '@/context/useAccount'
+import { useApiClient } from '@/context/useApiClient'
 import { updateCheckoutState, useCheckoutState } from '@/screens/checkout/checkoutState'
 import { PAYMENT_MUTATION_KEY, PENDING_ORDER_POLL_MS } from '@/screens/checkout/queryKeys'
 import { useReceiveOrder } from '@/screens/checkout/useReceiveOrder'
-import { useApiClient } from '@/services/apiClient'
 import { findOrderByKey, type Order } from '@/services/orderService'
 import { useRecordStore } from '@/store/recordHooks'
 

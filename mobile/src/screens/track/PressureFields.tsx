@@ -6,12 +6,13 @@ import FormNumberField from '@/components/form/FormNumberField'
 import SectionHeader from '@/components/SectionHeader'
 import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { RANGES } from '@/domain/limits'
+import { WHEEL_POSITIONS } from '@/domain/records'
 import { createQuantityCodec } from '@/domain/numberCodec'
 import type { Units } from '@/domain/units'
-import { type LapFormValues, WHEELS } from '@/screens/track/lapFormValues'
+import type { LapFormValues } from '@/screens/track/lapFormValues'
 
 const FRACTION_DIGITS: Record<Units['pressure'], number> = { kPa: 1, psi: 1, bar: 2 }
-const AXLES = [WHEELS.slice(0, 2), WHEELS.slice(2)]
+const AXLES = [WHEEL_POSITIONS.slice(0, 2), WHEEL_POSITIONS.slice(2)]
 
 interface PressureFieldsProps {
   form: UseFormReturn<LapFormValues>
@@ -21,13 +22,13 @@ interface PressureFieldsProps {
 const PressureFields = ({ form: { control, setValue } }: PressureFieldsProps) => {
   const translate = useTranslate()
   const formatter = useFormatter()
-  const pressuresKpa = useWatch({ control, name: WHEELS })
+  const pressuresKpa = useWatch({ control, name: WHEEL_POSITIONS })
   const codec = createQuantityCodec(
     formatter,
     'pressure',
     FRACTION_DIGITS[formatter.units.pressure],
   )
-  const emptyWheels = WHEELS.filter((_, index) => pressuresKpa[index] === null)
+  const emptyWheels = WHEEL_POSITIONS.filter((_, index) => pressuresKpa[index] === null)
   const firstPressureKpa = pressuresKpa.find(Boolean)
 
   return (
@@ -43,7 +44,7 @@ const PressureFields = ({ form: { control, setValue } }: PressureFieldsProps) =>
               label={translate(`track.wheels.${wheel}`)}
               codec={codec}
               range={RANGES.pressureKpa}
-              isRequired={emptyWheels.length < WHEELS.length}
+              isRequired={emptyWheels.length < WHEEL_POSITIONS.length}
             />
           ))}
         </FieldRow>

@@ -1,11 +1,8 @@
 import type { CalendarDate } from '@/domain/calendarDate'
 import type { LapSetup } from '@/domain/lapEntry'
-import type { Lap, TrackConditions } from '@/domain/records'
+import { type Lap, type TrackConditions, WHEEL_POSITIONS } from '@/domain/records'
 
-/** In the order of `Lap.pressuresKpa`. */
-export const WHEELS = ['frontLeft', 'frontRight', 'rearLeft', 'rearRight'] as const
-
-type WheelPressuresKpa = Record<(typeof WHEELS)[number], number | null>
+type WheelPressuresKpa = Record<(typeof WHEEL_POSITIONS)[number], number | null>
 
 interface SetupFormValues extends WheelPressuresKpa {
   conditions: TrackConditions
@@ -21,7 +18,7 @@ export interface LapFormValues extends SetupFormValues {
   notes: string
 }
 
-export const SETUP_FIELD_NAMES = ['conditions', 'airTempC', 'tire', ...WHEELS] as const
+export const SETUP_FIELD_NAMES = ['conditions', 'airTempC', 'tire', ...WHEEL_POSITIONS] as const
 
 export const createSetupValues = (setup: LapSetup): SetupFormValues => {
   const { conditions, airTempC, tire, pressuresKpa } = setup
@@ -33,7 +30,7 @@ export const createSetupValues = (setup: LapSetup): SetupFormValues => {
 export const createLapFields = (
   values: LapFormValues,
 ): LapSetup & Pick<Lap, 'trackId' | 'date' | 'notes'> => {
-  const pressuresKpa = WHEELS.map((wheel) => values[wheel])
+  const pressuresKpa = WHEEL_POSITIONS.map((wheel) => values[wheel])
   return {
     trackId: values.trackId,
     date: values.date,

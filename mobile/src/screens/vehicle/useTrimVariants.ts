@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query'
 import { useMemo } from 'react'
 
+import { useApiClient } from '@/context/useApiClient'
 import { fromTrimRow, type TrimVariant } from '@/domain/trims'
-import { useApiClient } from '@/services/apiClient'
 import { BUNDLED_TRIM_TABLE, readTrimTable, refreshTrimTable } from '@/services/trimTable'
 
 /** Returns the newest table at hand: the server's, else the stored one, else the bundled one. */

@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query'
 
+import { useApiClient } from '@/context/useApiClient'
 import type { Vehicle } from '@/domain/records'
 import {
   filterByYearAndMake,
@@ -13,7 +14,6 @@ import type {
   VehicleFormValues,
   VehicleIdentity,
 } from '@/screens/vehicle/vehicleFormValues'
-import { useApiClient } from '@/services/apiClient'
 import { type DecodedVin, decodeVin } from '@/services/vehicleService'
 
 interface IdentityInput {
