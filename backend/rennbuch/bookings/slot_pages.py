@@ -5,7 +5,7 @@ from datetime import timedelta
 from functools import partial
 from typing import Annotated, Literal
 
-from babel.dates import format_date, format_time
+from babel.dates import format_date
 from fastapi import APIRouter, Depends, Query, Response
 
 from rennbuch.bookings import slots
@@ -24,7 +24,7 @@ from rennbuch.bookings.schedule import BOOKING_WINDOW_DAYS, convert_to_utc
 from rennbuch.bookings.slot_calendar import DAYS_PER_WEEK, load_calendar_week
 from rennbuch.clock import get_current_time
 from rennbuch.database import DatabaseSession
-from rennbuch.formatting import BABEL_LOCALES
+from rennbuch.formatting import BABEL_LOCALES, format_time
 from rennbuch.pages.forms import Form, SubmittedForm
 from rennbuch.pages.page import CurrentPage
 
@@ -71,7 +71,7 @@ class SchedulePage:
             weekday_names=WEEKDAY_NAMES,
             intervals=SLOT_INTERVALS_MINUTES,
             format_day=partial(format_date, format="full", locale=locale),
-            format_time=partial(format_time, format="short", locale=locale),
+            format_time=partial(format_time, locale=self.page.locale),
         )
 
     def redirect(self) -> Response:

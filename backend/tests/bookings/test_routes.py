@@ -66,7 +66,8 @@ async def test_request_mails_each_side_in_its_language(booking, get_queued_mail)
     assert customer_mail["recipient"] == "owner@example.com"
     assert customer_mail["subject"] == "Request sent: Atelier Nord, Nov 2, 2026, 9:00 a.m. EST"
     assert garage_mail["recipient"] == "atelier@example.com"
-    assert garage_mail["subject"] == "Nouvelle demande de rendez-vous : 2 nov. 2026, 09 h 00 HNE"
+    assert garage_mail["subject"] == "Nouvelle demande de rendez-vous : 2 nov. 2026, 9 h 00 HNE"
+    assert "9\u00a0h\u00a000 HNE" in garage_mail["body"]
     assert "Voiture : 2019 Volkswagen Golf R" in garage_mail["body"]
     assert f"/back-office/bookings/{booking['id']}" in garage_mail["body"]
 
