@@ -20,6 +20,7 @@ const DatePickerStandIn = ({
     <Sheet title={translate('common.date')} onClose={onDismiss}>
       <input
         type="date"
+        aria-label={translate('common.date')}
         data-testid="date-input"
         value={date}
         min={minimumDate}

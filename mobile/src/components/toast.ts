@@ -19,3 +19,5 @@ export const showToast = (content: ToastContent): void => {
   })
   AccessibilityInfo.announceForAccessibility(content.message)
 }
+
+export const hideToast = (): void => Toast.hide()

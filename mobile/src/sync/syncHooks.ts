@@ -84,3 +84,9 @@ export const useAttachment = (fileName: string | null | undefined): Attachment =
 /** Null while there is no file to show. */
 export const useAttachmentUri = (fileName: string | null | undefined): string | null =>
   useAttachment(fileName).uri
+
+/** True when the last sync failed and no sync of this account has completed on this phone. */
+export const useHasRestoreFailed = (): boolean => {
+  const { phase, lastSyncAt } = useSyncStatus()
+  return phase === 'failed' && lastSyncAt === null
+}

@@ -1,6 +1,8 @@
 export const garage = {
   addCar: 'Add a car',
   addFirstCar: 'Add your first car',
+  unrestoredTitle: 'No cars on this phone yet',
+  unrestoredMessage: 'Any cars in your account will appear once syncing finishes.',
   emptyTitle: 'Your garage is empty',
   emptyMessage: 'Add a car by VIN, or by year, make and model, and its stock figures fill in.',
   noCarTitle: 'No car yet',

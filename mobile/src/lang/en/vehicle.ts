@@ -16,7 +16,7 @@ export const vehicle = {
       'The check digit doesn’t match. Look for a typo. If the car is an import, choose it by year, make and model.',
   },
   vinOffline: 'Reading a VIN needs a connection. Year, make and model work offline.',
-  vinWithoutTrim: 'This is a %{name}, but we have no stock figures for it.',
+  vinWithoutTrim: 'This is a %{year} %{make} %{model}, but we have no stock figures for it.',
   duplicateVin: 'A car with this VIN is already in your garage.',
   useManualTab: 'Choose year, make and model',
   year: 'Year',

@@ -3,6 +3,8 @@ import type { garage as english } from '@/lang/en/garage'
 export const garage: typeof english = {
   addCar: 'Ajouter une voiture',
   addFirstCar: 'Ajouter ma première voiture',
+  unrestoredTitle: 'Aucune voiture sur ce téléphone',
+  unrestoredMessage: 'Les voitures de votre compte apparaîtront après la synchronisation.',
   emptyTitle: 'Votre garage est vide',
   emptyMessage:
     'Ajoutez une voiture par NIV, ou par année, marque et modèle : nous remplissons ses valeurs d’origine.',

@@ -22,7 +22,8 @@ export const vehicle: typeof english = {
   },
   vinOffline:
     'La lecture du NIV exige une connexion. L’année, la marque et le modèle fonctionnent hors ligne.',
-  vinWithoutTrim: 'Il s’agit d’une %{name}, mais nous n’avons pas ses valeurs d’origine.',
+  vinWithoutTrim:
+    'Il s’agit d’une %{make} %{model} %{year}, mais nous n’avons pas ses valeurs d’origine.',
   duplicateVin: 'Une voiture portant ce NIV est déjà dans votre garage.',
   useManualTab: 'Choisir l’année et le modèle',
   year: 'Année',

@@ -6,7 +6,7 @@ import Stack from '@/components/Stack'
 import { useTranslate } from '@/context/SettingsContext'
 import OfflineBanner from '@/screens/account/OfflineBanner'
 import RestoreProgressCard from '@/screens/account/RestoreProgressCard'
-import { useSyncNow, useSyncStatus } from '@/sync/syncHooks'
+import { useHasRestoreFailed, useSyncNow, useSyncStatus } from '@/sync/syncHooks'
 import { spacing } from '@/theme/metrics'
 import { useIsOnline } from '@/utils/connectivity'
 
@@ -16,8 +16,8 @@ const GarageNotices = () => {
   const translate = useTranslate()
   const isOnline = useIsOnline()
   const syncNow = useSyncNow()
-  const { phase, attentionCount, lastSyncAt, restoreProgress } = useSyncStatus()
-  const hasRestoreFailed = phase === 'failed' && lastSyncAt === null
+  const { attentionCount, restoreProgress } = useSyncStatus()
+  const hasRestoreFailed = useHasRestoreFailed()
 
   if (isOnline && attentionCount === 0 && !restoreProgress && !hasRestoreFailed) {
     return null

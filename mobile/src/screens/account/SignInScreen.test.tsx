@@ -51,6 +51,7 @@ test('a first restore that fails says so on the Garage', async () => {
   await press('Back')
 
   expect(await screen.findByText(/^Your garage has not finished syncing/)).toBeOnTheScreen()
+  expect(screen.getByText('No cars on this phone yet')).toBeOnTheScreen()
 })
 
 test('a wrong password is named and keeps the form', async () => {

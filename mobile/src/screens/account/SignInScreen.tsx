@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useForm } from 'react-hook-form'
 import { Keyboard, StyleSheet } from 'react-native'
 
@@ -9,6 +9,7 @@ import HeroPanel from '@/components/HeroPanel'
 import Screen from '@/components/Screen'
 import SegmentedControl from '@/components/SegmentedControl'
 import Stack from '@/components/Stack'
+import { hideToast } from '@/components/toast'
 import VehicleIllustration from '@/components/VehicleIllustration'
 import { useGarageClient } from '@/context/GarageContext'
 import { useTranslate } from '@/context/SettingsContext'
@@ -38,6 +39,13 @@ const SignInScreen = () => {
   const { control, handleSubmit, setFocus, getValues, clearErrors } = useForm<Credentials>({
     defaultValues: { email: garageOwner?.email ?? '', password: '' },
   })
+
+  // The banner repeats the toast of an expired session, which would cover the form.
+  useEffect(() => {
+    if (isSessionExpired) {
+      hideToast()
+    }
+  }, [isSessionExpired])
 
   const returnToCaller = () => {
     if (navigation.isFocused()) {

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native'
 import { FlatList, StyleSheet, View } from 'react-native'
 
-import EmptyState from '@/components/EmptyState'
-import HeroPanel from '@/components/HeroPanel'
 import IconButton from '@/components/IconButton'
 import Screen, { screenStyles } from '@/components/Screen'
 import { useRefreshControl } from '@/components/useRefreshControl'
-import VehicleIllustration from '@/components/VehicleIllustration'
 import { useTranslate } from '@/context/SettingsContext'
 import { useSelectedVehicle } from '@/context/useSelectedVehicle'
 import { useOpenDashboard } from '@/navigation/useOpenDashboard'
 import GarageNotices from '@/screens/account/GarageNotices'
 import SyncStatusButton from '@/screens/account/SyncStatusButton'
+import GarageEmptyState from '@/screens/garage/GarageEmptyState'
 import VehicleCard from '@/screens/garage/VehicleCard'
 import { useIsRestoring, useSyncNow } from '@/sync/syncHooks'
-import { PAINT_COLORS } from '@/theme/colors'
 import { spacing } from '@/theme/metrics'
 
 /** Cards that fill the tallest phone. */
@@ -65,20 +62,7 @@ const GarageScreen = () => {
         renderItem={({ item }) => <VehicleCard vehicle={item} onPress={openDashboard} />}
         ListHeaderComponent={GarageNotices}
         ItemSeparatorComponent={CardSeparator}
-        ListEmptyComponent={
-          isRestoring ? null : (
-            <EmptyState
-              illustration={
-                <HeroPanel style={styles.emptyIllustration}>
-                  <VehicleIllustration bodyStyle="sports" paintColor={PAINT_COLORS.silver} />
-                </HeroPanel>
-              }
-              title={translate('garage.emptyTitle')}
-              message={translate('garage.emptyMessage')}
-              action={{ label: translate('garage.addFirstCar'), onPress: openAddVehicle }}
-            />
-          )
-        }
+        ListEmptyComponent={isRestoring ? null : <GarageEmptyState onAddVehicle={openAddVehicle} />}
       />
     </Screen>
   )
@@ -86,7 +70,6 @@ const GarageScreen = () => {
 
 const styles = StyleSheet.create({
   separator: { height: spacing.md },
-  emptyIllustration: { paddingVertical: 40 },
 })
 
 export default GarageScreen

@@ -22,7 +22,7 @@ const ServiceEntryRow = ({ entry }: ServiceEntryRowProps) => {
   const title = translate(`common.serviceTypes.${entry.type}`)
   const subtitle = joinLabels([
     formatDate(entry.date, 'monthDay'),
-    entry.odometerKm !== null && formatQuantity('distance', entry.odometerKm),
+    !!entry.odometerKm && formatQuantity('distance', entry.odometerKm),
   ])
   const cost = entry.costCents === null ? '' : formatMoney(entry.costCents)
   const attachmentLabel = entry.attachmentUri && translate('service.bill.attached')

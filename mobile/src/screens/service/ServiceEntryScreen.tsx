@@ -29,7 +29,9 @@ const ServiceEntryScreen = ({ route }: RouteProps<'ServiceEntry'>) => {
     return <MissingRecordScreen />
   }
 
-  const { odometerKm, costCents, shop, notes, attachmentUri } = entry
+  const { costCents, shop, notes, attachmentUri } = entry
+  // odometerKm=0 means that the reading is unknown.
+  const odometerKm = entry.odometerKm || null
   const openForm = () => navigation.navigate('EditServiceEntry', { entryId })
   const deleteEntry = () => {
     navigation.goBack()

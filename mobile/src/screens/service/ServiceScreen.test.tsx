@@ -33,6 +33,16 @@ describe('list', () => {
   })
 })
 
+test('an odometer reading of 0 is shown neither in the list nor in the entry', async () => {
+  await openServiceTab({ entries: [{ type: 'tires', odometerKm: 0 }] })
+  expect(await screen.findByLabelText(/^Tires, /)).not.toHaveTextContent(/0\skm/)
+
+  await press(/^Tires, /)
+
+  await screen.findByLabelText('Delete entry')
+  expect(screen.queryByText('Odometer')).not.toBeOnTheScreen()
+})
+
 describe('with an oil change 7,400 km ago', () => {
   beforeEach(() =>
     openServiceTab({

@@ -4,8 +4,9 @@ import { type UseFormReturn, useWatch } from 'react-hook-form'
 
 import Button from '@/components/Button'
 import SegmentedControl from '@/components/SegmentedControl'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import type { TrimVariant } from '@/domain/trims'
+import { getModelLabel } from '@/domain/vehicle'
 import ModelPickers from '@/screens/vehicle/ModelPickers'
 import ModelTextFields from '@/screens/vehicle/ModelTextFields'
 import {
@@ -41,7 +42,8 @@ const IdentityFields = ({
   trimFields,
 }: IdentityFieldsProps) => {
   const translate = useTranslate()
-  const { control, setValue } = form
+  const { locale } = useFormatter()
+  const { control, getValues, setValue } = form
   const vin = useWatch({ control, name: 'vin' })
 
   /** Carries over what the VIN has told so far. */
@@ -53,6 +55,20 @@ const IdentityFields = ({
       setValue('model', decoded.model)
     }
     preselectMake(form, vin)
+    onSourceChange('pickers')
+  }
+
+  // The picker holds the trim table's name (`3 Series`); the text field holds its label (`Série 3`).
+  const openTextFields = () => {
+    const model = getValues('model')
+    setValue('model', model && getModelLabel(model, locale))
+    onSourceChange('text')
+  }
+
+  const leaveTextFields = () => {
+    const label = getValues('model')
+    const variant = variants.find(({ model }) => getModelLabel(model, locale) === label)
+    setValue('model', variant?.model ?? label)
     onSourceChange('pickers')
   }
 
@@ -77,11 +93,7 @@ const IdentityFields = ({
         <>
           <ModelPickers control={control} variants={variants} />
           {trimFields}
-          <Button
-            variant="text"
-            label={translate('vehicle.notListed')}
-            onPress={() => onSourceChange('text')}
-          />
+          <Button variant="text" label={translate('vehicle.notListed')} onPress={openTextFields} />
         </>
       )}
       {source === 'text' && (
@@ -90,7 +102,7 @@ const IdentityFields = ({
           <Button
             variant="text"
             label={translate('vehicle.chooseFromList')}
-            onPress={() => onSourceChange('pickers')}
+            onPress={leaveTextFields}
           />
         </>
       )}

@@ -172,3 +172,18 @@ test('discarding the form removes the photo that was picked', async () => {
 
   await waitFor(() => expect(platform.files.remove).toHaveBeenCalledWith('car.jpg'))
 })
+
+test('the French model name carries over to the text field and back to the picker', async () => {
+  await renderApp({ settings: { locale: 'fr' } })
+  await press('Ajouter ma première voiture')
+  await select('Année et modèle')
+  await pickOption('Année', '2011')
+  await pickOption('Marque', 'BMW')
+  await pickOption('Modèle', 'Série 3')
+
+  await press('Ma voiture n’est pas dans la liste')
+  expect(screen.getByDisplayValue('Série 3')).toBeOnTheScreen()
+
+  await press('Choisir dans la liste')
+  expect(screen.getByLabelText('Modèle, Série 3')).toBeOnTheScreen()
+})

@@ -3,7 +3,8 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import Banner from '@/components/Banner'
 import Button from '@/components/Button'
 import Skeleton from '@/components/Skeleton'
-import { useTranslate } from '@/context/SettingsContext'
+import { useFormatter, useTranslate } from '@/context/SettingsContext'
+import { getModelLabel } from '@/domain/vehicle'
 import { findVinProblem } from '@/domain/vin'
 import { useErrorMessage } from '@/lang/useErrorMessage'
 import VinLocations from '@/screens/vehicle/VinLocations'
@@ -21,6 +22,7 @@ interface VinStatusProps {
 /** Explains why the VIN names no car yet, and offers the pickers. */
 const VinStatus = ({ vin, vinQuery, onOpenPickers }: VinStatusProps) => {
   const translate = useTranslate()
+  const { locale } = useFormatter()
   const getErrorMessage = useErrorMessage()
   const { data, error, isFetching, isPaused, refetch } = vinQuery
 
@@ -50,7 +52,9 @@ const VinStatus = ({ vin, vinQuery, onOpenPickers }: VinStatusProps) => {
       {data && (
         <Banner
           message={translate('vehicle.vinWithoutTrim', {
-            name: `${data.year} ${data.make} ${data.model}`,
+            year: data.year,
+            make: data.make,
+            model: getModelLabel(data.model, locale),
           })}
         />
       )}
