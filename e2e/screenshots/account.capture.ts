@@ -124,3 +124,32 @@ captureScreens('needs attention', async ({ launchPhone, capture, api }) => {
   await phone.press(translate('account.attention.saveAsCopy'))
   await capture(phone, 'account-attention-choose-car')
 })
+
+captureScreens('failed restore', async ({ launchPhone, capture, api }) => {
+  const phone = await launchPhone()
+  const { page, translate } = phone
+  await page.route('**/sync*', (route) => route.abort())
+  await openSyncStatus(phone)
+  await phone.press(translate('account.signIn'))
+  await submitCredentials(phone, await registerAccount(api))
+  await phone.getByText(translate('account.sync.phases.failed')).waitFor()
+  await phone.goBack()
+  await phone.getByText(translate('account.restore.failed')).waitFor()
+  await capture(phone, 'account-restore-failed')
+})
+
+captureScreens('failed sync with a refused record', async ({ launchPhone, capture, api }) => {
+  const phone = await launchPhone({
+    records: [...SAMPLE_GARAGE, { type: 'lap', record: createLap({ timeMs: 15_200 }) }],
+  })
+  const { page, translate } = phone
+  await openSyncStatus(phone)
+  await phone.press(translate('account.signIn'))
+  await submitCredentials(phone, await registerAccount(api))
+  await phone.press(translate('account.upload.confirm'))
+  await phone.getByText(translate('account.sync.phases.needsAttention')).first().waitFor()
+  await page.route('**/sync*', (route) => route.abort())
+  await phone.press(translate('account.sync.syncNow'))
+  await phone.getButton(translate('account.sync.syncNow')).waitFor({ state: 'hidden' })
+  await capture(phone, 'account-attention-sync-failed')
+})

@@ -1,3 +1,5 @@
+import { MAX_QUESTION_LENGTH } from '@/domain/chat'
+
 import type { Phone } from '../support/Phone'
 import { SAMPLE_GARAGE } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
@@ -68,4 +70,12 @@ captureScreens('assistant states', async ({ launchPhone, capture }) => {
   )
   await phone.press(phone.translate('common.retry'))
   await capture(phone, 'assistant-limit')
+})
+
+captureScreens('long question', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  await openAssistant(phone)
+  const question = 'Pedal goes soft. '.repeat(MAX_QUESTION_LENGTH / 10)
+  await phone.fill(phone.translate('assistant.inputLabel'), question)
+  await capture(phone, 'assistant-too-long')
 })

@@ -8,6 +8,7 @@ import {
   openCart,
   payInInstalments,
   payWithApplePay,
+  SAVED_ADDRESS,
 } from '../support/checkout'
 import { CARRERA_S, GOLF_R } from '../support/sampleGarage'
 import { captureScreens } from '../support/screenshots'
@@ -115,4 +116,66 @@ captureScreens('cart states', async ({ launchPhone, capture, api }) => {
   await openCart(phone)
   await phone.getByText(translate('checkout.cart.refreshFailed')).waitFor()
   await capture(phone, 'cart-error')
+})
+
+captureScreens('order request states', async ({ launchPhone, capture, api }) => {
+  const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
+  const phone = await launchPhone({
+    records: [{ type: 'vehicle', record: GOLF_R }, createCartRecord(fluid), SAVED_ADDRESS],
+  })
+  const { page, translate } = phone
+  await signIn(phone, await registerAccount(api))
+  await openCart(phone)
+  await phone.press(translate('checkout.cart.checkOut'))
+  await page.route('**/orders', (route) => route.abort())
+  await page.route('**/orders/by-key/*', () => undefined)
+  await payWithApplePay(phone)
+  await phone.getByText(translate('checkout.payment.checking')).scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-checking')
+  await page.route('**/orders/by-key/*', (route) => route.abort())
+  await phone.getByText(translate('checkout.payment.unconfirmed')).scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-unconfirmed')
+  await page.unrouteAll()
+  await phone.getByText(translate('checkout.payment.notices.notReceived')).scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-not-received')
+  await payWithApplePay(phone)
+  await phone.getByText(translate('checkout.order.headlines.paid')).waitFor()
+  await phone.setOffline(true)
+  await capture(phone, 'order-stale')
+  await phone.setOffline(false)
+
+  // A restart empties the query cache. The list then loads, and the order's own request does not.
+  await phone.restart()
+  await phone.press(translate('settings.title'))
+  await phone.press(new RegExp(translate('account.section.orders')))
+  await page.route('**/orders/*', () => undefined)
+  await phone.getByText(translate('checkout.order.statuses.paid')).click()
+  await capture(phone, 'order-loading')
+  await phone.goBack()
+  await page.route('**/orders/*', (route) => route.abort())
+  await phone.getByText(translate('checkout.order.statuses.paid')).click()
+  await phone.getButton(translate('common.retry')).waitFor()
+  await capture(phone, 'order-error')
+})
+
+captureScreens('price change at checkout', async ({ launchPhone, capture, api }) => {
+  const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
+  const phone = await launchPhone({
+    records: [{ type: 'vehicle', record: GOLF_R }, createCartRecord(fluid), SAVED_ADDRESS],
+  })
+  const { page, translate } = phone
+  await signIn(phone, await registerAccount(api))
+  const quoteResponse = page.waitForResponse('**/orders/quote')
+  await openCart(phone)
+  const quoteText = await (await quoteResponse).text()
+  await phone.press(translate('checkout.cart.checkOut'))
+  await phone.getButton(translate('checkout.payment.applePay')).waitFor()
+  const json = JSON.parse(quoteText, (key, value) => (key === 'priceCents' ? value + 500 : value))
+  await page.route('**/orders/quote', (route) => route.fulfill({ json }))
+  await phone.setOffline(true)
+  await phone.getByText(translate('checkout.cart.offline')).last().scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-offline')
+  await phone.setOffline(false)
+  await phone.getButton(translate('checkout.reviewCart')).scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-cart-changed')
 })

@@ -1,5 +1,7 @@
 import { openSyncStatus, registerAccount, signIn } from '../support/account'
+import { openCart } from '../support/checkout'
 import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
+import { SAMPLE_LOGS } from '../support/sampleLogs'
 import { captureScreens } from '../support/screenshots'
 
 const ORDER_LIST_REQUEST = /\/orders(\?|$)/
@@ -65,6 +67,8 @@ captureScreens('expired session', async ({ launchPhone, capture, api }) => {
   await phone.press(translate('account.sync.syncNow'))
   await phone.getButton(translate('account.signIn')).waitFor()
   await capture(phone, 'account-session-expired')
+  await phone.press(translate('account.signIn'))
+  await capture(phone, 'account-sign-in-expired')
 })
 
 captureScreens('storage failures', async ({ launchPhone, capture }) => {
@@ -89,4 +93,49 @@ captureScreens('storage failures', async ({ launchPhone, capture }) => {
   await phone.restart()
   await phone.getByText(translate('common.crash.storage')).waitFor()
   await capture(phone, 'storage-unreadable')
+})
+
+captureScreens('history loading', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: [...SAMPLE_GARAGE, ...SAMPLE_LOGS] })
+  const { page, translate } = phone
+  // AsyncStorage resolves with the result of getItem, so the read of a lap stays pending.
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype
+    Object.assign(Storage.prototype, {
+      getItem(key: string) {
+        return key.includes(':lap:') ? new Promise(() => undefined) : getItem.call(this, key)
+      },
+    })
+  })
+  await phone.restart()
+  await phone.openTab('Service')
+  await capture(phone, 'service-loading')
+  await phone.openTab('Track')
+  await capture(phone, 'track-loading')
+  await phone.press(translate('track.importLaps'))
+  await capture(phone, 'import-loading')
+  await phone.goBack()
+  await phone.openTab('Assistant')
+  await capture(phone, 'assistant-loading')
+  await openCart(phone)
+  await capture(phone, 'cart-loading')
+  await phone.restart()
+  await phone.press(/Golf R/)
+  await capture(phone, 'garage-dashboard-loading')
+  await phone.press(new RegExp(translate('garage.exportPdf')))
+  await capture(phone, 'export-loading')
+})
+
+captureScreens('render crash', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  await phone.page.addInitScript(() => {
+    Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+      get: () => {
+        throw new Error('Intl.NumberFormat cannot format')
+      },
+    })
+  })
+  await phone.restart()
+  await phone.getByText(phone.translate('common.crash.render')).waitFor()
+  await capture(phone, 'render-crash')
 })

@@ -89,3 +89,31 @@ captureScreens('track without laps', async ({ launchPhone, capture }) => {
   await phone.press(/^Club Nord/)
   await capture(phone, 'track-detail-empty')
 })
+
+captureScreens('track notices', async ({ launchPhone, capture }) => {
+  const phone = await launchPhone({
+    records: [
+      { type: 'vehicle', record: GOLF_R },
+      { type: 'lap', record: createLap({ trackId: 'builtin-mont-tremblant', timeMs: 117_610 }) },
+    ],
+  })
+  const { page, translate } = phone
+  await phone.openTab('Track')
+  await phone.press(/^Mont-Tremblant/)
+  await phone.press(/1:57\.610/)
+  await phone.getByText(translate('track.build.unchanged')).scrollIntoViewIfNeeded()
+  await capture(phone, 'track-lap-build-unchanged')
+  await phone.goBack()
+
+  await phone.press(translate('track.addLap'))
+  await phone.openPicker(translate('track.track'))
+  await page.getByRole('searchbox').fill('Autocross Laval')
+  await phone.press(translate('track.picker.addCustomTrack'))
+  await page.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new DOMException('localStorage is full', 'QuotaExceededError')
+    }
+  })
+  await phone.press(translate('track.saveTrack'))
+  await capture(phone, 'track-new-track-save-failed')
+})

@@ -1,4 +1,4 @@
-import { SAMPLE_GARAGE } from '../support/sampleGarage'
+import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
 import { createSamplePhoto } from '../support/samplePhoto'
 import { captureScreens } from '../support/screenshots'
 import { scrollDown } from '../support/scroll'
@@ -59,4 +59,20 @@ captureScreens('VIN request states', async ({ launchPhone, capture }) => {
   await phone.fill(translate('vehicle.vin'), 'WBSBL93414PN00001')
   await phone.getButton(translate('common.retry')).waitFor()
   await capture(phone, 'vehicle-vin-error')
+})
+
+captureScreens('VIN notices', async ({ launchPhone, capture }) => {
+  const vin = 'WBS8M9C51J5K00000'
+  const phone = await launchPhone({ records: [{ type: 'vehicle', record: { ...GOLF_R, vin } }] })
+  const { page, translate } = phone
+  await phone.press(translate('garage.addCar'))
+  await phone.fill(translate('vehicle.vin'), vin)
+  await phone.getByText(translate('vehicle.duplicateVin')).waitFor()
+  await capture(phone, 'vehicle-vin-duplicate')
+  await page.route('**/vin/*', (route) =>
+    route.fulfill({ json: { year: 2004, make: 'BMW', model: '3 Series', trims: [] } }),
+  )
+  await phone.fill(translate('vehicle.vin'), 'WBSBL93414PN00001')
+  await phone.getButton(translate('vehicle.useManualTab')).waitFor()
+  await capture(phone, 'vehicle-vin-without-trim')
 })
