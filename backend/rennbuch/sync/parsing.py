@@ -14,7 +14,7 @@ from rennbuch.sync.schemas import PushResult, RejectionCode, SyncRecord
 MAX_ECHOED_LENGTH = 200
 
 # This module calls pydantic's validators and serializers directly: for a record of this size,
-# `model_validate` and `model_dump` spend a third of their time on passing options.
+# `model_validate` and `model_dump` spend much of their time on passing options.
 ENVELOPE_VALIDATOR = TypeAdapter(SyncRecord).validator
 
 

@@ -36,7 +36,7 @@ function* iterateQueue(cache: RecordCache): QueueIterator {
   }
 }
 
-/** Several times faster than measuring the result of JSON.stringify. */
+/** Approximates the length of `JSON.stringify(value)` without building the text. */
 const estimateJsonLength = (value: unknown): number => {
   if (typeof value === 'string') {
     return value.length
