@@ -16,13 +16,43 @@ test('acceptance check 9: two laps give their best and their average', async ({ 
   await expect(phone.getField('Lap time')).toHaveValue('1:45.200')
   await phone.press('Save and add another')
   await expect(phone.getField('Lap time')).toBeEmpty()
-  // The field keeps the focus, so the next time needs no tap.
+  await expect(phone.getField('Lap time')).toBeFocused()
   await phone.page.keyboard.type('147000')
   await phone.press('Save')
   await phone.press(/^Mosport Grand Prix/)
 
   await expect(phone.page.getByLabel(/^Best lap · .*, 1:45\.200$/)).toBeVisible()
   await expect(phone.page.getByLabel('Average, 1:46.100').last()).toBeVisible()
+})
+
+test('a digit typed just after the field gains focus is kept', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: GARAGE })
+  await phone.openTab('Track')
+  await phone.press('Add a lap')
+  const field = phone.getField('Front left')
+  await expect(field).toBeVisible()
+  // Select-on-focus runs in a timer, which the paused clock delays until after the first digit.
+  await phone.page.clock.pauseAt(Date.now() + 60_000)
+
+  await field.pressSequentially('2')
+  await phone.page.clock.runFor(1)
+  await phone.page.keyboard.type('20')
+
+  await expect(field).toHaveValue('220')
+})
+
+test('returning to a number field selects its value', async ({ launchPhone }) => {
+  const phone = await launchPhone({ records: GARAGE })
+  await phone.openTab('Track')
+  await phone.press('Add a lap')
+  const field = phone.getField('Front left')
+  await field.fill('220')
+  await field.blur()
+
+  await field.focus()
+
+  await expect(field).toHaveJSProperty('selectionStart', 0)
+  await expect(field).toHaveJSProperty('selectionEnd', 3)
 })
 
 test('a lap on a custom track reaches a second phone', async ({ launchPhone, api }) => {

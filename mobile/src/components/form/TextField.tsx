@@ -33,12 +33,18 @@ const TextField = ({
   trailing,
   isConfirmed,
   inputStyle,
+  selectTextOnFocus = false,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) => {
   const { colors, isDark } = useTheme()
   const [isFocused, setIsFocused] = useState(false)
+  const [hasChangedSinceFocus, setHasChangedSinceFocus] = useState(false)
+  // selectTextOnFocus is deferred: to the next layout on Android, to a timer on the web. If it stayed
+  // on, it would select text typed in the meantime, and the next key would replace that text.
+  const shouldSelectText = selectTextOnFocus && Boolean(inputProps.value) && !hasChangedSinceFocus
 
   const getBorderColor = () => {
     if (error) {
@@ -71,12 +77,18 @@ const TextField = ({
             inputProps.multiline && styles.multiline,
             inputStyle,
           ]}
+          selectTextOnFocus={shouldSelectText}
+          onChangeText={(text) => {
+            setHasChangedSinceFocus(true)
+            onChangeText?.(text)
+          }}
           onFocus={(event) => {
             setIsFocused(true)
             onFocus?.(event)
           }}
           onBlur={(event) => {
             setIsFocused(false)
+            setHasChangedSinceFocus(false)
             onBlur?.(event)
           }}
           {...inputProps}
