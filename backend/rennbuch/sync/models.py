@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import JSON, BigInteger, Index, Text, text
+from sqlalchemy import JSON, BigInteger, Computed, Double, Index, Text, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from rennbuch.database import Base
@@ -41,8 +41,24 @@ class VehicleRow(RecordRow):
     __tablename__ = "vehicle_records"
 
 
+def compute_installed_value(field_name: str) -> Computed:
+    """Generates a number from a field of a part's `data`, or null unless the part is installed."""
+    return Computed(
+        f"CASE WHEN data ->> 'state' = 'installed' THEN (data ->> '{field_name}')::float8 END",
+        persisted=True,
+    )
+
+
 class BuildPartRow(RecordRow):
     __tablename__ = "build_part_records"
+
+    # Stored, so that a sum over an account's parts parses no JSON.
+    installed_power_delta_kw: Mapped[float | None] = mapped_column(
+        Double, compute_installed_value("powerDeltaKw")
+    )
+    installed_torque_delta_nm: Mapped[float | None] = mapped_column(
+        Double, compute_installed_value("torqueDeltaNm")
+    )
 
 
 class TrackRow(RecordRow):

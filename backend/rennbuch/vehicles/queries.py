@@ -3,7 +3,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Double, Text, column, func, select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from rennbuch.sync.models import BuildPartRow, ServiceEntryRow
@@ -19,19 +19,12 @@ class OutputDelta(NamedTuple):
 
 async def sum_output_deltas(session: AsyncSession, user_id: UUID) -> dict[str | None, OutputDelta]:
     """Returns `Build.power_delta_kw` and `Build.torque_delta_nm` by vehicle id."""
-    # One parse of each row, where `->>` would parse it again for every field.
-    part = (
-        func.json_to_record(BuildPartRow.data)
-        .table_valued(
-            column("state", Text), column("powerDeltaKw", Double), column("torqueDeltaNm", Double)
-        )
-        .render_derived(with_types=True)
-    )
     rows = await session.execute(
         select(
-            BuildPartRow.vehicle_id, func.sum(part.c.powerDeltaKw), func.sum(part.c.torqueDeltaNm)
+            BuildPartRow.vehicle_id,
+            func.coalesce(func.sum(BuildPartRow.installed_power_delta_kw), 0),
+            func.coalesce(func.sum(BuildPartRow.installed_torque_delta_nm), 0),
         )
-        .join_from(BuildPartRow, part, part.c.state == "installed")
         .where(BuildPartRow.user_id == user_id)
         .group_by(BuildPartRow.vehicle_id)
     )

@@ -55,6 +55,14 @@ async def test_garage_sums_the_parts_of_each_car_separately(browser, client):
     assert "Power 134 hp Torque 148 lb-ft" in text
 
 
+async def test_garage_shows_stock_power_when_no_part_is_installed(browser, client):
+    vehicle = create_vehicle(stockPowerKw=100, stockTorqueNm=200)
+    planned_part = create_build_part(vehicle, powerDeltaKw=50, state="planned")
+    await push_records(client, vehicle, planned_part)
+
+    assert "Power 134 hp Torque 148 lb-ft" in await read_text(browser, "/garage")
+
+
 async def test_scores_clamp_and_round_like_the_app(browser, client):
     vehicle = create_vehicle()
     part = create_build_part(vehicle, attributeDeltas={"airflow": 80, "flow": 5})
