@@ -1,5 +1,5 @@
 import { createFakeServer } from '@dev/fakeServer/fakeServer'
-import { createErrorResponse } from '@dev/fakeServer/routeTypes'
+import { createErrorResponse, type FakeResponse } from '@dev/fakeServer/routeTypes'
 import { createCartItem } from '@test/cartFactories'
 import { createLap, createVehicle, VEHICLE_ID } from '@test/recordFactories'
 import { TEST_USER_ID } from '@test/seedGarage'
@@ -154,6 +154,25 @@ describe('a second account on the same phone', () => {
 
     await phone.sync()
     await jest.advanceTimersByTimeAsync(60_000)
+
+    expect(server.state.getRecords(SECOND_USER_ID)).toEqual([])
+  })
+
+  test("receives none of the first one's records when a data deletion fails during its sign-in", async () => {
+    const { server, phone } = await createSyncedDevices()
+    let failDeletion = () => {}
+    const deletionResponse = new Promise<FakeResponse>((resolve) => {
+      failDeletion = () => resolve(createErrorResponse(500, 'internal_error'))
+    })
+    server.overrideRoute('DELETE', '/me/data', () => deletionResponse)
+    const deletion = phone.client.deleteAccountData()
+    await phone.client.signOut()
+    jest.spyOn(phone.tokenStorage, 'write').mockImplementationOnce(async () => {
+      failDeletion()
+      await deletion.catch(() => undefined)
+    })
+
+    await syncInOrder(await phone.signIn(SECOND_EMAIL))
 
     expect(server.state.getRecords(SECOND_USER_ID)).toEqual([])
   })

@@ -160,10 +160,13 @@ export class GarageClient {
 
   /** Does nothing while signed out or when the engine is running. */
   startSyncEngine(): void {
-    if (!this.sessions.session || this.state.getState().syncEngine) {
+    const { session } = this.sessions
+    const { account, recordStore } = this.state.getState()
+    // During a sign-in, `session` is the new account's before `recordStore` is.
+    if (!session || session.userId !== account?.userId || this.state.getState().syncEngine) {
       return
     }
-    const { database } = this.state.getState().recordStore
+    const { database } = recordStore
     const syncEngine = new SyncEngine(
       { ...this.dependencies, database, apiClient: this.apiClient },
       (syncActivity) => this.state.setState({ syncActivity }),
