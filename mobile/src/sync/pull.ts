@@ -43,7 +43,8 @@ const applyPage = (
   if (dataEpoch !== null && page.dataEpoch > dataEpoch) {
     // The account's data was deleted from another device. Nothing here may be uploaded again.
     for (const stored of database.cache.getStoredGroup('all')) {
-      removeOrReject(transaction, stored, 'account_data_deleted')
+      // The transaction holds the version whose time `correctClock` has changed.
+      removeOrReject(transaction, transaction.get(stored) ?? stored, 'account_data_deleted')
     }
     transaction.updateMetadata({ dataEpoch: page.dataEpoch, needsFullPull: true })
     return

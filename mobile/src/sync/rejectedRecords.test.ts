@@ -7,8 +7,15 @@ import {
 } from '@/sync/rejectedRecords'
 import { createErrorResponse } from '@dev/fakeServer/routeTypes'
 import { createLap, createVehicle, VEHICLE_ID } from '@test/recordFactories'
-import { createSyncedDevices, installFakeTimers, syncInOrder } from '@test/syncScenario'
+import {
+  createSyncedDevices,
+  getModel,
+  installFakeTimers,
+  saveModel,
+  syncInOrder,
+} from '@test/syncScenario'
 
+const DAY_MS = 86_400_000
 const VEHICLE = { type: 'vehicle', id: VEHICLE_ID } as const
 const LAP = { type: 'lap', id: 'lap' } as const
 
@@ -157,6 +164,31 @@ describe('changes to a car that was deleted elsewhere', () => {
 
     expect(phone.store.getVehicleRecords('lap', 'other')).toMatchObject([{ timeMs: 99_000 }])
   })
+})
+
+test('discarding a change to erased data restores the record that now has its id', async () => {
+  const { phone, tablet } = await createSyncedDevices()
+  await saveModel(tablet, 'before the erasure')
+  await phone.client.deleteAccountData()
+  await saveModel(phone, 'after the erasure')
+  await syncInOrder(phone, tablet)
+
+  await discardRecord(tablet.store.database, VEHICLE)
+  await syncInOrder(tablet)
+
+  expect(getModel(tablet)).toBe('after the erasure')
+})
+
+test('the pull that reveals an erasure also corrects the time of the rejected change', async () => {
+  const { phone, tablet } = await createSyncedDevices()
+  tablet.clockErrorMs = DAY_MS
+  await saveModel(tablet, 'GTI')
+  const updatedAt = new Date().toISOString()
+  await phone.client.deleteAccountData()
+
+  await syncInOrder(tablet)
+
+  expect(tablet.rejectedRecords).toMatchObject([{ ...VEHICLE, updatedAt }])
 })
 
 describe('an unreadable record', () => {

@@ -41,6 +41,10 @@ export const discardRecord = (database: RecordDatabase, reference: RecordReferen
     const { fileField } = RECORD_TYPE_OPTIONS[type]
     if (isDeletedOnServer(stored)) {
       transaction.remove(stored)
+      if (stored.rejectionCause === 'account_data_deleted') {
+        // Another device can have used the id again, and pulls skipped that version.
+        transaction.updateMetadata({ needsFullPull: true })
+      }
     } else if (hasFileRejection(stored) && record && fileField) {
       putDraft(transaction, type, { ...record, [fileField]: null })
     } else {
