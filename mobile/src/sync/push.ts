@@ -2,22 +2,14 @@ import type { RecordCache } from '@/store/recordCache'
 import { RECORD_TYPE_OPTIONS } from '@/store/recordTypes'
 import type { StoredRecord } from '@/store/storedRecord'
 import { pushBatch } from '@/sync/pushBatch'
+import {
+  FAST_FIRST_BATCH_MS,
+  FAST_RATE,
+  FIRST_BATCH_CHARACTERS,
+  MAX_BATCH_RECORDS,
+  SLOW_RATE,
+} from '@/sync/pushLimits'
 import type { SyncContext } from '@/sync/syncContext'
-
-const MAX_BATCH_RECORDS = 1000
-
-interface PushRate {
-  maxBatchCharacters: number
-  concurrency: number
-}
-
-/** Keeps a request within the timeout on a slow uplink. */
-const SLOW_RATE: PushRate = { maxBatchCharacters: 300_000, concurrency: 1 }
-/** The server works on one batch while the phone stores a result and sends the next. */
-const FAST_RATE: PushRate = { maxBatchCharacters: 500_000, concurrency: 3 }
-/** An uplink that pushes the first batch in this time can take the fast rate within the timeout. */
-const FIRST_BATCH_CHARACTERS = 100_000
-const FAST_FIRST_BATCH_MS = 400
 
 /** The average length of a field's name, its punctuation and a value that is not text. */
 const FIELD_CHARACTERS = 15
