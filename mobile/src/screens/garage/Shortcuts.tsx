@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import Card from '@/components/Card'
 import type { IconName } from '@/components/Icon'
 import IconTile from '@/components/IconTile'
+import Skeleton from '@/components/Skeleton'
 import Stack from '@/components/Stack'
 import Text from '@/components/Text'
 import Touchable from '@/components/Touchable'
@@ -16,12 +17,25 @@ import { useServiceCaption } from '@/screens/service/useServiceCaption'
 import { useTrackCaption } from '@/screens/track/useTrackCaption'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
+import { textStyles } from '@/theme/typography'
 
 interface ShortcutProps {
   icon: IconName
   title: string
-  caption: string
+  /** Null while it loads. */
+  caption: string | null
   onPress: () => void
+}
+
+/** Has the height of one caption line, so that the card does not move when the caption arrives. */
+const CaptionSkeleton = () => {
+  const lineHeight = textStyles.caption.lineHeight * Math.min(useWindowDimensions().fontScale, 2)
+
+  return (
+    <View style={[styles.captionSkeleton, { height: lineHeight }]}>
+      <Skeleton heights={[lineHeight * 0.7]} />
+    </View>
+  )
 }
 
 const Shortcut = ({ icon, title, caption, onPress }: ShortcutProps) => {
@@ -32,7 +46,7 @@ const Shortcut = ({ icon, title, caption, onPress }: ShortcutProps) => {
       <IconTile icon={icon} />
       <Stack gap="none" fill>
         <Text variant="secondaryStrong">{title}</Text>
-        <Text variant="caption">{caption}</Text>
+        {caption === null ? <CaptionSkeleton /> : <Text variant="caption">{caption}</Text>}
       </Stack>
     </Touchable>
   )
@@ -94,6 +108,7 @@ const Shortcuts = ({ vehicle, parts }: ShortcutsProps) => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, padding: spacing.md },
   shortcut: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  captionSkeleton: { width: '70%', justifyContent: 'center' },
 })
 
 export default Shortcuts
