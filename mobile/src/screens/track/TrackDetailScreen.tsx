@@ -5,21 +5,19 @@ import EmptyState from '@/components/EmptyState'
 import IconButton from '@/components/IconButton'
 import MissingRecordScreen from '@/components/MissingRecordScreen'
 import Screen from '@/components/Screen'
-import Skeleton from '@/components/Skeleton'
 import { useTranslate } from '@/context/SettingsContext'
 import { calculateLapStatistics } from '@/domain/lapStatistics'
 import type { RouteProps } from '@/navigation/types'
 import TrackLapList from '@/screens/track/TrackLapList'
 import { getTrackName } from '@/screens/track/trackLabels'
 import { useTrack } from '@/screens/track/useTrack'
-import { useIsHistoryLoaded, useRecord, useVehicleRecords } from '@/store/recordHooks'
+import { useRecord, useVehicleRecords } from '@/store/recordHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 
 const TrackDetailScreen = ({ route }: RouteProps<'TrackDetail'>) => {
   const { vehicleId, trackId } = route.params
   const navigation = useNavigation()
   const translate = useTranslate()
-  const isHistoryLoaded = useIsHistoryLoaded()
   const vehicle = useRecord('vehicle', vehicleId)
   const track = useTrack(trackId)
   const vehicleLaps = useVehicleRecords('lap', vehicleId)
@@ -29,13 +27,6 @@ const TrackDetailScreen = ({ route }: RouteProps<'TrackDetail'>) => {
   )
   const statistics = useMemo(() => calculateLapStatistics(laps), [laps])
 
-  if (!isHistoryLoaded) {
-    return (
-      <Screen title={track?.name ?? ''}>
-        <Skeleton heights={[176, 200, 44, 280]} />
-      </Screen>
-    )
-  }
   if (!vehicle || (!track && !statistics)) {
     return <MissingRecordScreen />
   }
