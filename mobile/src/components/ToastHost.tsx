@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message'
 
@@ -8,7 +8,7 @@ import type { ToastContent } from '@/components/toast'
 import Touchable from '@/components/Touchable'
 import { useIsTextLarge } from '@/components/useIsTextLarge'
 import { darkColors } from '@/theme/colors'
-import { MIN_TOUCH_SIZE, PAGE_MARGIN, radius, spacing } from '@/theme/metrics'
+import { MIN_TOUCH_SIZE, PAGE_MARGIN, radius, spacing, TAB_BAR_HEIGHT } from '@/theme/metrics'
 import { darkTheme, ThemeContext } from '@/theme/theme'
 
 /** Clears the tab bar and a screen's footer button. */
@@ -49,17 +49,31 @@ const toastConfig: ToastConfig = { message: renderMessage }
 const ToastHost = () => {
   const insets = useSafeAreaInsets()
   const bottomOffset = useIsTextLarge() ? LARGE_TEXT_BOTTOM_OFFSET : BOTTOM_OFFSET
+
+  // The library avoids the keyboard only on iOS, and there it covers the screen's footer button.
   return (
-    <Toast
-      config={toastConfig}
-      type="message"
-      position="bottom"
-      bottomOffset={insets.bottom + bottomOffset}
-    />
+    <KeyboardAvoidingView
+      testID="toast-host"
+      behavior="padding"
+      // bottomOffset also clears the home bar and the tab bar, which the keyboard covers.
+      keyboardVerticalOffset={-(insets.bottom + TAB_BAR_HEIGHT)}
+      style={[StyleSheet.absoluteFill, styles.overlay]}
+    >
+      <View style={styles.overlay}>
+        <Toast
+          config={toastConfig}
+          type="message"
+          position="bottom"
+          avoidKeyboard={false}
+          bottomOffset={insets.bottom + bottomOffset}
+        />
+      </View>
+    </KeyboardAvoidingView>
   )
 }
 
 const styles = StyleSheet.create({
+  overlay: { flex: 1, pointerEvents: 'box-none' },
   toast: {
     alignSelf: 'stretch',
     flexDirection: 'row',

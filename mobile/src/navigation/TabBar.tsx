@@ -7,6 +7,7 @@ import Touchable from '@/components/Touchable'
 import { useTranslate } from '@/context/SettingsContext'
 import type { TabParamList } from '@/navigation/types'
 import { FEATURE_ICONS } from '@/theme/icons'
+import { TAB_BAR_HEIGHT } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
 // VoiceOver has no trait for the tab role.
@@ -65,7 +66,7 @@ const TabBar = ({ state, navigation, insets }: BottomTabBarProps) => {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: 1 },
-  tab: { flex: 1, height: 54, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, height: TAB_BAR_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   label: { fontSize: 12, lineHeight: 16 },
 })
 

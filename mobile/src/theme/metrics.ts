@@ -5,3 +5,4 @@ export const radius = { badge: 8, control: 12, card: 16, sheet: 24, pill: 999 }
 export const PAGE_MARGIN = 16
 export const BUTTON_HEIGHT = 52
 export const MIN_TOUCH_SIZE = 44
+export const TAB_BAR_HEIGHT = 54
