@@ -25,11 +25,20 @@ const EMPTY_ADDRESS = { name: '', line1: '', line2: '', city: '', postalCode: ''
 const MAX_POSTAL_CODE_INPUT_LENGTH = 10
 
 const TEXT_FIELDS = [
-  { name: 'name', autoComplete: 'name', nextName: 'line1' },
-  { name: 'line1', autoComplete: 'address-line1', nextName: 'line2' },
-  { name: 'line2', autoComplete: 'address-line2', nextName: 'city' },
-  { name: 'city', autoComplete: 'postal-address-locality', nextName: 'postalCode' },
+  { name: 'name', nextName: 'line1' },
+  { name: 'line1', nextName: 'line2' },
+  { name: 'line2', nextName: 'city' },
+  { name: 'city', nextName: 'postalCode' },
 ] as const
+
+// Android reads autoComplete and iOS reads textContentType. On Android, React Native maps the
+// cross-platform 'address-line1' to the province and 'address-line2' to the city.
+const AUTOFILL_PROPS = {
+  name: { autoComplete: 'name', textContentType: 'name' },
+  line1: { autoComplete: 'street-address', textContentType: 'streetAddressLine1' },
+  line2: { autoComplete: 'postal-address-extended', textContentType: 'streetAddressLine2' },
+  city: { autoComplete: 'postal-address-locality', textContentType: 'addressCity' },
+} as const
 
 const createResolver =
   (translate: Translate): Resolver<ShippingAddress> =>
@@ -82,7 +91,7 @@ const ShippingAddressScreen = ({ route }: RouteProps<'ShippingAddress'>) => {
       footer={<Button label={translate('checkout.address.submit')} onPress={submit} />}
     >
       <Text variant="secondary">{translate('checkout.address.canadaOnly')}</Text>
-      {TEXT_FIELDS.map(({ name, autoComplete, nextName }) => (
+      {TEXT_FIELDS.map(({ name, nextName }) => (
         <FormTextField
           key={name}
           control={control}
@@ -90,7 +99,7 @@ const ShippingAddressScreen = ({ route }: RouteProps<'ShippingAddress'>) => {
           label={translate(`checkout.address.${name}`)}
           labelDetail={name === 'line2' ? translate('common.optional') : undefined}
           maxLength={MAX_ADDRESS_FIELD_LENGTH}
-          autoComplete={autoComplete}
+          {...AUTOFILL_PROPS[name]}
           autoCapitalize="words"
           autoCorrect={false}
           returnKeyType="next"
