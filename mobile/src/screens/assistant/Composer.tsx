@@ -1,4 +1,4 @@
-import { StyleSheet, TextInput } from 'react-native'
+import { Platform, StyleSheet, TextInput } from 'react-native'
 
 import IconButton from '@/components/IconButton'
 import Row from '@/components/Row'
@@ -10,6 +10,8 @@ import { useTheme } from '@/theme/theme'
 import { textStyles } from '@/theme/typography'
 
 const MAX_INPUT_HEIGHT = 132
+// When numberOfLines becomes undefined, Android resets it to 1 and draws only one line of the text.
+const MAX_LINE_COUNT = Platform.OS === 'android' ? 5 : undefined
 
 interface ComposerProps {
   text: string
@@ -44,7 +46,7 @@ const Composer = ({
       <Row gap="sm" style={[styles.composer, { backgroundColor: colors.surface }]}>
         <TextInput
           multiline
-          numberOfLines={text === '' ? 1 : undefined}
+          numberOfLines={text === '' ? 1 : MAX_LINE_COUNT}
           value={text}
           editable={isEditable}
           onChangeText={onChangeText}
