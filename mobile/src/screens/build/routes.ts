@@ -14,7 +14,8 @@ export type BuildParamList = {
 }
 
 export const buildScreens = {
-  BuildList: BuildListScreen,
+  // From iOS 26, a right swipe anywhere goes back by default, also one that closes a row's actions.
+  BuildList: { screen: BuildListScreen, options: { fullScreenGestureEnabled: false } },
   SystemDetail: SystemDetailScreen,
   BuildPart: BuildPartScreen,
   PartForm: PartFormScreen,
