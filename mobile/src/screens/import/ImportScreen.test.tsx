@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { ScrollView } from 'react-native'
 
 import { BLOCK_BYTES } from '@/importers/textBlocks'
 import type { ImportFile } from '@/platform/types'
@@ -97,6 +98,22 @@ test('pasted times are imported to the chosen track and date', async () => {
 
   await screen.findByText('1 lap imported')
   expect(await readStoredRecords('lap')).toMatchObject([{ timeMs: 105_200, date: '2026-06-13' }])
+})
+
+test('the lists around the track picker pass a tap on while the keyboard is open', async () => {
+  await openImport('Track')
+  await fill('Or paste lap times', '1:45,2')
+  await press('Preview these laps')
+
+  await press(/^Track, /)
+
+  const enclosingLists = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .filter((list) => within(list).queryByRole('radio', { name: /Mont-Tremblant Nord/ }))
+  expect(enclosingLists.map(({ props }) => props.keyboardShouldPersistTaps)).toEqual([
+    'handled',
+    'handled',
+  ])
 })
 
 test('a failed write keeps the preview', async () => {

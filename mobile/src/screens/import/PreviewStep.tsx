@@ -66,7 +66,7 @@ const PreviewStep = ({
         <ListRow
           icon={fileName === null ? 'clipboard-text-outline' : 'file-document-outline'}
           title={translate(`transfer.import.formats.${parsedImport.format}`)}
-          subtitle={fileName ?? translate('transfer.import.pastedTimes')}
+          subtitle={fileName === null ? translate('transfer.import.pastedTimes') : undefined}
           trailing={
             <IconButton
               icon="close"
@@ -74,7 +74,13 @@ const PreviewStep = ({
               onPress={onRestart}
             />
           }
-        />
+        >
+          {fileName !== null && (
+            <Text variant="secondary" numberOfLines={1} ellipsizeMode="middle">
+              {fileName}
+            </Text>
+          )}
+        </ListRow>
       </ListGroup>
       <ImportQuestions
         vehicle={vehicle}
@@ -132,6 +138,8 @@ const PreviewStep = ({
         data={records}
         extraData={preview}
         keyExtractor={(record) => String(record.index)}
+        // This list also captures the touches of the track picker, a Modal in its header.
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={screenStyles.listContent}
         ListHeaderComponent={header}
