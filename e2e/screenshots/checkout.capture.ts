@@ -15,6 +15,8 @@ import { captureScreens } from '../support/screenshots'
 import { scrollDown } from '../support/scroll'
 import { openWebPage } from '../support/webPage'
 
+const ORDER_LIST_REQUEST = /\/orders(\?|$)/
+
 captureScreens('checkout', async ({ launchPhone, capture, api }) => {
   const fluid = await findSeededPart(api, 'Racing brake fluid, 1 L')
   const battery = await findSeededPart(api, 'Lithium starter battery')
@@ -126,6 +128,14 @@ captureScreens('order request states', async ({ launchPhone, capture, api }) => 
   const { page, translate } = phone
   await signIn(phone, await registerAccount(api))
   await openCart(phone)
+  await phone.getButton(translate('checkout.cart.checkOut')).waitFor()
+  await page.route('**/orders/quote', () => undefined)
+  await phone.press(translate('checkout.cart.checkOut'))
+  await page.getByRole('progressbar').last().scrollIntoViewIfNeeded()
+  await capture(phone, 'checkout-loading')
+  await page.unrouteAll()
+  await phone.restart()
+  await openCart(phone)
   await phone.press(translate('checkout.cart.checkOut'))
   await page.route('**/orders', (route) => route.abort())
   await page.route('**/orders/by-key/*', () => undefined)
@@ -148,6 +158,13 @@ captureScreens('order request states', async ({ launchPhone, capture, api }) => 
   await phone.restart()
   await phone.press(translate('settings.title'))
   await phone.press(new RegExp(translate('account.section.orders')))
+  await phone.getByText(translate('checkout.order.statuses.paid')).waitFor()
+  await phone.setOffline(true)
+  await capture(phone, 'orders-stale-offline')
+  await page.route(ORDER_LIST_REQUEST, (route) => route.abort())
+  await phone.setOffline(false)
+  await phone.getButton(translate('common.retry')).waitFor()
+  await capture(phone, 'orders-stale')
   await page.route('**/orders/*', () => undefined)
   await phone.getByText(translate('checkout.order.statuses.paid')).click()
   await capture(phone, 'order-loading')

@@ -1,3 +1,7 @@
+import { randomUUID } from 'node:crypto'
+
+import { createServiceEntry } from '@test/recordFactories'
+
 import { openSyncStatus, registerAccount, signIn } from '../support/account'
 import { openCart } from '../support/checkout'
 import { GOLF_R, SAMPLE_GARAGE } from '../support/sampleGarage'
@@ -121,9 +125,29 @@ captureScreens('history loading', async ({ launchPhone, capture }) => {
   await capture(phone, 'cart-loading')
   await phone.restart()
   await phone.press(/Golf R/)
+  await phone.getButton(new RegExp(translate('garage.exportPdf'))).scrollIntoViewIfNeeded()
   await capture(phone, 'garage-dashboard-loading')
   await phone.press(new RegExp(translate('garage.exportPdf')))
   await capture(phone, 'export-loading')
+})
+
+captureScreens('bill loading', async ({ launchPhone, capture, api }) => {
+  const phone = await launchPhone({ records: SAMPLE_GARAGE })
+  const { page, translate } = phone
+  const account = await registerAccount(api)
+  await signIn(phone, account)
+  await page.route('**/attachments/*', () => undefined)
+  const entry = createServiceEntry({ type: 'brakes', attachmentUri: `${randomUUID()}.jpg` })
+  const { id, updatedAt, ...data } = entry
+  await api.post('/sync', {
+    headers: account.headers,
+    data: { records: [{ type: 'serviceEntry', id, updatedAt, data }] },
+    failOnStatusCode: true,
+  })
+  await phone.openTab('Service')
+  await phone.press(new RegExp(`^${translate('common.serviceTypes.brakes')}, `))
+  await page.getByRole('progressbar').last().scrollIntoViewIfNeeded()
+  await capture(phone, 'service-entry-bill-loading')
 })
 
 captureScreens('render crash', async ({ launchPhone, capture }) => {
