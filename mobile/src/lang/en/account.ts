@@ -132,7 +132,7 @@ export const account = {
       vehicle_deleted: 'Its car was deleted on another device.',
       account_data_deleted: 'Your account data was deleted before this change was backed up.',
       invalid_data: 'One of its values was not accepted.',
-      attachment_rejected: 'Its file was not accepted. It must be a photo or a PDF under 10 MB.',
+      attachment_rejected: 'Its file was not accepted. It must be a photo or a PDF under 10 MB.',
       attachment_missing: 'Its photo or bill is no longer on this phone, so it was not backed up.',
       attachment_quota_exceeded:
         'Your account has no room left for its file. Delete some photos or bills, then retry.',

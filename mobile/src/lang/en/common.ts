@@ -45,7 +45,7 @@ export const common = {
     chooseFile: 'Choose a file',
     permissionTitle: 'No access to the camera or photos',
     permissionMessage: 'You can allow it in your phone’s settings, or choose a file instead.',
-    tooLarge: 'This file is over 10 MB. Choose a smaller one.',
+    tooLarge: 'This file is over 10 MB. Choose a smaller one.',
     failed: 'This file could not be added. Try another one.',
   },
   tabs: {

@@ -19,7 +19,7 @@ export const service = {
   latestReading: 'Latest: %{odometer}',
   bill: {
     title: 'Bill',
-    limits: 'Photo or PDF, up to 10 MB',
+    limits: 'Photo or PDF, up to 10 MB',
     attach: 'Attach the bill',
     attached: 'bill attached',
     replace: 'Replace',

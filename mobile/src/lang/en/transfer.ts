@@ -112,7 +112,7 @@ export const transfer = {
       drivvo: 'Drivvo',
     },
     failures: {
-      fileTooLarge: 'This file is over 200 MB. Export fewer sessions at a time.',
+      fileTooLarge: 'This file is over 200 MB. Export fewer sessions at a time.',
       tooManyRecords:
         'This table is too long. Split it into files of at most 10,000 rows, with one lap or entry per row.',
       emptyFile: 'This file is empty.',

@@ -15,6 +15,7 @@ import { SYNC_PHASE_ICONS } from '@/screens/account/syncPhaseIcons'
 import { isTransientError } from '@/services/apiError'
 import { useSyncStatus } from '@/sync/syncHooks'
 import { useIsOnline } from '@/utils/connectivity'
+import { addEmailBreaks } from '@/utils/lineBreaks'
 
 const AccountSection = () => {
   const navigation = useNavigation()
@@ -75,7 +76,7 @@ const AccountSection = () => {
         {account ? (
           <ListRow
             icon="account-circle-outline"
-            title={account.email}
+            title={addEmailBreaks(account.email)}
             subtitle={translate('account.section.signedIn')}
           />
         ) : (

@@ -14,6 +14,7 @@ import EmailField from '@/screens/account/EmailField'
 import RequestBanner from '@/screens/account/RequestBanner'
 import { requestPasswordReset } from '@/services/authService'
 import { useIsOnline } from '@/utils/connectivity'
+import { addEmailBreaks } from '@/utils/lineBreaks'
 
 const ForgotPasswordScreen = ({ route }: RouteProps<'ForgotPassword'>) => {
   const navigation = useNavigation()
@@ -39,7 +40,9 @@ const ForgotPasswordScreen = ({ route }: RouteProps<'ForgotPassword'>) => {
         <EmptyState
           icon="email-check-outline"
           title={translate('account.reset.sentTitle')}
-          message={translate('account.reset.sentMessage', { email: reset.variables })}
+          message={translate('account.reset.sentMessage', {
+            email: addEmailBreaks(reset.variables),
+          })}
           action={{ label: translate('account.reset.back'), onPress: navigation.goBack }}
         />
       ) : (

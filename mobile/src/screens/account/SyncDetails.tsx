@@ -7,6 +7,7 @@ import { toCalendarDate } from '@/domain/calendarDate'
 import type { Formatter } from '@/domain/formatter'
 import AccountBenefits from '@/screens/account/AccountBenefits'
 import { useSyncStatus } from '@/sync/syncHooks'
+import { addEmailBreaks } from '@/utils/lineBreaks'
 
 const formatTimestamp = ({ formatDate, formatTime }: Formatter, timestamp: string): string => {
   const date = new Date(timestamp)
@@ -28,7 +29,7 @@ const SyncDetails = () => {
       <ListRow
         icon="account-circle-outline"
         title={translate('account.sync.account')}
-        subtitle={account.email}
+        subtitle={addEmailBreaks(account.email)}
       />
       <ListRow
         icon="clock-outline"

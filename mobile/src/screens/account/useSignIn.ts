@@ -5,6 +5,7 @@ import { useGarageClient } from '@/context/GarageContext'
 import { useSettings, useTranslate } from '@/context/SettingsContext'
 import { type Credentials, logIn, registerAccount } from '@/services/authService'
 import type { Session } from '@/services/sessionManager'
+import { addEmailBreaks } from '@/utils/lineBreaks'
 
 export type SignInMode = 'signIn' | 'createAccount'
 
@@ -18,7 +19,7 @@ export const useSignIn = () => {
   const confirmUpload = (email: string, mode: SignInMode) =>
     requestConfirmation({
       title: translate('account.upload.title'),
-      message: translate('account.upload.message', { email }),
+      message: translate('account.upload.message', { email: addEmailBreaks(email) }),
       confirmLabel: translate('account.upload.confirm'),
       cancelLabel: translate(
         mode === 'signIn' ? 'account.upload.decline' : 'account.staySignedOut',
@@ -28,7 +29,7 @@ export const useSignIn = () => {
   const confirmErasure = (email: string) =>
     requestConfirmation({
       title: translate('account.replaceGarage.title'),
-      message: translate('account.replaceGarage.message', { email }),
+      message: translate('account.replaceGarage.message', { email: addEmailBreaks(email) }),
       confirmLabel: translate('account.replaceGarage.confirm'),
       cancelLabel: translate('account.staySignedOut'),
       isDestructive: true,
@@ -48,8 +49,8 @@ export const useSignIn = () => {
       return requestConfirmation({
         title: translate('account.switchAccount.title'),
         message: translate('account.switchAccount.message', {
-          email,
-          previousEmail: garageOwner.email,
+          email: addEmailBreaks(email),
+          previousEmail: addEmailBreaks(garageOwner.email),
         }),
         confirmLabel: translate('account.switchAccount.confirm'),
       })

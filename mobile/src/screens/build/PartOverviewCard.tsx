@@ -12,6 +12,7 @@ import { listAttributeDeltas } from '@/domain/systems'
 import { getPartGroupLabel } from '@/lang/partLabels'
 import { SYSTEM_ICONS } from '@/theme/icons'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 interface PartOverviewCardProps {
   part: BuildPart
@@ -36,7 +37,7 @@ const PartOverviewCard = ({ part }: PartOverviewCardProps) => {
         {!isTextLarge && <IconTile icon={SYSTEM_ICONS[part.system]} />}
         <Stack gap="none" fill>
           <Text variant="label">{joinLabels(labels)}</Text>
-          <Text variant="title">{getPartName(part, locale)}</Text>
+          <Text variant="title">{joinNumbersToUnits(getPartName(part, locale))}</Text>
         </Stack>
       </Row>
       {hasEffect ? (

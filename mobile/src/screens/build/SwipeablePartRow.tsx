@@ -18,6 +18,7 @@ import { usePartActions } from '@/screens/build/usePartActions'
 import type { ColorName } from '@/theme/colors'
 import { SYSTEM_ICONS } from '@/theme/icons'
 import { useTheme } from '@/theme/theme'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 const ACTION_WIDTH = 80
 
@@ -89,7 +90,7 @@ const SwipeablePartRow = ({
         <StationaryContent>
           <ListRow
             icon={SYSTEM_ICONS[part.system]}
-            title={getPartName(part, formatter.locale)}
+            title={joinNumbersToUnits(getPartName(part, formatter.locale))}
             subtitle={describePart(translate, formatter, part)}
             detail={
               part.priceCents !== null && (

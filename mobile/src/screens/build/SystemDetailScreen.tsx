@@ -35,6 +35,7 @@ import { useRecord, useVehicleRecords } from '@/store/recordHooks'
 import { FEATURE_ICONS } from '@/theme/icons'
 import { spacing } from '@/theme/metrics'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 const describeScore = (translate: Translate, score: number): string => {
   if (score === BASE_SCORE) {
@@ -61,7 +62,7 @@ const PartSection = ({ title, parts }: { title: string; parts: BuildPart[] }) =>
         {sortPartsByRecency(parts).map((part) => (
           <ListRow
             key={part.id}
-            title={getPartName(part, formatter.locale)}
+            title={joinNumbersToUnits(getPartName(part, formatter.locale))}
             subtitle={describePartEvent(
               translate,
               formatter,

@@ -14,6 +14,7 @@ import { getDeltaColor } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 const IMAGE_SIZE = 76
 
@@ -55,7 +56,9 @@ const PartCard = ({ part, caption, buildState, onPress, onPreview }: PartCardPro
             </Text>
           )}
         </Row>
-        <Text variant="bodyStrong">{getCatalogPartName(part, formatter.locale)}</Text>
+        <Text variant="bodyStrong">
+          {joinNumbersToUnits(getCatalogPartName(part, formatter.locale))}
+        </Text>
         <Row wrap gap="xs" style={styles.offer}>
           <Text variant="figure" style={styles.price}>
             {formatter.formatMoney(part.priceCents)}

@@ -5,6 +5,7 @@ import { useFormatter, useTranslate } from '@/context/SettingsContext'
 import { type CatalogPart, getCatalogPartName } from '@/domain/catalog'
 import StockBadge from '@/screens/catalog/StockBadge'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 interface PartSummaryProps {
   part: CatalogPart
@@ -20,7 +21,7 @@ const PartSummary = ({ part }: PartSummaryProps) => {
         {joinLabels([translate(`parts.systems.${part.system}`), part.brand])}
       </Text>
       <Text variant="title" role="heading">
-        {getCatalogPartName(part, formatter.locale)}
+        {joinNumbersToUnits(getCatalogPartName(part, formatter.locale))}
       </Text>
       <Row wrap justify="space-between" gap="sm">
         <Text variant="figureMedium">{formatter.formatMoney(part.priceCents)}</Text>

@@ -14,6 +14,7 @@ import type { CartLine } from '@/domain/cartReview'
 import PartImage from '@/screens/catalog/PartImage'
 import QuantityStepper from '@/screens/checkout/QuantityStepper'
 import { spacing } from '@/theme/metrics'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 interface CartLineCardProps {
   line: CartLine
@@ -41,7 +42,7 @@ const CartLineCard = ({ line }: CartLineCardProps) => {
           <PartImage part={item} size={72} />
           <Stack gap="none" fill>
             <Text variant="label">{translate(`parts.systems.${item.system}`)}</Text>
-            <Text variant="bodyStrong">{name}</Text>
+            <Text variant="bodyStrong">{joinNumbersToUnits(name)}</Text>
             <Text variant="secondary">
               {translate('checkout.cart.unitPrice', { price: formatMoney(priceCents) })}
             </Text>

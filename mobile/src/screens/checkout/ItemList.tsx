@@ -10,6 +10,7 @@ import { getCatalogPartName } from '@/domain/catalog'
 import PartImage from '@/screens/catalog/PartImage'
 import type { Order } from '@/services/orderService'
 import { spacing } from '@/theme/metrics'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 interface ItemListProps {
   vehicleName: string
@@ -29,7 +30,9 @@ const ItemList = ({ vehicleName, items }: ItemListProps) => {
           <Row key={item.partId} accessible style={styles.row}>
             <PartImage part={item} size={48} />
             <Stack gap="none" fill>
-              <Text variant="bodyStrong">{getCatalogPartName(item, locale)}</Text>
+              <Text variant="bodyStrong">
+                {joinNumbersToUnits(getCatalogPartName(item, locale))}
+              </Text>
               <Row gap="xs" justify="space-between" wrap>
                 <Text variant="secondary">{`${item.quantity} × ${formatMoney(item.priceCents)}`}</Text>
                 <Text variant="figureSmall">{formatMoney(item.priceCents * item.quantity)}</Text>

@@ -13,6 +13,7 @@ import { formatOrderDate, getOrderPhase, ORDER_PHASE_STYLES } from '@/screens/ch
 import { useOrderVehicleTitle } from '@/screens/checkout/useOrderVehicleTitle'
 import type { Order } from '@/services/orderService'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 const MAX_IMAGE_COUNT = 3
 
@@ -45,7 +46,11 @@ const OrderCard = ({ order }: OrderCardProps) => {
           </Text>
         </Stack>
         <Text numberOfLines={2}>
-          {joinLabels(order.items.map((item) => getCatalogPartName(item, formatter.locale)))}
+          {joinLabels(
+            order.items.map((item) =>
+              joinNumbersToUnits(getCatalogPartName(item, formatter.locale)),
+            ),
+          )}
         </Text>
         <Row gap="sm" justify="space-between" wrap>
           <Row gap="sm">

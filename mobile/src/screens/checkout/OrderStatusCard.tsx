@@ -12,6 +12,7 @@ import { TONES } from '@/theme/colors'
 import { radius, spacing } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 import { joinLabels } from '@/utils/joinLabels'
+import { addEmailBreaks } from '@/utils/lineBreaks'
 
 interface OrderStatusCardProps {
   order: Order
@@ -34,7 +35,9 @@ const OrderStatusCard = ({ order }: OrderStatusCardProps) => {
       return translate(`checkout.failures.${order.failureReason}`)
     }
     if (phase === 'paid') {
-      return translate('checkout.order.paidMessage', { email: account?.email ?? '' })
+      return translate('checkout.order.paidMessage', {
+        email: addEmailBreaks(account?.email ?? ''),
+      })
     }
     if (order.approvalUrl) {
       const time = formatter.formatTime(new Date(order.expiresAt))

@@ -16,6 +16,7 @@ import type { BuildPart, Vehicle } from '@/domain/records'
 import { useVehicleRecords } from '@/store/recordHooks'
 import { SYSTEM_ICONS } from '@/theme/icons'
 import { joinLabels } from '@/utils/joinLabels'
+import { joinNumbersToUnits } from '@/utils/lineBreaks'
 
 interface LapBuildSectionProps {
   vehicle: Vehicle
@@ -52,7 +53,7 @@ const LapBuildSection = ({ vehicle, date }: LapBuildSectionProps) => {
     <ListRow
       key={part.id}
       icon={SYSTEM_ICONS[part.system]}
-      title={getPartName(part, locale)}
+      title={joinNumbersToUnits(getPartName(part, locale))}
       subtitle={joinLabels([
         translate(`parts.systems.${part.system}`),
         part.powerDeltaKw !== 0 && formatQuantityDelta('power', part.powerDeltaKw),
