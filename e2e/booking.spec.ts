@@ -80,7 +80,7 @@ test('staff add a garage with weekly slots and close one of them', async ({ page
   await page.getByRole('link', { name: 'Garages' }).click()
   await page.getByRole('link', { name: 'Add a garage' }).click()
   const fields = {
-    Name: 'Harbour Motorworks',
+    Name: `Harbour Motorworks ${Date.now()}`,
     'Street address': '5 Dock Road',
     City: 'Halifax',
     Phone: '902 555-0100',

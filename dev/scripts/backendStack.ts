@@ -78,7 +78,7 @@ export const createBackendCommands = (
 ): ConcurrentlyCommandInput[] => {
   const { bindAddress, ports, dataDirectory } = options
   const moduleArguments = {
-    api: `uvicorn rennbuch.main:app --host ${bindAddress} --port ${ports.api} --ws-max-size 4096`,
+    api: `uvicorn rennbuch.main:app --host ${bindAddress} --port ${ports.api} --ws-max-size 4096 --timeout-keep-alive 150`,
     worker: `celery --app rennbuch.worker --quiet worker --beat --pool solo --schedule "${dataDirectory}/celerybeat-schedule"`,
     gateway: `dev.payment_gateway --host ${bindAddress} --port ${ports.gateway} --state-file "${dataDirectory}/gateway.json"`,
     mail: `dev.mail_sink --port ${ports.mail}`,
