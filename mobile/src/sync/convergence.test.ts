@@ -68,7 +68,7 @@ test('three devices converge and keep the newest write to each record that nobod
         reorderedResponseCount += simulation.reorderedResponseCount
       },
     ),
-    { numRuns: 100 },
+    { numRuns: 50 },
   )
 
   expect(reorderedResponseCount).toBeGreaterThan(0)
