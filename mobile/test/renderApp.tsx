@@ -8,6 +8,7 @@ import type { RecordsByType, RecordType } from '@/domain/records'
 import { createDefaultSettings, type Settings } from '@/domain/settings'
 import type { TabParamList } from '@/navigation/types'
 import type { Platform } from '@/platform/types'
+import { RecordStore } from '@/store/recordStore'
 import type { TypedDraft } from '@/store/recordTypes'
 import { createFakeServer, type FakeServer } from '@dev/fakeServer/fakeServer'
 import { createTestPlatform } from '@test/createTestPlatform'
@@ -19,6 +20,14 @@ configure({ asyncUtilTimeout: 15_000 })
 beforeEach(async () => {
   onlineManager.setOnline(true)
   await AsyncStorage.clear()
+})
+
+const scheduleDeletionSpy = jest.spyOn(RecordStore.prototype, 'scheduleDeletion')
+
+// A deletion's timer outlives the app. It would write to the next test's storage, or keep Jest running.
+afterEach(() => {
+  scheduleDeletionSpy.mock.results.forEach(({ value }) => value.undo())
+  scheduleDeletionSpy.mockClear()
 })
 
 interface RenderOptions {

@@ -53,10 +53,10 @@ export class RecordStore {
     )
 
   /** Hides the records now and deletes them after UNDO_TIMEOUT_MS. A failure shows them again. */
-  scheduleDeletion = (
+  scheduleDeletion(
     references: readonly RecordReference[],
     onError: (error: unknown) => void,
-  ): { undo: () => void } => {
+  ): { undo: () => void } {
     const token = Symbol()
     references.forEach((reference) => this.scheduledDeletions.set(getRecordKey(reference), token))
     this.database.setHidden(references, true)
