@@ -37,4 +37,6 @@ module.exports = {
   ],
   testTimeout: 120_000,
   maxWorkers: 2,
+  // A worker's heap otherwise passes 1 GB, and freeing it exceeds Jest's 500 ms timeout for an exit.
+  workerIdleMemoryLimit: '500MB',
 }

@@ -10,13 +10,19 @@ Object.assign(globalThis, { TextDecoder })
 // React Native's Animated then jumps to the end value.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true })
 
-// React Query's cache timers would keep Jest running for five minutes.
+// React Query's cache timers last five minutes, and each keeps its test file's modules in memory.
+const queryTimers: NodeJS.Timeout[] = []
+const trackTimer = (timer: NodeJS.Timeout): NodeJS.Timeout => {
+  queryTimers.push(timer)
+  return timer
+}
 timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => trackTimer(setTimeout(callback, delayMs).unref()),
   clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => trackTimer(setInterval(callback, delayMs).unref()),
   clearInterval: (timer) => clearInterval(timer),
 })
+afterAll(() => queryTimers.forEach((timer) => clearTimeout(timer)))
 
 fc.configureGlobal({ seed: 20270110 })
 
@@ -54,11 +60,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   }
 })
 
-// These two library components set state from timers of their own, which no test can wrap in act.
-const TIMER_DRIVEN_COMPONENTS = ['BottomTabView', 'VirtualizedList']
-const logError = console.error
-console.error = (message, ...values) => {
-  if (!(String(message).includes('act(...)') && TIMER_DRIVEN_COMPONENTS.includes(values[0]))) {
-    logError(message, ...values)
-  }
+// Testing Library's own cleanup runs after this hook and first yields to the event loop, where a
+// pending response or animation frame would update the app outside act.
+if (expect.getState().testPath?.endsWith('.tsx')) {
+  afterEach(() => jest.requireActual('@testing-library/react-native/pure').cleanupAsync())
 }
