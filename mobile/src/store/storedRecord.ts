@@ -40,6 +40,8 @@ export interface StoredRecord extends RecordReference {
   rejectionCause?: RejectionCause
   /** The first field that the server refused, with `invalid_data`. */
   rejectedField?: string
+  /** True when a record that was deleted on the server exists there again, and a pull skipped it. */
+  isServerVersionSkipped?: boolean
 }
 
 const storedValueSchema = z.object({
@@ -49,6 +51,7 @@ const storedValueSchema = z.object({
   isUploadQueued: z.optional(z.boolean()),
   rejectionCause: z.optional(z.enum(REJECTION_CAUSES)),
   rejectedField: z.optional(z.string()),
+  isServerVersionSkipped: z.optional(z.boolean()),
 })
 
 /** Leaves out the type and id, which are in the key. */
@@ -61,6 +64,7 @@ export const serializeStoredRecord = (stored: StoredRecord): string => {
     isUploadQueued,
     rejectionCause,
     rejectedField,
+    isServerVersionSkipped: stored.isServerVersionSkipped,
   })
 }
 

@@ -156,6 +156,21 @@ describe('changes to a car that was deleted elsewhere', () => {
     expect(phone.rejectedRecords).toEqual([])
   })
 
+  test.each([discardRecord, saveRecordAsCopy])(
+    'no longer hide a car that has the same id after an erasure (%p)',
+    async (resolveRecord) => {
+      const { phone, tablet } = await createScenario()
+      await tablet.client.deleteAccountData()
+      await saveModel(tablet, 'after the erasure')
+      await syncInOrder(tablet, phone)
+
+      await resolveRecord(phone.store.database, VEHICLE)
+      await syncInOrder(phone)
+
+      expect(getModel(phone)).toBe('after the erasure')
+    },
+  )
+
   test('a lap can be saved to another car', async () => {
     const { phone } = await createScenario()
     await phone.store.saveRecord('vehicle', createVehicle({ id: 'other' }))

@@ -20,6 +20,13 @@ const commitResolution = (
     }
   })
 
+const removeRejectedRecord = (transaction: Transaction, stored: StoredRecord): void => {
+  transaction.remove(stored)
+  if (stored.isServerVersionSkipped) {
+    transaction.updateMetadata({ needsFullPull: true })
+  }
+}
+
 export const hasFileRejection = ({ rejectionCause }: StoredRecord): boolean =>
   rejectionCause?.startsWith('attachment_') === true
 
@@ -40,11 +47,7 @@ export const discardRecord = (database: RecordDatabase, reference: RecordReferen
     const { type, id, record } = stored
     const { fileField } = RECORD_TYPE_OPTIONS[type]
     if (isDeletedOnServer(stored)) {
-      transaction.remove(stored)
-      if (stored.rejectionCause === 'account_data_deleted') {
-        // Another device can have used the id again, and pulls skipped that version.
-        transaction.updateMetadata({ needsFullPull: true })
-      }
+      removeRejectedRecord(transaction, stored)
     } else if (hasFileRejection(stored) && record && fileField) {
       putDraft(transaction, type, { ...record, [fileField]: null })
     } else {
@@ -66,7 +69,7 @@ const putCopy = (transaction: Transaction, stored: StoredRecord, vehicleId?: str
     orderId: null,
     orderNumber: null,
   }
-  transaction.remove(stored)
+  removeRejectedRecord(transaction, stored)
   putDraft(transaction, stored.type, copy)
   return id
 }

@@ -54,6 +54,11 @@ const mergeTombstone = (
 
 const mergeLiveRecord = (transaction: Transaction, remote: StoredRecord): void => {
   const local = transaction.get(remote)
+  if (local && isDeletedOnServer(local)) {
+    // An erasure or a server restore has made the id usable again.
+    transaction.put({ ...local, isServerVersionSkipped: true })
+    return
+  }
   const keepsLocal = local?.queuedChange
     ? isNewer(local, remote.updatedAt)
     : local && hasUnsyncedContent(local)
