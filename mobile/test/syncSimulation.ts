@@ -4,6 +4,7 @@ import { discardRecord } from '@/sync/rejectedRecords'
 import { createFakeServer, createNetworkError } from '@dev/fakeServer/fakeServer'
 import { createErrorResponse, type FakeResponse } from '@dev/fakeServer/routeTypes'
 import { createLap, createVehicle } from '@test/recordFactories'
+import { TEST_USER_ID } from '@test/seedGarage'
 import { advanceClock, syncInOrder } from '@test/syncScenario'
 import { launchSignedInDevice, type TestDevice } from '@test/testDevice'
 
@@ -24,7 +25,7 @@ export const RECORDS = [
   { type: 'lap', id: 'lap-6', vehicleId: 'vehicle-3' },
 ] as const
 
-export type TestRecord = (typeof RECORDS)[number]
+type TestRecord = (typeof RECORDS)[number]
 
 const ACTION_WEIGHTS = { edit: 8, delete: 1, sync: 3, syncWithFault: 8, restart: 1, setClock: 2 }
 
@@ -34,7 +35,7 @@ const FAULT_WEIGHTS = {
   lostResponse: 3,
   edit: 3,
   delete: 2,
-  peerWrite: 3,
+  peerWrite: 6,
   storageFailure: 3,
   kill: 2,
   accountSwitch: 2,
@@ -74,6 +75,11 @@ const waitForMicrotasks = async (count: number): Promise<void> => {
     await Promise.resolve()
   }
 }
+
+export const getLabel = (device: TestDevice, { type, id }: TestRecord) =>
+  type === 'vehicle'
+    ? device.store.getRecord(type, id)?.model
+    : device.store.getRecord(type, id)?.notes
 
 /** Runs steps on real clients, and tracks the newest write to each record by the true time. */
 export class SyncSimulation {
@@ -121,7 +127,7 @@ export class SyncSimulation {
       case 'delete':
         return this.deleteRecord(device, step.deletedRecord)
       case 'sync':
-        await syncInOrder(device)
+        await this.syncAndCompare(device)
         return this.deliverLateRequests()
       case 'syncWithFault':
         return this.syncWithFault(device, step)
@@ -129,7 +135,7 @@ export class SyncSimulation {
         return void (await device.launch())
       case 'setClock':
         // No client can date a change made between two settings of its clock with no sync between.
-        await syncInOrder(device)
+        await this.syncAndCompare(device)
         device.clockErrorMs = step.clockErrorMs
     }
   }
@@ -142,6 +148,22 @@ export class SyncSimulation {
     for (const { store, rejectedRecords } of this.devices) {
       await Promise.all(rejectedRecords.map((stored) => discardRecord(store.database, stored)))
     }
+  }
+
+  getServerLabel({ type, id }: TestRecord): unknown {
+    const data = this.server.state.getRecord(TEST_USER_ID, type, id)?.data
+    return data?.model ?? data?.notes
+  }
+
+  /** Detects a change that the cursor has skipped, before a later write replaces it. */
+  private async syncAndCompare(device: TestDevice): Promise<void> {
+    await syncInOrder(device)
+    const records = RECORDS.filter(
+      ({ id }) => !device.rejectedRecords.some((item) => item.id === id),
+    )
+    expect(records.map((record) => getLabel(device, record))).toEqual(
+      records.map((record) => this.getServerLabel(record)),
+    )
   }
 
   private getDevice(index: number): TestDevice {
@@ -169,11 +191,11 @@ export class SyncSimulation {
     }
   }
 
-  private deleteRecord(device: TestDevice, record: TestRecord): Promise<void> {
+  private async deleteRecord(device: TestDevice, record: TestRecord): Promise<void> {
     if (device.store.getRecord(record.type, record.id)) {
       this.deletedIds.add(record.id)
+      await device.store.deleteRecords([record])
     }
-    return device.store.deleteRecords([record])
   }
 
   private async syncWithFault(device: TestDevice, step: Step): Promise<void> {
@@ -209,8 +231,13 @@ export class SyncSimulation {
       this.lateRequests.push(handle)
       return createErrorResponse(500, 'internal_error')
     }
-    const response = await handle()
     const peer = this.getDevice(step.deviceIndex + 1)
+    if (step.fault === 'peerWrite') {
+      await this.editRecords(peer, step.editedRecords)
+      await peer.sync()
+      return handle()
+    }
+    const response = await handle()
     switch (step.fault) {
       case 'lostResponse':
         // The client retries a GET after a network error, on a timer.
@@ -223,10 +250,6 @@ export class SyncSimulation {
         break
       case 'delete':
         await this.deleteRecord(device, step.deletedRecord)
-        break
-      case 'peerWrite':
-        await this.editRecords(peer, step.editedRecords)
-        await peer.sync()
         break
       case 'storageFailure':
         jest.spyOn(device.storage, 'multiSet').mockRejectedValueOnce(new Error('disk is full'))

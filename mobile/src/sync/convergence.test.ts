@@ -1,17 +1,15 @@
 import fc from 'fast-check'
 
-import { TEST_USER_ID } from '@test/seedGarage'
 import { installFakeTimers, syncInOrder } from '@test/syncScenario'
 import {
   clockErrorArbitrary,
+  getLabel,
   latenciesArbitrary,
   OTHER_EMAIL,
   RECORDS,
   stepArbitrary,
   SyncSimulation,
-  type TestRecord,
 } from '@test/syncSimulation'
-import type { TestDevice } from '@test/testDevice'
 
 // A queue of a few records then takes concurrent batches.
 jest.mock('@/sync/pushLimits', () => ({
@@ -19,15 +17,10 @@ jest.mock('@/sync/pushLimits', () => ({
   MAX_BATCH_RECORDS: 2,
 }))
 
-const getLabel = (device: TestDevice, { type, id }: TestRecord) =>
-  type === 'vehicle'
-    ? device.store.getRecord(type, id)?.model
-    : device.store.getRecord(type, id)?.notes
-
-const expectConvergence = ({ server, devices, deletedIds, newestLabels }: SyncSimulation) => {
+const expectConvergence = (simulation: SyncSimulation) => {
+  const { server, devices, deletedIds, newestLabels } = simulation
   for (const record of RECORDS) {
-    const data = server.state.getRecord(TEST_USER_ID, record.type, record.id)?.data
-    const serverLabel = data?.model ?? data?.notes
+    const serverLabel = simulation.getServerLabel(record)
     expect(devices.map((device) => getLabel(device, record))).toEqual(
       devices.map(() => serverLabel),
     )
