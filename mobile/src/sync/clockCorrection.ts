@@ -11,6 +11,10 @@ export interface ClockSample {
   receivedAtMs: number
 }
 
+/** True when the app was suspended during the request, so the server's time is out of date. */
+export const isSampleStale = ({ sentAtMs, receivedAtMs }: ClockSample): boolean =>
+  Math.abs(receivedAtMs - sentAtMs) > CLOCK_CHANGE_THRESHOLD_MS
+
 /**
  * Stores the offset to the server's clock. If the device's clock was set since the last sync, a
  * queued change may carry a wrong time: its true time lies between the last server time known at the
@@ -19,12 +23,12 @@ export interface ClockSample {
 export const correctClock = (
   transaction: Transaction,
   pushQueue: readonly StoredRecord[],
-  { serverTimeMs, sentAtMs, receivedAtMs }: ClockSample,
+  sample: ClockSample,
 ): void => {
-  if (Math.abs(receivedAtMs - sentAtMs) > CLOCK_CHANGE_THRESHOLD_MS) {
-    // The app was suspended during the request, so the server's time is out of date.
+  if (isSampleStale(sample)) {
     return
   }
+  const { serverTimeMs, receivedAtMs } = sample
   const clockOffsetMs = serverTimeMs - receivedAtMs
   const shiftMs = clockOffsetMs - transaction.metadata.clockOffsetMs
   transaction.updateMetadata({ clockOffsetMs, lastServerTimeMs: serverTimeMs })

@@ -100,6 +100,22 @@ test('a response that arrives after the app was suspended does not set the clock
   expect(phone.store.database.metadata.clockOffsetMs).toBe(0)
 })
 
+test('a wrong clock is corrected before the push although the app was suspended in the pull', async () => {
+  phone.clockErrorMs = -DAY_MS
+  await saveModel(tablet, 'older')
+  await saveModel(phone, 'newer')
+  const removeOverride = server.overrideRoute('GET', '/sync', async (_request, handle) => {
+    removeOverride()
+    const response = await handle()
+    advanceClock(60_000)
+    return response
+  })
+
+  await syncInOrder(phone, tablet)
+
+  expect(getModel(tablet)).toBe('newer')
+})
+
 describe('deletion', () => {
   test('a deleted car does not return from a stale phone', async () => {
     await phone.store.deleteRecords([VEHICLE])
