@@ -4,7 +4,7 @@ import { RECORD_TYPE_OPTIONS } from '@/store/recordTypes'
 import { createUntimedChange, type StoredRecord } from '@/store/storedRecord'
 import type { SyncMetadata } from '@/store/syncMetadata'
 import type { Transaction } from '@/store/transaction'
-import { correctClock, isSampleStale } from '@/sync/clockCorrection'
+import { correctClock } from '@/sync/clockCorrection'
 import { fetchPage, type Prefetch, prefetchPage } from '@/sync/pullRequest'
 import { mergeRemoteRecord, removeOrReject } from '@/sync/remoteChanges'
 import { commitUnlessAborted, type SyncContext } from '@/sync/syncContext'
@@ -69,10 +69,9 @@ export const pullChanges = async (
   const { database } = context
   let prefetch: Prefetch | null = null
   let hasMore = true
-  let isSampleRetry = false
   let receivedCount = 0
   let totalCount = 0
-  while (hasMore || isSampleRetry || isFullPullDue(database.metadata)) {
+  while (hasMore || isFullPullDue(database.metadata)) {
     // A stored cursor is sent before it is dropped, because only a cursor reveals a server restore.
     if (isFullPullDue(database.metadata) && (!hasMore || database.metadata.cursor === null)) {
       await commitUnlessAborted(context, (transaction) =>
@@ -93,7 +92,5 @@ export const pullChanges = async (
     totalCount = Math.max(totalCount, receivedCount + (page.remainingCount ?? 0))
     onProgress?.({ receivedCount, totalCount })
     hasMore = page.hasMore
-    // The push needs a corrected clock. A single retry bounds the loop when every request is slow.
-    isSampleRetry = !isSampleRetry && isSampleStale(sample)
   }
 }

@@ -1,5 +1,5 @@
 import { type PullPage, pullRecords } from '@/services/syncService'
-import type { ClockSample } from '@/sync/clockCorrection'
+import { type ClockSample, isSampleStale } from '@/sync/clockCorrection'
 import type { SyncContext } from '@/sync/syncContext'
 
 interface TimedPage {
@@ -12,7 +12,7 @@ export interface Prefetch {
   response: Promise<TimedPage>
 }
 
-export const fetchPage = async (
+const requestPage = async (
   { apiClient, getTime, signal }: SyncContext,
   cursor: string | null,
   countRemaining: boolean,
@@ -21,6 +21,16 @@ export const fetchPage = async (
   const page = await pullRecords(apiClient, { since: cursor ?? undefined, countRemaining }, signal)
   const sample = { serverTimeMs: Date.parse(page.serverTime), sentAtMs, receivedAtMs: getTime() }
   return { page, sample }
+}
+
+/** Repeats the request once after a stale sample, because merging the page needs a correct clock. */
+export const fetchPage = async (
+  context: SyncContext,
+  cursor: string | null,
+  countRemaining: boolean,
+): Promise<TimedPage> => {
+  const response = await requestPage(context, cursor, countRemaining)
+  return isSampleStale(response.sample) ? requestPage(context, cursor, countRemaining) : response
 }
 
 /**

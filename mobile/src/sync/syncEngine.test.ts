@@ -100,9 +100,10 @@ test('a response that arrives after the app was suspended does not set the clock
   expect(phone.store.database.metadata.clockOffsetMs).toBe(0)
 })
 
-test('a wrong clock is corrected before the push although the app was suspended in the pull', async () => {
+test('a wrong clock is corrected before a merge although the app was suspended in the pull', async () => {
   phone.clockErrorMs = -DAY_MS
   await saveModel(tablet, 'older')
+  await syncInOrder(tablet)
   await saveModel(phone, 'newer')
   const removeOverride = server.overrideRoute('GET', '/sync', async (_request, handle) => {
     removeOverride()
