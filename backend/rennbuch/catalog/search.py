@@ -90,7 +90,7 @@ def build_word_substring(word: str) -> str:
 
 def correct_search_terms(terms: Iterable[SearchTerm], search_text: str) -> list[SearchTerm]:
     """Replaces each term that search_text lacks with the closest words that it contains."""
-    vocabulary = {word for word in set(search_text.split()) if word.isalpha()}
+    vocabulary = set(filter(str.isalpha, search_text.split()))
     return [
         term
         if any(build_word_substring(word) in search_text for word in term)
@@ -114,15 +114,14 @@ def _find_closest_words(word: str, vocabulary: set[str]) -> SearchTerm:
     # Prefixes are candidates, because the user may not have finished the word.
     prefixes = {
         candidate[:length]
-        for candidate in vocabulary
         for length in range(len(word) - 1, len(word) + max_distance + 1)
+        for candidate in vocabulary
         if length > MIN_LENGTH_FOR_ONE_EDIT or length >= len(candidate)
     }
     matches = process.extract(
-        word,
-        sorted(prefixes),
-        scorer=OSA.distance,
-        score_cutoff=max_distance,
-        limit=MAX_CORRECTION_COUNT,
+        word, prefixes, scorer=OSA.distance, score_cutoff=max_distance, limit=None
     )
-    return tuple(prefix for prefix, distance, _ in matches if distance == matches[0][1])
+    closest_prefixes = sorted(
+        prefix for prefix, distance, _ in matches if distance == matches[0][1]
+    )
+    return tuple(closest_prefixes[:MAX_CORRECTION_COUNT])
